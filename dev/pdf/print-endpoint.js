@@ -1,0 +1,1 @@
+module.exports = { PRINT_ENDPOINT_PATH: "/dev/print-pdf" };

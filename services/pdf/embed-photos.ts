@@ -1,0 +1,34 @@
+import type { Services } from "@/services/services";
+
+/** Longest sides that give about 250 dpi in a two-column grid and across a page. */
+const GRID_PHOTO_SIDE_PX = 900;
+export const FULL_WIDTH_PHOTO_SIDE_PX = 1800;
+const JPEG_QUALITY = 0.75;
+
+/** Returns a downscaled copy of the image at uri as a data URI. */
+export async function embedPhoto(
+  { fileStore, imageProcessor }: Services,
+  uri: string,
+  maxSidePx = GRID_PHOTO_SIDE_PX,
+): Promise<string> {
+  const jpeg = await imageProcessor.resizeToJpeg(uri, { maxSidePx, quality: JPEG_QUALITY });
+  try {
+    return `data:image/jpeg;base64,${await fileStore.readBase64(jpeg.uri)}`;
+  } finally {
+    fileStore.remove(jpeg.uri);
+  }
+}
+
+/** Embeds one photo at a time, so that only one decoded image is in memory. */
+export async function embedPhotos(
+  services: Services,
+  uris: string[],
+  onProgress?: (fraction: number) => Promise<void>,
+): Promise<string[]> {
+  const dataUris: string[] = [];
+  for (const uri of uris) {
+    dataUris.push(await embedPhoto(services, uri));
+    await onProgress?.(dataUris.length / uris.length);
+  }
+  return dataUris;
+}

@@ -1,0 +1,15 @@
+import { getPageSize } from "@/domain/pdf/page-size";
+import { renderDocumentHtml } from "@/domain/pdf/render-document";
+import type { PdfDocument } from "@/domain/pdf/types";
+import type { Services } from "@/services/services";
+import { assertFreeSpace } from "@/services/storage/stored-files";
+
+/** Prints on the region's paper size. The caller moves or removes the returned cache file. */
+export async function printPdf(services: Services, document: PdfDocument): Promise<string> {
+  const { deviceInfo, fileStore, pdfRenderer } = services;
+  const pageSize = getPageSize(deviceInfo.regionCode);
+  const html = renderDocumentHtml(document, pageSize, await pdfRenderer.readFonts());
+  // The print engines report a full disk as a generic failure. A PDF is smaller than its HTML.
+  assertFreeSpace(fileStore, html.length);
+  return pdfRenderer.printToFile(html, pageSize);
+}
