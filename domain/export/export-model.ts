@@ -32,7 +32,7 @@ export interface ExportTexts {
 }
 
 export interface WriterOptions {
-  formatters: Pick<Formatters, "unitSystem" | "formatArea" | "formatLength">;
+  formatters: Pick<Formatters, "formatArea" | "formatLength">;
   texts: ExportTexts;
   exportedAt: Date;
   /**

@@ -1,0 +1,11 @@
+import type { ExportBuilding, WriterOptions } from "@/domain/export/export-model";
+import { createIfcModel, finishIfcModel } from "@/domain/export/ifc/ifc-model";
+import { addStorey } from "@/domain/export/ifc/ifc-storey";
+import { forEachStorey } from "@/domain/export/storeys";
+
+/** Returns an IFC4 file in metres. */
+export async function writeIfc(building: ExportBuilding, options: WriterOptions): Promise<string> {
+  const model = createIfcModel(building, options.texts);
+  await forEachStorey(building, options.onFloorWritten, (storey) => addStorey(model, storey));
+  return finishIfcModel(model, options.exportedAt);
+}
