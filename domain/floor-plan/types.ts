@@ -18,6 +18,8 @@ export interface FloorRoom {
   outline: Point[];
   /** The parts of the outline that have no wall. */
   openEdges: Segment[];
+  /** Floor in front of walls that merging moved off the outline. Not part of areaM2. */
+  floorStrips: Point[][];
   furniture: Furniture[];
 }
 
@@ -46,7 +48,7 @@ export interface FloorGeometry {
   bounds: Bounds;
 }
 
-/** "threshold" is the floor inside a door or opening. "wall" polygons are convex quadrilaterals. */
+/** "threshold" is floor outside a room's outline, as in a door. "wall" polygons are convex quadrilaterals. */
 export type PlanPolygon =
   | { layer: "room" | "threshold"; points: Point[]; roomId: string; roomType: RoomType }
   | { layer: "furniture" | "wall" | "window" | "door"; points: Point[] };
@@ -92,4 +94,6 @@ export interface PlanAnnotationOptions {
   scale: number;
   /** A label that does not fit its room becomes the room's number (default), or shrinks. */
   labelOverflow?: "number" | "shrink";
+  /** Default: true. */
+  hasDimensions?: boolean;
 }

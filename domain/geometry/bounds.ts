@@ -1,4 +1,4 @@
-import type { Bounds, Point } from "@/domain/geometry/types";
+import type { Bounds, Point, Segment } from "@/domain/geometry/types";
 
 /** Returns zero-size bounds at the origin if points is empty. */
 export function computeBounds(points: readonly Point[]): Bounds {
@@ -35,4 +35,16 @@ export function getBoundsSize(bounds: Bounds): { width: number; height: number }
 
 export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
   return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
+}
+
+export function doesSegmentCrossBounds({ start, end }: Segment, bounds: Bounds): boolean {
+  const { minX, minY, maxX, maxY } = bounds;
+  if ((start.x < minX && end.x < minX) || (start.x > maxX && end.x > maxX)) return false;
+  if ((start.y < minY && end.y < minY) || (start.y > maxY && end.y > maxY)) return false;
+  // The remaining separating axis is the segment's normal.
+  const normalX = start.y - end.y;
+  const normalY = end.x - start.x;
+  const center = getBoundsCenter(bounds);
+  const distance = Math.abs((center.x - start.x) * normalX + (center.y - start.y) * normalY);
+  return distance <= (Math.abs(normalX) * (maxX - minX) + Math.abs(normalY) * (maxY - minY)) / 2;
 }

@@ -4,14 +4,17 @@ import type { Furniture, Placement, Point, RoomGeometry, Segment } from "@/domai
 export const IDENTITY_PLACEMENT: Placement = { x: 0, y: 0, rotation: 0 };
 
 export function transformPoint(point: Point, placement: Placement): Point {
+  "worklet";
   return addPoints(rotatePoint(point, placement.rotation), placement);
 }
 
 export function transformPoints(points: readonly Point[], placement: Placement): Point[] {
+  "worklet";
   return points.map((point) => transformPoint(point, placement));
 }
 
 export function transformSegment<T extends Segment>(segment: T, placement: Placement): T {
+  "worklet";
   return {
     ...segment,
     start: transformPoint(segment.start, placement),
@@ -35,10 +38,12 @@ export function transformRoomGeometry(room: RoomGeometry, placement: Placement):
 
 /** Returns the placement that applies first, then second. */
 export function composePlacements(first: Placement, second: Placement): Placement {
+  "worklet";
   return { ...transformPoint(first, second), rotation: first.rotation + second.rotation };
 }
 
 export function invertPlacement({ x, y, rotation }: Placement): Placement {
+  "worklet";
   return { ...rotatePoint({ x: -x, y: -y }, -rotation), rotation: -rotation };
 }
 

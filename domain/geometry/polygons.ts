@@ -6,6 +6,7 @@ import type { Point, Segment } from "@/domain/geometry/types";
 // A polygon is a list of corners without a repeated closing point.
 
 export function listEdges(polygon: readonly Point[]): Segment[] {
+  "worklet";
   return polygon.map((start, index) => ({ start, end: polygon[(index + 1) % polygon.length] }));
 }
 
@@ -40,6 +41,7 @@ export function orientCounterClockwise(polygon: readonly Point[]): Point[] {
 }
 
 export function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {
+  "worklet";
   let isInside = false;
   let start = polygon[polygon.length - 1];
   for (const end of polygon) {

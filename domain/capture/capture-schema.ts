@@ -1,0 +1,38 @@
+import { z } from "zod";
+
+// The parts of RoomPlan's CapturedRoom JSON that the app reads. World coordinates are metres,
+// right-handed, y up.
+
+const MAX_COORDINATE_M = 1000;
+const MAX_EXTENT_M = 200;
+
+const coordinateSchema = z.number().min(-MAX_COORDINATE_M).max(MAX_COORDINATE_M);
+
+const elementSchema = z.object({
+  identifier: z.string().optional(),
+  parentIdentifier: z.string().nullish(),
+  /** Width, height and depth along the local axes. */
+  dimensions: z.array(z.number().min(0).max(MAX_EXTENT_M)).length(3),
+  /** Local to world, column-major. */
+  transform: z.array(coordinateSchema).length(16),
+});
+
+const floorSchema = elementSchema.extend({
+  polygonCorners: z.array(z.array(coordinateSchema).length(3)).default([]),
+});
+
+/** Swift encodes an enum case as an object with one key, such as {"sofa": {}}. */
+const objectSchema = elementSchema.extend({ category: z.record(z.string(), z.unknown()) });
+
+export const capturedRoomSchema = z.object({
+  walls: z.array(elementSchema),
+  doors: z.array(elementSchema).default([]),
+  windows: z.array(elementSchema).default([]),
+  openings: z.array(elementSchema).default([]),
+  objects: z.array(objectSchema).default([]),
+  floors: z.array(floorSchema).default([]),
+  sections: z.array(z.object({ label: z.unknown() })).default([]),
+});
+
+export type CapturedRoom = z.infer<typeof capturedRoomSchema>;
+export type CapturedElement = z.infer<typeof elementSchema>;

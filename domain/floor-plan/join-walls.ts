@@ -1,0 +1,192 @@
+import type { MergedWall } from "@/domain/floor-plan/merge-walls";
+import type { FloorWall } from "@/domain/floor-plan/types";
+import {
+  getAxisBounds,
+  getAxisDepth,
+  getAxisOffset,
+  getAxisPoint,
+} from "@/domain/floor-plan/wall-axis";
+import { findNearest } from "@/domain/geometry/nearest";
+import { findNeighbors } from "@/domain/geometry/neighbors";
+import { computeCrossProduct, computeDistance } from "@/domain/geometry/points";
+
+/** A join moves a corner of a wall by at most this distance. */
+const MAX_EXTENSION_M = 0.5;
+/** A join closes a gap of at most this width between two bodies. */
+const MAX_GAP_M = 0.14;
+const CORNER_TOLERANCE_M = 0.02;
+const MIN_CROSSING_SINE = 0.25;
+const MIN_FACE_LENGTH_M = 0.002;
+
+type Side = "start" | "end";
+const SIDES: Side[] = ["start", "end"];
+
+/** The offsets along a wall at which its left and right face end. */
+interface WallCut {
+  left: number;
+  right: number;
+}
+
+/** A wall and its two cuts. A cut is null until that end is joined. */
+interface JoinedWall extends Record<Side, WallCut | null> {
+  wall: MergedWall;
+}
+
+interface WallEnd {
+  joined: JoinedWall;
+  side: Side;
+}
+
+function getEndOffset(wall: MergedWall, side: Side): number {
+  return side === "start" ? 0 : wall.axis.length;
+}
+
+function getCut(joined: JoinedWall, side: Side): WallCut {
+  const offset = getEndOffset(joined.wall, side);
+  return joined[side] ?? { left: offset, right: offset };
+}
+
+function computeSine(wall: MergedWall, other: MergedWall): number {
+  return computeCrossProduct(wall.axis.direction, other.axis.direction);
+}
+
+/** Returns the offset along wall at which its line at depth meets other's line at otherDepth. */
+function findCrossing(
+  wall: MergedWall,
+  depth: number,
+  other: MergedWall,
+  otherDepth: number,
+): number {
+  const startDepth = getAxisDepth(other.axis, getAxisPoint(wall.axis, 0, depth));
+  return (otherDepth - startDepth) / computeSine(wall, other);
+}
+
+function findCenterCrossing(wall: MergedWall, other: MergedWall): number {
+  return findCrossing(wall, wall.thicknessM / 2, other, other.thicknessM / 2);
+}
+
+/** Returns the gap between an end of wall and other's body: 0 inside it, Infinity if parallel. */
+function computeGap(wall: MergedWall, side: Side, other: MergedWall): number {
+  if (Math.abs(computeSine(wall, other)) < MIN_CROSSING_SINE) return Infinity;
+  const distance = Math.abs(findCenterCrossing(wall, other) - getEndOffset(wall, side));
+  return Math.max(0, distance - other.thicknessM / 2);
+}
+
+/** Ends the left and right face on other's lines at leftDepth and rightDepth. */
+function cutEnd(
+  { joined, side }: WallEnd,
+  other: MergedWall,
+  leftDepth: number,
+  rightDepth: number,
+): void {
+  const { wall } = joined;
+  const offset = getEndOffset(wall, side);
+  const left = findCrossing(wall, 0, other, leftDepth);
+  const right = findCrossing(wall, wall.thicknessM, other, rightDepth);
+  const isInRange = Math.max(Math.abs(left - offset), Math.abs(right - offset)) <= MAX_EXTENSION_M;
+  joined[side] = isInRange ? { left, right } : { left: offset, right: offset };
+}
+
+function miterEnd(end: WallEnd, partner: WallEnd): void {
+  const other = partner.joined.wall;
+  if (end.side === partner.side) cutEnd(end, other, other.thicknessM, 0);
+  else cutEnd(end, other, 0, other.thicknessM);
+}
+
+function buttEnd(end: WallEnd, other: MergedWall): void {
+  const isOnLeft = computeSine(end.joined.wall, other) > 0 === (end.side === "end");
+  const depth = isOnLeft ? 0 : other.thicknessM;
+  cutEnd(end, other, depth, depth);
+}
+
+/** Returns the unjoined end that continues the same face from the same point. */
+function findAdjacentEnd({ joined, side }: WallEnd, neighbors: JoinedWall[]): WallEnd | null {
+  const otherSide = side === "start" ? "end" : "start";
+  const point = joined.wall.axis[side];
+  const neighbor = findNearest(
+    neighbors,
+    (other) => (other[otherSide] ? Infinity : computeDistance(point, other.wall.axis[otherSide])),
+    CORNER_TOLERANCE_M,
+  );
+  return neighbor && { joined: neighbor, side: otherSide };
+}
+
+/** Returns an unjoined end of crossingWalls that reaches wall. */
+function findCornerEnd(wall: MergedWall, crossingWalls: JoinedWall[]): WallEnd | null {
+  for (const joined of crossingWalls) {
+    for (const side of SIDES) {
+      if (!joined[side] && computeGap(joined.wall, side, wall) <= MAX_GAP_M)
+        return { joined, side };
+    }
+  }
+  return null;
+}
+
+/** True if other's body, as joined so far, lies across wall's center line. */
+function isAcrossCenterLine(other: JoinedWall, wall: MergedWall): boolean {
+  const offset = findCenterCrossing(other.wall, wall);
+  const start = getCut(other, "start");
+  const end = getCut(other, "end");
+  return offset > Math.min(start.left, start.right) && offset < Math.max(end.left, end.right);
+}
+
+/** Butts end against a wall that passes it, or else miters it with a wall that ends there too. */
+function joinEnd(end: WallEnd, neighbors: JoinedWall[]): void {
+  const { wall } = end.joined;
+  const adjacentEnd = findAdjacentEnd(end, neighbors);
+  const isStraight =
+    adjacentEnd !== null &&
+    Math.abs(computeSine(wall, adjacentEnd.joined.wall)) < MIN_CROSSING_SINE;
+  const crossingWalls = isStraight
+    ? []
+    : neighbors.filter((other) => computeGap(wall, end.side, other.wall) <= MAX_GAP_M);
+  const partner = adjacentEnd ?? findCornerEnd(wall, crossingWalls);
+  const passingWall = crossingWalls.find(
+    (other) => other !== partner?.joined && isAcrossCenterLine(other, wall),
+  );
+
+  if (passingWall) {
+    buttEnd(end, passingWall.wall);
+  } else if (partner) {
+    miterEnd(end, partner);
+    miterEnd(partner, end);
+  }
+}
+
+function createFloorWall(joined: JoinedWall): FloorWall {
+  const { id, axis, thicknessM, isThicknessAssumed, heightM, roomIds, openings } = joined.wall;
+  const start = getCut(joined, "start");
+  const end = getCut(joined, "end");
+  // On a very short wall the two cuts can cross.
+  const footprint: FloorWall["footprint"] = [
+    getAxisPoint(axis, start.left, 0),
+    getAxisPoint(axis, start.right, thicknessM),
+    getAxisPoint(axis, Math.max(end.right, start.right + MIN_FACE_LENGTH_M), thicknessM),
+    getAxisPoint(axis, Math.max(end.left, start.left + MIN_FACE_LENGTH_M), 0),
+  ];
+  return {
+    id,
+    start: axis.start,
+    end: axis.end,
+    thicknessM,
+    isThicknessAssumed,
+    heightM,
+    footprint,
+    roomIds,
+    openings,
+  };
+}
+
+/** Gives each wall a footprint that meets its neighbors without a gap. */
+export function joinWalls(walls: readonly MergedWall[]): FloorWall[] {
+  const joinedWalls = walls.map((wall): JoinedWall => ({ wall, start: null, end: null }));
+  const neighbors = findNeighbors(joinedWalls, ({ wall }) =>
+    getAxisBounds(wall.axis, wall.thicknessM + MAX_GAP_M / 2),
+  );
+  joinedWalls.forEach((joined, index) => {
+    for (const side of SIDES) {
+      if (!joined[side]) joinEnd({ joined, side }, neighbors[index]);
+    }
+  });
+  return joinedWalls.map(createFloorWall);
+}
