@@ -1,0 +1,130 @@
+CREATE TABLE `buildings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`address_label` text,
+	`type` text NOT NULL,
+	`year_built` integer,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`building_id` text NOT NULL,
+	`floor_id` text,
+	`category` text NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`valid_until` text,
+	`amount_minor` integer,
+	`currency` text,
+	`file_path` text NOT NULL,
+	`mime_type` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`floor_id`) REFERENCES `floors`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "documents_amount_has_currency" CHECK(amount_minor is null or currency is not null)
+);
+--> statement-breakpoint
+CREATE INDEX `documents_building_date` ON `documents` (`building_id`,`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `documents_floor` ON `documents` (`floor_id`);--> statement-breakpoint
+CREATE TABLE `floors` (
+	`id` text PRIMARY KEY NOT NULL,
+	`building_id` text NOT NULL,
+	`level` integer NOT NULL,
+	`label` text NOT NULL,
+	`placement` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "floors_level_range" CHECK(level between -1 and 5)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `floors_building_level` ON `floors` (`building_id`,`level`);--> statement-breakpoint
+CREATE TABLE `notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`floor_id` text NOT NULL,
+	`room_id` text,
+	`scan_session_id` text,
+	`text` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`floor_id`) REFERENCES `floors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`room_id`) REFERENCES `rooms`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "notes_text_length" CHECK(length(text) <= 5000)
+);
+--> statement-breakpoint
+CREATE INDEX `notes_floor` ON `notes` (`floor_id`);--> statement-breakpoint
+CREATE INDEX `notes_room` ON `notes` (`room_id`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`building_id` text NOT NULL,
+	`floor_id` text,
+	`room_id` text,
+	`scan_session_id` text,
+	`path` text NOT NULL,
+	`caption` text,
+	`taken_at` text NOT NULL,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`floor_id`) REFERENCES `floors`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`room_id`) REFERENCES `rooms`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `photos_building` ON `photos` (`building_id`,`taken_at`);--> statement-breakpoint
+CREATE INDEX `photos_floor` ON `photos` (`floor_id`);--> statement-breakpoint
+CREATE INDEX `photos_room` ON `photos` (`room_id`);--> statement-breakpoint
+CREATE TABLE `rooms` (
+	`id` text PRIMARY KEY NOT NULL,
+	`floor_id` text NOT NULL,
+	`name` text NOT NULL,
+	`room_type` text NOT NULL,
+	`capture_method` text NOT NULL,
+	`height_m` real NOT NULL,
+	`area_m2` real NOT NULL,
+	`is_estimate` integer DEFAULT false NOT NULL,
+	`outline` text NOT NULL,
+	`walls` text NOT NULL,
+	`openings` text NOT NULL,
+	`furniture` text NOT NULL,
+	`placement` text NOT NULL,
+	`model_path` text,
+	`raw_capture_path` text,
+	`scanned_at` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`floor_id`) REFERENCES `floors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `rooms_floor` ON `rooms` (`floor_id`);--> statement-breakpoint
+CREATE TABLE `event_documents` (
+	`event_id` text NOT NULL,
+	`document_id` text NOT NULL,
+	PRIMARY KEY(`event_id`, `document_id`),
+	FOREIGN KEY (`event_id`) REFERENCES `timeline_events`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `event_documents_document` ON `event_documents` (`document_id`);--> statement-breakpoint
+CREATE TABLE `event_photos` (
+	`event_id` text NOT NULL,
+	`photo_id` text NOT NULL,
+	PRIMARY KEY(`event_id`, `photo_id`),
+	FOREIGN KEY (`event_id`) REFERENCES `timeline_events`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `event_photos_photo` ON `event_photos` (`photo_id`);--> statement-breakpoint
+CREATE TABLE `timeline_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`building_id` text NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`category` text NOT NULL,
+	`cost_minor` integer,
+	`currency` text,
+	`description` text DEFAULT '' NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "timeline_events_cost_has_currency" CHECK(cost_minor is null or currency is not null)
+);
+--> statement-breakpoint
+CREATE INDEX `timeline_events_date` ON `timeline_events` (`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `timeline_events_building_date` ON `timeline_events` (`building_id`,`date`,`created_at`);
