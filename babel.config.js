@@ -6,6 +6,5 @@ module.exports = (api) => {
       ["babel-preset-expo", { jsxImportSource: "nativewind", unstable_transformImportMeta: true }],
       "nativewind/babel",
     ],
-    plugins: [["inline-import", { extensions: [".sql"] }]],
   };
 };

@@ -68,6 +68,17 @@ export const fontFamilies = {
   black: "Inter_900Black",
 };
 
+/** Each key is a class, such as text-title. */
+export const fontSizes = {
+  title: ["36px", { lineHeight: "42px", letterSpacing: "-1.1px" }],
+  "title-compact": ["28px", { lineHeight: "34px", letterSpacing: "-0.8px" }],
+  heading: ["20px", { lineHeight: "26px", letterSpacing: "-0.4px" }],
+  body: ["16px", { lineHeight: "22px" }],
+  secondary: ["14px", { lineHeight: "20px" }],
+  caption: ["12px", { lineHeight: "16px" }],
+  label: ["11px", { lineHeight: "16px", letterSpacing: "1.1px" }],
+};
+
 /** Sizes in points. */
 export const layoutSizes = {
   gutter: 20,

@@ -1,0 +1,22 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { Stack } from "expo-router";
+import AppProviders from "@/components/shell/app-providers";
+import { useSettings } from "@/hooks/use-settings";
+
+export default function AppNavigator() {
+  const { appearance, language } = useSettings();
+  return (
+    <AppProviders appearance={appearance} language={language}>
+      <BottomSheetModalProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(details)" options={{ animation: "slide_from_right" }} />
+          <Stack.Screen
+            name="(modals)"
+            options={{ animation: "slide_from_bottom", gestureEnabled: false }}
+          />
+        </Stack>
+      </BottomSheetModalProvider>
+    </AppProviders>
+  );
+}

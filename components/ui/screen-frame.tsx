@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FloatingButton, type IconAction } from "@/components/ui/icon-button";
+import { NavigationBar, type ScreenHeaderProps } from "@/components/ui/screen-header";
+import { layoutSizes } from "@/constants/tokens";
+
+export interface ScreenFrameProps extends Pick<ScreenHeaderProps, "navigation" | "actions"> {
+  /** The bar of main actions at the bottom. It stays above the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: IconAction;
+}
+
+/** Returns the padding that keeps the end of the content clear of the floating button and the home bar. */
+export function useContentBottomPadding({
+  navigation,
+  footer,
+  floatingAction,
+}: ScreenFrameProps): number {
+  const insets = useSafeAreaInsets();
+  const clearance = floatingAction ? layoutSizes.floatingButtonClearance : layoutSizes.gutter;
+  return clearance + (navigation && !footer ? insets.bottom : 0);
+}
+
+/** Safe areas, the centered column on tablets, the navigation bar, footer and floating button. */
+export function ScreenFrame({
+  navigation,
+  actions,
+  footer,
+  floatingAction,
+  onFooterHeightChange,
+  children,
+}: PropsWithChildren<ScreenFrameProps & { onFooterHeightChange?: (height: number) => void }>) {
+  const insets = useSafeAreaInsets();
+  // On a tab, the tab bar covers the bottom inset.
+  const bottomInset = navigation ? insets.bottom : 0;
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <View className="w-full flex-1 self-center" style={{ maxWidth: layoutSizes.maxContentWidth }}>
+        <NavigationBar navigation={navigation} actions={actions} />
+        <View className="flex-1">{children}</View>
+        {floatingAction && (
+          <View
+            className="absolute right-0 h-24 w-24"
+            style={{ bottom: bottomInset, pointerEvents: "box-none" }}
+          >
+            <FloatingButton {...floatingAction} />
+          </View>
+        )}
+        {footer && (
+          <KeyboardStickyView offset={{ opened: bottomInset }}>
+            <View
+              className="gap-3 border-t border-border bg-background px-5 pt-3.5"
+              style={{ paddingBottom: bottomInset + 12 }}
+              onLayout={({ nativeEvent }) => onFooterHeightChange?.(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        )}
+      </View>
+    </View>
+  );
+}

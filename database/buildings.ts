@@ -1,0 +1,52 @@
+import { countDistinct, eq, getTableColumns, sql } from "drizzle-orm";
+import { areaTotalColumns, type AreaTotals } from "@/database/area-totals";
+import type { Database } from "@/database/database";
+import { buildings, type Building, type NewBuilding } from "@/database/schema/buildings";
+import { floors } from "@/database/schema/floors";
+import { rooms } from "@/database/schema/rooms";
+import type { BuildingInput } from "@/domain/buildings";
+
+export interface BuildingSummary extends Building, AreaTotals {
+  floorCount: number;
+}
+
+export function createBuilding(database: Database, building: NewBuilding): Building {
+  return database.insert(buildings).values(building).returning().get();
+}
+
+export function updateBuilding(database: Database, buildingId: string, input: BuildingInput): void {
+  database.update(buildings).set(input).where(eq(buildings.id, buildingId)).run();
+}
+
+export function deleteBuildingRow(database: Database, buildingId: string): void {
+  database.delete(buildings).where(eq(buildings.id, buildingId)).run();
+}
+
+export function findBuilding(database: Database, buildingId: string): Building | undefined {
+  return database.select().from(buildings).where(eq(buildings.id, buildingId)).get();
+}
+
+const CREATION_ORDER = [buildings.createdAt, sql`${buildings}.rowid`];
+
+export function listBuildings(database: Database): Building[] {
+  return database
+    .select()
+    .from(buildings)
+    .orderBy(...CREATION_ORDER)
+    .all();
+}
+
+export function listBuildingSummaries(database: Database): BuildingSummary[] {
+  return database
+    .select({
+      ...getTableColumns(buildings),
+      ...areaTotalColumns,
+      floorCount: countDistinct(floors.id),
+    })
+    .from(buildings)
+    .leftJoin(floors, eq(floors.buildingId, buildings.id))
+    .leftJoin(rooms, eq(rooms.floorId, floors.id))
+    .groupBy(buildings.id)
+    .orderBy(...CREATION_ORDER)
+    .all();
+}

@@ -1,0 +1,11 @@
+import { findBuilding } from "@/database/buildings";
+import type { Services } from "@/services/services";
+import { addDemoBuildings } from "./buildings";
+import { DEMO_IDS } from "./ids";
+
+/** Adds the demo portfolio, unless one of its buildings is already there. */
+export async function loadDemoData(services: Services): Promise<void> {
+  if ([DEMO_IDS.lakeHouse, DEMO_IDS.cityFlat].some((id) => findBuilding(services.database, id)))
+    return;
+  await addDemoBuildings(services);
+}

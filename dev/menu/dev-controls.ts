@@ -1,0 +1,13 @@
+import { loadDemoData } from "@/dev/demo";
+import type { Simulation } from "@/dev/fakes/environment";
+import type { DeviceServices } from "@/services/device/device-services";
+import { openServices } from "@/services/services";
+
+export interface DevControls {
+  simulation: Simulation;
+  loadDemoData(): Promise<void>;
+}
+
+export function createDevControls(device: DeviceServices, simulation: Simulation): DevControls {
+  return { simulation, loadDemoData: async () => loadDemoData(await openServices(device)) };
+}

@@ -1,0 +1,27 @@
+export default {
+  floorArea: "Bodenfläche",
+  scan: "Raum scannen",
+  draw: "Zeichnen",
+  drawRoom: "Raum zeichnen",
+  arrange: "Anordnen",
+  export: "Exportieren",
+  view3d: "3D-Ansicht",
+  rename: "Etage umbenennen",
+  name: "Name",
+  delete: "Etage löschen",
+  empty: {
+    title: "Noch keine Räume",
+    message: "Scannen oder zeichnen Sie einen Raum, dann erscheint hier der Grundriss.",
+    messageWithoutLidar: "Zeichnen Sie einen Raum, dann erscheint hier der Grundriss.",
+  },
+  noLidar: {
+    title: "Zum Scannen ist ein Gerät mit LiDAR nötig",
+    message: "Sie können Räume nach eigenen Maßen zeichnen oder einen Scan importieren.",
+  },
+  plan: {
+    label: "Grundriss: {{name}}",
+    zoomIn: "Vergrößern",
+    zoomOut: "Verkleinern",
+    fit: "Ganzen Grundriss zeigen",
+  },
+};

@@ -1,0 +1,22 @@
+import type en from "@/locales/en/inputs";
+
+export default {
+  titleRequired: "Geben Sie einen Titel ein.",
+  choose: "Auswählen",
+  chooseDate: "Datum wählen",
+  clear: "{{label}} leeren",
+  currency: "Währung",
+  selectedCount: "{{count}} ausgewählt",
+  selectedOfMax: "{{count}} von {{maxCount}} ausgewählt",
+  amountErrors: {
+    notANumber: "Das ist keine Zahl. Geben Sie einen Betrag wie {{example}} ein.",
+    misplacedSeparator:
+      "Ein Punkt, Komma oder Leerzeichen steht falsch. Schreiben Sie z. B. {{example}}.",
+    ambiguousSeparator:
+      "{{currency}} hat keine drei Nachkommastellen. Tausender schreiben Sie so: {{example}}.",
+    tooManyDecimals: "Zu viele Nachkommastellen für {{currency}}. Schreiben Sie z. B. {{example}}.",
+    tooLarge: "Dieser Betrag ist zu groß.",
+    currencyMismatch:
+      "Dieses Feld ist auf {{currency}} eingestellt. Stellen Sie die Währung um oder geben Sie nur die Zahl ein.",
+  },
+} satisfies typeof en;

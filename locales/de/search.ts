@@ -1,0 +1,27 @@
+import type en from "@/locales/en/search";
+
+export default {
+  title: "Suche",
+  placeholder: "Rechnung Heizung, Küche …",
+  resultCount_one: "{{count}} Treffer",
+  resultCount_other: "{{count}} Treffer",
+  showAll: "Alle {{count}} anzeigen",
+  showFewer: "Weniger anzeigen",
+  kinds: {
+    building: "Gebäude",
+    room: "Räume",
+    document: "Dokumente",
+    event: "Ereignisse",
+    note: "Notizen",
+    photo: "Fotos",
+  },
+  start: {
+    title: "Alles wiederfinden",
+    message:
+      "Durchsuchen Sie Gebäude, Räume, Dokumente, Ereignisse, Notizen und Bildunterschriften.",
+  },
+  noMatches: {
+    title: "Nichts gefunden",
+    message: "Prüfen Sie die Schreibweise oder suchen Sie mit weniger Wörtern.",
+  },
+} satisfies typeof en;

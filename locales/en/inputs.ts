@@ -1,0 +1,19 @@
+export default {
+  titleRequired: "Enter a title.",
+  choose: "Choose",
+  chooseDate: "Choose a date",
+  clear: "Clear {{label}}",
+  currency: "Currency",
+  selectedCount: "{{count}} selected",
+  selectedOfMax: "{{count}} of {{maxCount}} selected",
+  amountErrors: {
+    notANumber: "This isn’t a number. Enter an amount such as {{example}}.",
+    misplacedSeparator: "A point, comma or space is out of place. Write it like {{example}}.",
+    ambiguousSeparator:
+      "{{currency}} doesn’t have three decimal places. For thousands, write it like {{example}}.",
+    tooManyDecimals: "Too many decimal places for {{currency}}. Write it like {{example}}.",
+    tooLarge: "This amount is too large.",
+    currencyMismatch:
+      "This field is in {{currency}}. Change its currency, or remove the one you typed.",
+  },
+};

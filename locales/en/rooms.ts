@@ -1,0 +1,32 @@
+export default {
+  defaultName: "Room {{number}}",
+  types: {
+    living: "Living room",
+    dining: "Dining room",
+    kitchen: "Kitchen",
+    bedroom: "Bedroom",
+    bathroom: "Bathroom",
+    hallway: "Hallway",
+    office: "Office",
+    storage: "Storage",
+    other: "Other",
+  },
+  methods: { scanned: "Scanned", corrected: "Corrected", drawn: "Drawn" },
+  height: "{{height}} high",
+  edit: "Edit room",
+  delete: "Delete room",
+  deleteMessage: "Its notes and photos stay on this floor. This can’t be undone.",
+  form: { name: "Name", type: "Room type", save: "Save room" },
+  detail: {
+    floorArea: "Floor area",
+    height: "Ceiling height",
+    perimeter: "Perimeter",
+    doors: "Doors",
+    windows: "Windows",
+    estimateTitle: "This area is an estimate",
+    estimateMessage:
+      "Some walls were missing from the scan. For an exact area, scan or draw the room again.",
+    correct: "Correct",
+    shareModel: "Share the scan as USDZ",
+  },
+};

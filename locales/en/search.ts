@@ -1,0 +1,21 @@
+export default {
+  title: "Search",
+  placeholder: "Boiler invoice, kitchen…",
+  resultCount_one: "{{count}} result",
+  resultCount_other: "{{count}} results",
+  showAll: "Show all {{count}}",
+  showFewer: "Show fewer",
+  kinds: {
+    building: "Buildings",
+    room: "Rooms",
+    document: "Documents",
+    event: "Events",
+    note: "Notes",
+    photo: "Photos",
+  },
+  start: {
+    title: "Find anything",
+    message: "Search buildings, rooms, documents, events, notes and photo captions.",
+  },
+  noMatches: { title: "Nothing found", message: "Check the spelling, or try fewer words." },
+};

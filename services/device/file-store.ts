@@ -1,0 +1,46 @@
+export interface FileEntry {
+  /** Relative to the listed directory, with "/" as separator and without percent-encoding. */
+  path: string;
+  sizeBytes: number;
+}
+
+/**
+ * Files by absolute, percent-encoded URI; build URIs with joinUri. write, copy and move create
+ * missing parent directories and replace an existing target.
+ */
+export interface FileStore {
+  documentDirectory: string;
+  /** The system may empty this directory while the app is not running. */
+  cacheDirectory: string;
+  /** True for a file, false for a directory. */
+  exists(uri: string): boolean;
+  getSize(uri: string): number;
+  readText(uri: string): Promise<string>;
+  readBytes(uri: string): Promise<Uint8Array>;
+  readBase64(uri: string): Promise<string>;
+  /** Returns at most the first byteCount bytes. */
+  readHeader(uri: string, byteCount: number): Uint8Array;
+  write(uri: string, content: string | Uint8Array): void;
+  copy(sourceUri: string, targetUri: string): void;
+  move(sourceUri: string, targetUri: string): void;
+  /** Removes a file, or a directory with its content. Does nothing if uri does not exist. */
+  remove(uri: string): void;
+  /** Lists files recursively. A missing directory has none. */
+  listFiles(directoryUri: string): FileEntry[];
+  getFreeBytes(): number;
+  /** Returns the MD5 digest in hexadecimal, without loading the file into JavaScript memory. */
+  computeChecksum(uri: string): string;
+  /** Returns a URI that an image view can load. */
+  getDisplayUri(uri: string): string;
+}
+
+/** Appends an unencoded relative path to directoryUri. */
+export function joinUri(directoryUri: string, relativePath: string): string {
+  const encodedPath = relativePath.split("/").map(encodeURIComponent).join("/");
+  return `${directoryUri.replace(/\/$/, "")}/${encodedPath}`;
+}
+
+/** Converts a file URI to the decoded path that some native libraries require. */
+export function toFilePath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ""));
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = "save" | "snap" | "delete";
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}
