@@ -1,0 +1,77 @@
+import type { Point } from "@/domain/geometry/types";
+
+/** An orthographic camera that orbits the model's center. Angles are radians. */
+export interface Camera {
+  /** 0 looks along the plan's y axis; greater values move the camera counter-clockwise. */
+  azimuth: number;
+  /** The angle above the horizon. */
+  elevation: number;
+  /** 1 fits the model into the viewport. */
+  zoom: number;
+  /** The model's displacement from the viewport's center, in points. */
+  offsetX: number;
+  offsetY: number;
+}
+
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
+export const DEFAULT_CAMERA: Camera = {
+  azimuth: 0.72,
+  elevation: 0.72,
+  zoom: 1,
+  offsetX: 0,
+  offsetY: 0,
+};
+
+const MIN_ELEVATION = 0.15;
+const MAX_ELEVATION = Math.PI / 2;
+const MIN_ZOOM = 0.6;
+export const MAX_ZOOM = 8;
+
+function clampValue(value: number, minimum: number, maximum: number): number {
+  "worklet";
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** The camera stays above the floor, which the draw order requires. */
+export function orbitCamera(camera: Camera, azimuthDelta: number, elevationDelta: number): Camera {
+  "worklet";
+  const turn = camera.azimuth + azimuthDelta - DEFAULT_CAMERA.azimuth;
+  return {
+    ...camera,
+    // Within half a turn of the default, so that an animated reset takes the shorter direction.
+    azimuth: DEFAULT_CAMERA.azimuth + Math.atan2(Math.sin(turn), Math.cos(turn)),
+    elevation: clampValue(camera.elevation + elevationDelta, MIN_ELEVATION, MAX_ELEVATION),
+  };
+}
+
+/** Limits the offset so that the model cannot leave the viewport. */
+export function panCamera(camera: Camera, delta: Point, viewport: Viewport): Camera {
+  "worklet";
+  const maxOffset = (camera.zoom * Math.min(viewport.width, viewport.height)) / 2;
+  return {
+    ...camera,
+    offsetX: clampValue(camera.offsetX + delta.x, -maxOffset, maxOffset),
+    offsetY: clampValue(camera.offsetY + delta.y, -maxOffset, maxOffset),
+  };
+}
+
+/** Keeps the model's point under `focalPoint`, in viewport coordinates, where it is. */
+export function zoomCamera(
+  camera: Camera,
+  factor: number,
+  focalPoint: Point,
+  viewport: Viewport,
+): Camera {
+  "worklet";
+  const zoom = clampValue(camera.zoom * factor, MIN_ZOOM, MAX_ZOOM);
+  const growth = zoom / camera.zoom - 1;
+  const delta = {
+    x: growth * (viewport.width / 2 + camera.offsetX - focalPoint.x),
+    y: growth * (viewport.height / 2 + camera.offsetY - focalPoint.y),
+  };
+  return panCamera({ ...camera, zoom }, delta, viewport);
+}
