@@ -1,4 +1,6 @@
+import { computeArea } from "@/domain/geometry/polygons";
 import type { RoomGeometry, RoomPlacement } from "@/domain/geometry/types";
+import { roundArea } from "@/domain/units";
 
 export const ROOM_TYPES = [
   "living",
@@ -26,4 +28,10 @@ export interface RoomRecord extends RoomGeometry {
   areaM2: number;
   /** True if the user kept a scan with low wall coverage. */
   isEstimate: boolean;
+}
+
+/** Returns the geometry fields of a stored room, with the area that belongs to them. */
+export function measureGeometry(geometry: RoomGeometry): RoomGeometry & { areaM2: number } {
+  const { outline, walls, openings, furniture, heightM } = geometry;
+  return { outline, walls, openings, furniture, heightM, areaM2: roundArea(computeArea(outline)) };
 }

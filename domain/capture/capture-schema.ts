@@ -25,6 +25,7 @@ const floorSchema = elementSchema.extend({
 const objectSchema = elementSchema.extend({ category: z.record(z.string(), z.unknown()) });
 
 export const capturedRoomSchema = z.object({
+  story: z.number().default(0),
   walls: z.array(elementSchema),
   doors: z.array(elementSchema).default([]),
   windows: z.array(elementSchema).default([]),

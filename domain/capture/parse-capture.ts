@@ -5,7 +5,6 @@ import { readRoomGeometry, readRoomType } from "@/domain/capture/read-room";
 import { assessScanQuality } from "@/domain/capture/scan-quality";
 import { CaptureError, type ParsedCapture, type ParsedRoom } from "@/domain/capture/types";
 
-export const MAX_CAPTURE_MEGABYTES = 50;
 export const MAX_CAPTURE_ELEMENTS = 5000;
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
@@ -52,6 +51,7 @@ function parseRoom(document: RoomDocument, rawJson: string): ParsedRoom {
     roomType: readRoomType(room),
     quality: assessScanQuality(geometry),
     floorIdentifier: room.floors[0]?.identifier ?? null,
+    story: room.story,
     rawJson,
   };
 }

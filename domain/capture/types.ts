@@ -12,6 +12,8 @@ export interface ParsedRoom {
   quality: ScanQuality;
   /** floors[0].identifier, which a room keeps when it is merged into a structure. */
   floorIdentifier: string | null;
+  /** RoomPlan's story index, relative to the start of the AR session. */
+  story: number;
   /** A CapturedRoom document: the input unchanged, or this room's entry of a structure. */
   rawJson: string;
 }
@@ -23,7 +25,7 @@ export interface ParsedCapture {
 }
 
 export type CaptureErrorReason =
-  "fileTooLarge" | "tooManyElements" | "invalidJson" | "notCapture" | "invalidElement";
+  "tooManyElements" | "invalidJson" | "notCapture" | "invalidElement";
 
 export class CaptureError extends Error {
   constructor(
