@@ -1,3 +1,9 @@
+export interface ExportScope {
+  buildingId: string;
+  /** null selects the whole building. */
+  floorId: string | null;
+}
+
 export const EXPORT_FORMATS = ["pdf", "dxf", "ifc", "usdz", "json", "zip"] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export type SingleFileFormat = Exclude<ExportFormat, "zip">;
@@ -31,16 +37,17 @@ export function listAvailableFormats(roomCount: number): readonly ExportFormat[]
   return roomCount > 0 ? EXPORT_FORMATS : FORMATS_WITHOUT_GEOMETRY;
 }
 
-/** Returns the sections that apply. The timeline belongs to the building, not to a floor. */
-export function listAvailableSections(
-  format: ExportFormat,
-  floorId: string | null,
-): ExportSection[] {
-  if (format !== "zip" && !FORMATS_WITHOUT_GEOMETRY.includes(format)) return [];
+export function hasSelectableSections(format: ExportFormat): boolean {
+  return format === "zip" || FORMATS_WITHOUT_GEOMETRY.includes(format);
+}
+
+/** The timeline belongs to the building, so the export of a floor does not offer it. */
+export function listScopeSections({ floorId }: ExportScope): ExportSection[] {
   return EXPORT_SECTIONS.filter((section) => section !== "timeline" || floorId === null);
 }
 
-export function listArchivedFormats(sections: readonly ExportSection[]): SingleFileFormat[] {
-  if (!sections.includes("plans")) return FORMATS_WITHOUT_GEOMETRY;
-  return EXPORT_FORMATS.filter((format) => format !== "zip");
+export function listArchivedFormats(hasGeometry: boolean): SingleFileFormat[] {
+  return hasGeometry
+    ? EXPORT_FORMATS.filter((format) => format !== "zip")
+    : FORMATS_WITHOUT_GEOMETRY;
 }

@@ -37,7 +37,7 @@ html {
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: none;
 }
-p { white-space: pre; }
+p { white-space: nowrap; }
 img, svg { display: block; }
 .page {
   position: relative;

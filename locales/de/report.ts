@@ -1,1 +1,32 @@
-export default {};
+import type en from "@/locales/en/report";
+
+export default {
+  title: "Objektbericht",
+  areaDisclaimer: "Zwischen den Wänden gemessen. Keine Wohnfläche nach WoFlV oder ANSI Z765.",
+  floorArea: "Bodenfläche",
+  floor: "Etage",
+  floors: "Etagen",
+  room: "Raum",
+  rooms: "Räume",
+  roomNumber: "Nr.",
+  built: "Baujahr",
+  method: "Erfassung",
+  methods: { scanned: "Scan vom {{date}}", corrected: "Scan, korrigiert", drawn: "Gezeichnet" },
+  height: "Höhe",
+  floorPhotos: "Fotos · {{floorLabel}}",
+  floorNotes: "Notizen · {{floorLabel}}",
+  buildingPhotos: "Fotos zum Gebäude",
+  timeline: "Chronik",
+  documents: "Dokumente",
+  date: "Datum",
+  entry: "Titel",
+  category: "Kategorie",
+  amount: "Betrag",
+  validUntil: "Gültig bis {{date}}",
+  costs: "Summen",
+  currency: "Währung",
+  timelineTotal: "Laut Chronik",
+  documentTotal: "Laut Dokumenten",
+  totalsRemark:
+    "Rechnung und Chronikeintrag können dieselbe Ausgabe betreffen. Die Spalten werden daher nicht addiert.",
+} satisfies typeof en;

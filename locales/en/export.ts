@@ -1,1 +1,37 @@
-export default {};
+export default {
+  title: "Export",
+  scope: "What to export",
+  wholeBuilding: "Whole building",
+  format: "Format",
+  formats: {
+    pdf: { title: "PDF report", hint: "To read and print" },
+    dxf: { title: "DXF", hint: "2D plan for CAD" },
+    ifc: { title: "IFC", hint: "Model for BIM" },
+    usdz: { title: "USDZ", hint: "3D and AR" },
+    json: { title: "JSON", hint: "All the data" },
+    zip: { title: "ZIP of all", hint: "Every format" },
+  },
+  needsRooms: "DXF, IFC, USDZ and ZIP need at least one room. Scan, draw or import one first.",
+  include: "Include",
+  private: "Private",
+  sections: {
+    plans: "Floor plans and rooms",
+    photos: "Photos",
+    notes: "Notes",
+    timeline: "Timeline",
+    documents: "Document index",
+    costs: "Amounts and totals",
+  },
+  start: "Export {{formatName}}",
+  steps: {
+    pdf: "Creating the PDF report",
+    dxf: "Writing the DXF plan",
+    ifc: "Writing the IFC model",
+    usdz: "Writing the USDZ model",
+    json: "Writing the JSON data",
+    zip: "Packing the ZIP",
+  },
+  progress: { preparing: "Preparing", step: "{{stepNumber}} of {{stepCount}}" },
+  estimateRemark: "Areas marked ≈ are estimates from an incomplete scan.",
+  assumedThicknessRemark: "Wall and slab thicknesses are assumed, not measured.",
+};

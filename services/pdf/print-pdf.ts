@@ -13,3 +13,16 @@ export async function printPdf(services: Services, document: PdfDocument): Promi
   assertFreeSpace(fileStore, html.length);
   return pdfRenderer.printToFile(html, pageSize);
 }
+
+export async function writePdfFile(
+  services: Services,
+  document: PdfDocument,
+  targetUri: string,
+): Promise<void> {
+  const printedUri = await printPdf(services, document);
+  try {
+    services.fileStore.move(printedUri, targetUri);
+  } finally {
+    services.fileStore.remove(printedUri);
+  }
+}

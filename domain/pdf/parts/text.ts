@@ -28,7 +28,7 @@ export function createTitle({ eyebrow, title, figure }: TitleOptions): PdfPart {
       <div>${renderLines(lines)}</div>
       <div class="text-right">${figure ? renderLines(layoutFigure(figure, width)) : null}</div>
     </header>`;
-    return [{ content, height: sumHeights(lines), marginTop: 22, keepWithNext: true }];
+    return [{ content, height: sumHeights(lines), marginTop: 44, keepWithNext: true }];
   };
 }
 

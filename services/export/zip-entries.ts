@@ -1,0 +1,36 @@
+import JSZip from "jszip";
+
+export interface ZipEntry {
+  fileName: string;
+  content: Uint8Array;
+}
+
+/** JSZip emits chunks of 16 kB. */
+const CHUNKS_PER_YIELD = 4;
+
+/** Compresses entries, and pauses for onProgress at short intervals. Its rejection cancels. */
+export function zipEntries(
+  entries: ZipEntry[],
+  onProgress: (fraction: number) => Promise<void>,
+): Promise<Uint8Array> {
+  const zip = new JSZip();
+  for (const { fileName, content } of entries) zip.file(fileName, content);
+  // generateAsync cannot pause, and its setImmediate is a microtask in React Native.
+  const stream = zip.generateInternalStream({
+    type: "uint8array",
+    compression: "DEFLATE",
+    compressionOptions: { level: 1 },
+    streamFiles: true,
+  });
+  return new Promise((resolve, reject) => {
+    let chunkCount = 0;
+    stream
+      .accumulate(({ percent }) => {
+        chunkCount += 1;
+        if (chunkCount % CHUNKS_PER_YIELD !== 0) return;
+        stream.pause();
+        onProgress(percent / 100).then(() => stream.resume(), reject);
+      })
+      .then(resolve, reject);
+  });
+}
