@@ -1,45 +1,98 @@
 import { createBuilding } from "@/database/buildings";
 import { createFloor } from "@/database/floors";
+import { createId } from "@/database/ids";
+import type { Floor, NewFloor } from "@/database/schema/floors";
+import { type NewRoom, rooms } from "@/database/schema/rooms";
+import { IDENTITY_PLACEMENT } from "@/domain/geometry/placements";
+import { computeArea } from "@/domain/geometry/polygons";
+import { roundArea } from "@/domain/units";
 import type { Services } from "@/services/services";
+import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
+import { CITY_FLAT_LAYOUT } from "./city-flat-layout";
+import { type FloorLayout, type RoomLayout, captureRoomLayout } from "./floor-layout";
 import { DEMO_IDS } from "./ids";
+import { BASEMENT_LAYOUT, GROUND_LAYOUT, UPPER_LAYOUT } from "./lake-house-layouts";
 
-export async function addDemoBuildings({ database }: Services): Promise<void> {
-  createBuilding(database, {
+function addDemoRoom(
+  services: Services,
+  floor: Floor,
+  layout: FloorLayout,
+  room: RoomLayout,
+): void {
+  const { id = createId(), name, roomType, captureMethod } = room;
+  const { geometry, rawJson } = captureRoomLayout(layout, room);
+  const path = buildFilePath(floor.buildingId, "captures", `${id}.json`);
+  const hasScan = captureMethod !== "drawn";
+  const row: NewRoom = {
+    ...geometry,
+    id,
+    floorId: floor.id,
+    name,
+    roomType,
+    captureMethod,
+    areaM2: roundArea(computeArea(geometry.outline)),
+    placement: IDENTITY_PLACEMENT,
+    rawCapturePath: hasScan ? path : null,
+    scannedAt: hasScan ? floor.createdAt : null,
+  };
+  storeFiles(services, hasScan ? [{ path, content: rawJson }] : [], (transaction) =>
+    transaction.insert(rooms).values(row).run(),
+  );
+}
+
+function addDemoFloor(services: Services, layout: FloorLayout, values: NewFloor): void {
+  const floor = createFloor(services.database, values);
+  for (const room of layout.rooms) addDemoRoom(services, floor, layout, room);
+}
+
+function addLakeHouse(services: Services): void {
+  const { id: buildingId } = createBuilding(services.database, {
     id: DEMO_IDS.lakeHouse,
     name: "Lake House",
     addressLabel: "Seeweg 4, Starnberg",
     type: "house",
     yearBuilt: 1974,
   });
-  createBuilding(database, {
+  // The basement covers only the north of the house, so automatic centering would misplace it.
+  addDemoFloor(services, BASEMENT_LAYOUT, {
+    id: DEMO_IDS.lakeHouseBasement,
+    buildingId,
+    level: -1,
+    label: "Basement",
+    placement: IDENTITY_PLACEMENT,
+  });
+  addDemoFloor(services, GROUND_LAYOUT, {
+    id: DEMO_IDS.lakeHouseGround,
+    buildingId,
+    level: 0,
+    label: "Ground",
+    placement: IDENTITY_PLACEMENT,
+  });
+  addDemoFloor(services, UPPER_LAYOUT, {
+    id: DEMO_IDS.lakeHouseUpper,
+    buildingId,
+    level: 1,
+    label: "Floor 1",
+  });
+}
+
+function addCityFlat(services: Services): void {
+  const { id: buildingId } = createBuilding(services.database, {
     id: DEMO_IDS.cityFlat,
     name: "City Flat",
     addressLabel: "Lindenstraße 12, München",
     type: "apartment",
     yearBuilt: 1998,
   });
-  createFloor(database, {
-    id: DEMO_IDS.lakeHouseBasement,
-    buildingId: DEMO_IDS.lakeHouse,
-    level: -1,
-    label: "Basement",
-  });
-  createFloor(database, {
-    id: DEMO_IDS.lakeHouseGround,
-    buildingId: DEMO_IDS.lakeHouse,
-    level: 0,
-    label: "Ground",
-  });
-  createFloor(database, {
-    id: DEMO_IDS.lakeHouseUpper,
-    buildingId: DEMO_IDS.lakeHouse,
-    level: 1,
-    label: "Floor 1",
-  });
-  createFloor(database, {
+  addDemoFloor(services, CITY_FLAT_LAYOUT, {
     id: DEMO_IDS.cityFlatFloor,
-    buildingId: DEMO_IDS.cityFlat,
+    buildingId,
     level: 2,
     label: "Floor 2",
   });
+}
+
+export async function addDemoBuildings(services: Services): Promise<void> {
+  addLakeHouse(services);
+  addCityFlat(services);
 }
