@@ -43,3 +43,6 @@ export const TEXT_STYLES: Record<PlanText["layer"], { color: ColorName; isBold: 
   roomArea: { color: "muted", isBold: false },
   dimension: { color: "muted", isBold: false },
 };
+
+/** The distance from the center of Inter's capitals to their baseline. */
+export const BASELINE_OFFSET_EM = 0.36;

@@ -1,7 +1,7 @@
 import { colorsByScheme } from "@/constants/tokens";
 import { buildPlanDrawing } from "@/domain/floor-plan/plan-drawing";
 import { buildPlanPaths, type PlanPath } from "@/domain/floor-plan/plan-paths";
-import { type PlanStroke, TEXT_STYLES } from "@/domain/floor-plan/plan-style";
+import { BASELINE_OFFSET_EM, type PlanStroke, TEXT_STYLES } from "@/domain/floor-plan/plan-style";
 import {
   convertPlanToView,
   createInsets,
@@ -19,8 +19,6 @@ const colors = colorsByScheme.light;
 
 const SCALE_BAR_SPACE = 26;
 const SCALE_BAR_HEIGHT = 4;
-/** The distance from the center of Inter's capitals to their baseline, in em. */
-const BASELINE_OFFSET = 0.36;
 
 export interface PlanSvgOptions extends ViewSize {
   padding?: number;
@@ -45,7 +43,7 @@ function renderText(text: PlanText, viewport: PlanViewport): string {
   const fontSize = text.fontSizeM * viewport.scale;
   const degrees = (-text.rotation * 180) / Math.PI;
   const transform = `translate(${x.toFixed(2)} ${y.toFixed(2)}) rotate(${degrees.toFixed(1)})`;
-  return `<text transform="${transform}" y="${(fontSize * BASELINE_OFFSET).toFixed(2)}" text-anchor="middle" font-size="${fontSize.toFixed(2)}" font-weight="${isBold ? 700 : 500}" fill="${colors[color]}">${html`${text.text}`.markup}</text>`;
+  return `<text transform="${transform}" y="${(fontSize * BASELINE_OFFSET_EM).toFixed(2)}" text-anchor="middle" font-size="${fontSize.toFixed(2)}" font-weight="${isBold ? 700 : 500}" fill="${colors[color]}">${html`${text.text}`.markup}</text>`;
 }
 
 function renderScaleBar({ width, segmentCount, label }: ScaleBar, x: number, y: number): string {

@@ -60,6 +60,7 @@ export interface Furniture {
   /** RoomPlan's object category, such as "sofa". */
   category: string;
   center: Point;
+  /** At 0, the front faces +y. */
   rotation: number;
   widthM: number;
   depthM: number;

@@ -1,3 +1,5 @@
+import type en from "@/locales/en/capture";
+
 export default {
   incomplete: "Scan unvollständig, bitte erneut versuchen",
   keepEstimate: "Als Schätzung behalten",
@@ -24,4 +26,4 @@ export default {
     invalidElement:
       "„{{name}}“ enthält fehlende oder ungültige Maße. Exportieren Sie den Scan erneut.",
   },
-};
+} satisfies typeof en;

@@ -1,3 +1,5 @@
+import type en from "@/locales/en/floors";
+
 export default {
   floorArea: "Bodenfläche",
   scan: "Raum scannen",
@@ -21,7 +23,7 @@ export default {
   plan: {
     label: "Grundriss: {{name}}",
     zoomIn: "Vergrößern",
-    zoomOut: "Verkleinern",
+    viewer: "3D",
     fit: "Ganzen Grundriss zeigen",
   },
-};
+} satisfies typeof en;

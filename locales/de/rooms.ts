@@ -1,3 +1,5 @@
+import type en from "@/locales/en/rooms";
+
 export default {
   defaultName: "Raum {{number}}",
   types: {
@@ -30,4 +32,4 @@ export default {
     correct: "Korrigieren",
     shareModel: "Scan als USDZ teilen",
   },
-};
+} satisfies typeof en;

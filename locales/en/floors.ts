@@ -21,7 +21,7 @@ export default {
   plan: {
     label: "Floor plan of {{name}}",
     zoomIn: "Zoom in",
-    zoomOut: "Zoom out",
+    viewer: "3D",
     fit: "Show the whole plan",
   },
 };
