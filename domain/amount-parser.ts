@@ -1,4 +1,5 @@
 import { type DecimalParseError, parseDecimalNumber } from "@/domain/decimal-number";
+import type { Language } from "@/domain/languages";
 import { CURRENCY_CODES, getCurrencyExponent, getCurrencySymbol } from "@/domain/money";
 
 export type AmountParseError = DecimalParseError | "currencyMismatch";
@@ -34,11 +35,7 @@ function listMatchingCurrencies(currencyToken: string): string[] {
 }
 
 /** Parses a typed or pasted amount into minor units of currency. */
-export function parseAmount(
-  text: string,
-  currency: string,
-  language: "en" | "de",
-): AmountParseResult {
+export function parseAmount(text: string, currency: string, language: Language): AmountParseResult {
   if (text.trim() === "") return { isValid: true, amountMinor: null };
 
   const currencyToken = CURRENCY_TOKEN_PATTERN.exec(text)?.[0];

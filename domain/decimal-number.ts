@@ -1,3 +1,5 @@
+import type { Language } from "@/domain/languages";
+
 /** One way to read typed digits: "1.234" is 1.234 or 1234. */
 export interface DecimalInterpretation {
   isNegative: boolean;
@@ -15,7 +17,7 @@ export type DecimalParseResult =
 
 type DecimalMark = "." | ",";
 
-const DECIMAL_MARKS: Record<"en" | "de", DecimalMark> = { en: ".", de: "," };
+const DECIMAL_MARKS: Record<Language, DecimalMark> = { en: ".", de: "," };
 const MAX_INTEGER_DIGIT_COUNT = 11;
 const NUMBER_PATTERN = /^[+-]?[.,]?\d[\d.,' ]*$/;
 /** Plain digits, groups of three, or Indian groups of two before the last three. */
@@ -85,7 +87,7 @@ export function scaleDecimalInterpretation(
 export function parseDecimalNumber(
   text: string,
   fractionDigitCount: number,
-  language: "en" | "de",
+  language: Language,
 ): DecimalParseResult {
   const interpretations = listDecimalInterpretations(text);
   const isAmbiguous = interpretations.length > 1;

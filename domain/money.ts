@@ -1,3 +1,5 @@
+import type { Language } from "@/domain/languages";
+
 export interface Money {
   amountMinor: number;
   currency: string;
@@ -49,7 +51,7 @@ export function getCurrencySymbol(currency: string): string {
 export function formatAmountDigits(
   amountMinor: number,
   currency: string,
-  language: "en" | "de",
+  language: Language,
 ): string {
   const [groupMark, decimalMark] = language === "de" ? [".", ","] : [",", "."];
   const exponent = getCurrencyExponent(currency);
@@ -61,10 +63,21 @@ export function formatAmountDigits(
 }
 
 /** Formats amountMinor as "€1,234.56" or "CHF 640.00" in English and "1.234,56 €" in German. */
-export function formatAmount(amountMinor: number, currency: string, language: "en" | "de"): string {
+export function formatAmount(amountMinor: number, currency: string, language: Language): string {
   const sign = amountMinor < 0 ? "-" : "";
   const digits = formatAmountDigits(Math.abs(amountMinor), currency, language);
   const symbol = getCurrencySymbol(currency);
   if (language === "de") return `${sign}${digits}${NO_BREAK_SPACE}${symbol}`;
   return `${sign}${symbol}${symbol === currency ? NO_BREAK_SPACE : ""}${digits}`;
+}
+
+/** Formats the nullable amount columns of a row. Returns undefined for a row without an amount. */
+export function formatOptionalAmount(
+  amountMinor: number | null,
+  currency: string | null,
+  language: Language,
+): string | undefined {
+  return amountMinor === null || currency === null
+    ? undefined
+    : formatAmount(amountMinor, currency, language);
 }

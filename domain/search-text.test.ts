@@ -1,4 +1,4 @@
-import { createSearchMatcher, normalizeSearchText } from "@/domain/search-text";
+import { createExcerpt, createSearchMatcher, normalizeSearchText } from "@/domain/search-text";
 
 function isMatch(query, text) {
   return createSearchMatcher(query)(normalizeSearchText(text));
@@ -25,4 +25,14 @@ test.each([
 
 test.each(["%", "_", "b_iler", ".*", "'", "boiler roof"])("%j does not find Boiler", (query) => {
   expect(isMatch(query, "Boiler")).toBe(false);
+});
+
+test("createExcerpt starts three words before a late match", () => {
+  expect(createExcerpt("Die alten Fliesen\nin der Küche bleiben", "kueche")).toBe(
+    "…Fliesen in der Küche bleiben",
+  );
+});
+
+test("createExcerpt returns null without a match", () => {
+  expect(createExcerpt("New tiles", "boiler")).toBeNull();
 });

@@ -31,3 +31,17 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
   return (normalizedText) =>
     terms.every((spellings) => spellings.some((spelling) => normalizedText.includes(spelling)));
 }
+
+const EXCERPT_LEADING_WORD_COUNT = 3;
+
+/** Returns text from shortly before the first word that matches a word of query, or null if none does. */
+export function createExcerpt(text: string, query: string): string | null {
+  const matchers = query.trim().split(/\s+/).map(createSearchMatcher);
+  const words = text.split(/\s+/);
+  const matchIndex = words.findIndex((word) =>
+    matchers.some((isMatch) => isMatch(normalizeSearchText(word))),
+  );
+  if (matchIndex === -1) return null;
+  const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
+  return (startIndex > 0 ? "…" : "") + words.slice(startIndex).join(" ");
+}

@@ -1,4 +1,10 @@
 import { useState } from "react";
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import DropDownPicker from "react-native-dropdown-picker";
@@ -88,5 +94,33 @@ export function DropdownInput<Value extends string>({
       />
       <FieldError message={error} />
     </View>
+  );
+}
+
+interface FormDropdownInputProps<Values extends FieldValues, Output> extends Pick<
+  DropdownInputProps<string>,
+  "label" | "options"
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string | null>;
+}
+
+/** A DropdownInput bound to a react-hook-form field. */
+export function FormDropdownInput<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: FormDropdownInputProps<Values, Output>) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <DropdownInput
+      value={value}
+      onChange={onChange}
+      error={fieldState.error?.message}
+      {...inputProps}
+    />
   );
 }

@@ -89,5 +89,5 @@ export default {
     title: "„{{title}}“ löschen?",
     message: "Die Datei wird von diesem Gerät und aus allen verknüpften Ereignissen entfernt.",
   },
-  picker: { title: "Dokumente wählen", addNew: "Neues Dokument", remove: "{{title}} entfernen" },
+  picker: { choose: "Dokumente auswählen", addNew: "Neues Dokument" },
 } satisfies typeof en;

@@ -3,11 +3,19 @@ import type en from "@/locales/en/inputs";
 export default {
   titleRequired: "Geben Sie einen Titel ein.",
   choose: "Auswählen",
+  new: "Neu",
   chooseDate: "Datum wählen",
   clear: "{{label}} leeren",
   currency: "Währung",
   selectedCount: "{{count}} ausgewählt",
-  selectedOfMax: "{{count}} von {{maxCount}} ausgewählt",
+  remove: "{{label}} entfernen",
+  photos: {
+    title: "Fotos",
+    choose: "Fotos auswählen",
+    addNew: "Neues Foto",
+    emptyTitle: "Noch keine Fotos",
+    emptyMessage: "Fotos, die Sie diesem Gebäude hinzufügen, erscheinen hier.",
+  },
   amountErrors: {
     notANumber: "Das ist keine Zahl. Geben Sie einen Betrag wie {{example}} ein.",
     misplacedSeparator:

@@ -44,18 +44,9 @@ export default {
     cost: "Kosten (optional)",
     description: "Beschreibung (optional)",
   },
-  detail: { cost: "Kosten", description: "Beschreibung" },
+  detail: { cost: "Kosten", addLinks: "Fotos oder Dokumente verknüpfen" },
   delete: {
     title: "„{{title}}“ löschen?",
     message: "Die Dokumente und Fotos bleiben beim Gebäude.",
-  },
-  photos: {
-    title: "Fotos",
-    choose: "Fotos wählen",
-    addNew: "Neues Foto",
-    label: "Foto vom {{date}}",
-    remove: "{{label}} entfernen",
-    emptyTitle: "Noch keine Fotos",
-    emptyMessage: "Fotos, die Sie diesem Gebäude hinzufügen, erscheinen hier.",
   },
 } satisfies typeof en;

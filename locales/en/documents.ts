@@ -85,5 +85,5 @@ export default {
     title: "Delete “{{title}}”?",
     message: "The file is removed from this phone and from every event that links to it.",
   },
-  picker: { title: "Choose documents", addNew: "New document", remove: "Remove {{title}}" },
+  picker: { choose: "Choose documents", addNew: "New document" },
 };

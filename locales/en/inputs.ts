@@ -1,11 +1,19 @@
 export default {
   titleRequired: "Enter a title.",
   choose: "Choose",
+  new: "New",
   chooseDate: "Choose a date",
   clear: "Clear {{label}}",
   currency: "Currency",
   selectedCount: "{{count}} selected",
-  selectedOfMax: "{{count}} of {{maxCount}} selected",
+  remove: "Remove {{label}}",
+  photos: {
+    title: "Photos",
+    choose: "Choose photos",
+    addNew: "New photo",
+    emptyTitle: "No photos yet",
+    emptyMessage: "Photos that you add to this building appear here.",
+  },
   amountErrors: {
     notANumber: "This isn’t a number. Enter an amount such as {{example}}.",
     misplacedSeparator: "A point, comma or space is out of place. Write it like {{example}}.",

@@ -41,18 +41,9 @@ export default {
     cost: "Cost (optional)",
     description: "Description (optional)",
   },
-  detail: { cost: "Cost", description: "Description" },
+  detail: { cost: "Cost", addLinks: "Link photos or documents" },
   delete: {
     title: "Delete “{{title}}”?",
     message: "Its documents and photos stay with the building.",
-  },
-  photos: {
-    title: "Photos",
-    choose: "Choose photos",
-    addNew: "New photo",
-    label: "Photo from {{date}}",
-    remove: "Remove {{label}}",
-    emptyTitle: "No photos yet",
-    emptyMessage: "Photos that you add to this building appear here.",
   },
 };

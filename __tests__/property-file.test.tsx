@@ -1,0 +1,268 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { findDocument, listDocuments } from "@/database/documents";
+import { createPhoto } from "@/database/photos";
+import { listTimelineEvents } from "@/database/timeline-events";
+import { writeCacheFile } from "@/dev/fakes/cache-files";
+import { createPdfBytes, createTestDocument, createTestEvent } from "@/dev/testing/test-documents";
+import { createTestBuilding } from "@/dev/testing/test-records";
+import { createTestServices } from "@/dev/testing/test-services";
+import { addDocument } from "@/services/documents/documents";
+import { updateSettings } from "@/services/settings/settings";
+import {
+  answerDialog,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "./support/render-app";
+
+const buildingId = "house";
+const DOCUMENTS_URL = `/buildings/${buildingId}/documents`;
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  createTestBuilding(services.database, { id: buildingId });
+});
+
+function addInvoice(title, details = {}) {
+  const sourceUri = writeCacheFile(services.fileStore, "invoice.pdf", createPdfBytes());
+  return addDocument(services, sourceUri, { buildingId, title, category: "invoice", ...details });
+}
+
+/** Lists stored files and leftovers in the cache. */
+function listFiles() {
+  const { fileStore, dataDirectory } = services;
+  return [
+    ...fileStore.listFiles(`${dataDirectory}/buildings`),
+    ...fileStore.listFiles(fileStore.cacheDirectory),
+  ];
+}
+
+async function importFiles(files, buttonName = "Add document") {
+  services.mediaPicker.queueSelection(files);
+  await pressControl(buttonName);
+  await pressControl(/Choose files/);
+}
+
+async function captureFirstPage() {
+  await renderApp(services, DOCUMENTS_URL);
+  await pressControl("Add document");
+  await pressControl(/Take photos/);
+}
+
+describe("documents", () => {
+  test("acceptance check 8: a 30 MB PDF is rejected with a size message", async () => {
+    addInvoice("Boiler");
+    addInvoice("Roof");
+    const expectedFiles = listFiles();
+    await renderApp(services, DOCUMENTS_URL);
+
+    await importFiles([{ name: "Plans.pdf", content: createPdfBytes(30_000_000) }]);
+
+    expect(services.dialogPresenter.getOpenDialog().message).toBe(
+      "Plans.pdf\nThis file is 30.0 MB. A document can be at most 25 MB.",
+    );
+    expect(listDocuments(services.database, { buildingId })).toHaveLength(2);
+    expect(listFiles()).toEqual(expectedFiles);
+  });
+
+  test("a batch is filed under the selected category", async () => {
+    addInvoice("Boiler");
+    await renderApp(services, DOCUMENTS_URL);
+    await pressControl("Contracts", "radio");
+
+    await importFiles(
+      ["Lease_1.pdf", "Lease_2.pdf"].map((name) => ({ name, content: createPdfBytes() })),
+    );
+
+    expect(screen.getAllByText(/^Lease \d$/)).toHaveLength(2);
+  });
+
+  test("two camera pages leave one PDF and no other file", async () => {
+    await captureFirstPage();
+
+    await answerDialog(services, "Add page");
+    await answerDialog(services, "Done");
+
+    expect(listFiles()).toMatchObject([{ path: expect.stringMatching(/documents\/.*\.pdf$/) }]);
+  });
+
+  test("discarded camera pages leave no file", async () => {
+    await captureFirstPage();
+
+    await answerDialog(services, "Discard");
+
+    expect(listFiles()).toEqual([]);
+  });
+
+  test("camera pages can be saved again after a storage failure", async () => {
+    await captureFirstPage();
+    services.simulation.setState({ isStorageFull: true });
+    await answerDialog(services, "Done");
+    services.simulation.setState({ isStorageFull: false });
+
+    await answerDialog(services, "Try again");
+
+    expect(listDocuments(services.database, { buildingId })).toHaveLength(1);
+  });
+
+  test("the delete action removes the row and its file after confirmation", async () => {
+    addInvoice("Boiler");
+    await renderApp(services, DOCUMENTS_URL);
+
+    fireEvent(screen.getByRole("button", { name: /Boiler/ }), "accessibilityAction", {
+      nativeEvent: { actionName: "delete" },
+    });
+    await answerDialog(services, "Delete");
+
+    expect(screen.getByText("No documents yet")).toBeOnTheScreen();
+    expect(listFiles()).toEqual([]);
+  });
+
+  test("a PDF opens in the system viewer under its title", async () => {
+    await renderApp(services, `/documents/${addInvoice("Boiler").id}`);
+
+    await pressControl(/Open PDF/);
+
+    expect(services.documentPreviewer.openedUris).toEqual([
+      expect.stringMatching(/\/Boiler\.pdf$/),
+    ]);
+  });
+});
+
+describe("the amount field", () => {
+  async function typeAmountAndBlur(text) {
+    await renderApp(services, `/documents/${addInvoice("Boiler").id}/edit`);
+    await enterText("Amount (optional)", text);
+    fireEvent(screen.getByLabelText("Amount (optional)"), "blur");
+    await flushUpdates();
+  }
+
+  test("shows the parsed amount on blur", async () => {
+    await typeAmountAndBlur("1.200,-");
+
+    expect(screen.getByLabelText("Amount (optional)")).toHaveDisplayValue("1,200.00");
+  });
+
+  test("names its currency if another one is typed", async () => {
+    await typeAmountAndBlur("16.55 CHF");
+
+    expect(screen.getByText(/This field is in EUR/)).toBeOnTheScreen();
+  });
+
+  test("keeps the stored currency after the default currency changes", async () => {
+    const { id } = addInvoice("Boiler", { amountMinor: 1655, currency: "EUR" });
+    await updateSettings(services, { currency: "JPY" });
+    await renderApp(services, `/documents/${id}/edit`);
+
+    await enterText("Title", "Burner");
+    await pressControl("Save");
+
+    expect(findDocument(services.database, id)).toMatchObject({
+      title: "Burner",
+      amountMinor: 1655,
+      currency: "EUR",
+    });
+  });
+});
+
+describe("timeline", () => {
+  test("a saved event appears under its year", async () => {
+    await renderApp(services, "/timeline");
+    await pressControl("Add event");
+    await enterText("Title", "Roof retiled");
+    await pressControl(/^Date:/);
+    act(() => services.datePicker.pickDate("2009-03-14"));
+
+    await pressControl("Save");
+
+    expect(screen.getByRole("heading", { name: "2009" })).toBeOnTheScreen();
+    expect(screen.getByText("14 Mar · Renovation")).toBeOnTheScreen();
+  });
+
+  test("route parameters prefill the form", async () => {
+    const { id } = addInvoice("Plumber");
+    await renderApp(
+      services,
+      `/events/new?title=Leak&category=damage&date=2020-02-29&linkedDocIds=${id}`,
+    );
+
+    await pressControl("Save");
+
+    expect(listTimelineEvents(services.database, {})).toMatchObject([
+      { title: "Leak", category: "damage", date: "2020-02-29", linkedDocIds: [id] },
+    ]);
+  });
+
+  test("a document and a photo added from the form are linked", async () => {
+    await renderApp(services, "/events/new?title=Leak");
+
+    await importFiles([{ name: "Plumber.pdf", content: createPdfBytes() }], "New document");
+    await pressControl("New photo");
+    await answerDialog(services, "Take photo");
+    await pressControl("Save");
+
+    expect(listTimelineEvents(services.database, {})).toMatchObject([
+      { linkedDocIds: [expect.any(String)], linkedPhotoIds: [expect.any(String)] },
+    ]);
+  });
+
+  test("with several buildings the form requires a choice", async () => {
+    createTestBuilding(services.database, { name: "City Flat" });
+    await renderApp(services, "/events/new?title=Leak");
+
+    await pressControl("Save");
+
+    expect(screen.getByText("Choose a building.")).toBeOnTheScreen();
+  });
+
+  test("the All buildings chip lifts the filter of the buildingId parameter", async () => {
+    const cityFlat = createTestBuilding(services.database, { name: "City Flat" });
+    createTestEvent(services.database, { buildingId, title: "Roof retiled" });
+    await renderApp(services, `/timeline?buildingId=${cityFlat.id}`);
+    expect(screen.queryByText("Roof retiled")).toBeNull();
+
+    await pressControl("All buildings", "radio");
+
+    expect(screen.getByText("Roof retiled")).toBeOnTheScreen();
+  });
+});
+
+describe("query counts", () => {
+  /** Adds rowCount documents, photos and events. Every event links to all of them. */
+  function addLinkedRows(rowCount) {
+    const { database } = services;
+    const createIds = (createRow) => Array.from({ length: rowCount }, () => createRow().id);
+    const linkedDocIds = createIds(() => createTestDocument(database, { buildingId }));
+    const linkedPhotoIds = createIds(() =>
+      createPhoto(database, { buildingId, path: "photo.jpg", caption: "Boiler" }),
+    );
+    const [eventId] = createIds(() =>
+      createTestEvent(database, { buildingId, linkedDocIds, linkedPhotoIds }),
+    );
+    return { eventId, documentId: linkedDocIds[0] };
+  }
+
+  async function countStatements(url) {
+    services.databaseDriver.onStatement = jest.fn();
+    const { unmount } = await renderApp(services, url);
+    if (url === "/search") await enterText("Search", "boiler");
+    expect(screen.getAllByText(/^Boiler/)).not.toHaveLength(0);
+    unmount();
+    return services.databaseDriver.onStatement.mock.calls.length;
+  }
+
+  test.each([
+    ["Documents", () => DOCUMENTS_URL],
+    ["Timeline", () => "/timeline"],
+    ["Search", () => "/search"],
+    ["a document", ({ documentId }) => `/documents/${documentId}`],
+    ["an event", ({ eventId }) => `/events/${eventId}`],
+  ])("%s runs as many statements for 9 rows as for 1", async (_name, buildUrl) => {
+    const expectedCount = await countStatements(buildUrl(addLinkedRows(1)));
+
+    expect(await countStatements(buildUrl(addLinkedRows(8)))).toBe(expectedCount);
+  });
+});

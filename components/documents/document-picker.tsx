@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import DocumentThumbnail from "@/components/documents/document-thumbnail";
+import { EmptyListMessage } from "@/components/ui/empty-list-message";
+import { CheckboxRow } from "@/components/ui/list-row";
+import { SearchInput } from "@/components/ui/search-input";
+import {
+  SelectionList,
+  toggleSelectedId,
+  type SelectionProps,
+} from "@/components/ui/selection-panel";
+import { useDocumentPage } from "@/hooks/use-document-page";
+import { useFormatters } from "@/hooks/use-formatters";
+
+/** A searchable list that selects among a building's documents, inside a SelectionPanel. */
+export default function DocumentPicker({ buildingId, selectedIds, onChange }: SelectionProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [query, setQuery] = useState("");
+  const { documents, loadNextPage } = useDocumentPage(buildingId, query);
+  const emptyReason = query === "" ? "empty" : "noMatches";
+
+  return (
+    <SelectionList
+      overline={t("inputs.selectedCount", { count: selectedIds.length })}
+      title={t("documents.title")}
+      listHeader={
+        <View className="pb-2">
+          <SearchInput label={t("documents.searchLabel")} value={query} onChange={setQuery} />
+        </View>
+      }
+      data={documents}
+      keyExtractor={(document) => document.id}
+      onEndReached={loadNextPage}
+      renderItem={({ item: document }) => (
+        <CheckboxRow
+          leading={<DocumentThumbnail document={document} />}
+          title={document.title}
+          subtitle={`${t(`documents.categories.${document.category}`)} · ${formatDate(document.date)}`}
+          isChecked={selectedIds.includes(document.id)}
+          onChange={() => onChange(toggleSelectedId(selectedIds, document.id))}
+        />
+      )}
+      emptyMessage={
+        <EmptyListMessage
+          icon="documents-outline"
+          title={t(`documents.${emptyReason}.title`)}
+          message={t(`documents.${emptyReason}.message`)}
+        />
+      }
+    />
+  );
+}

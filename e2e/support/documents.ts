@@ -1,0 +1,29 @@
+import type { Page } from "@playwright/test";
+import { createLetterPdf } from "@/dev/demo/letter-pdf";
+
+export const INVOICE_PDF = createLetterPdf({
+  sender: "Huber Heizungsbau GmbH",
+  subject: "Invoice",
+  lines: [],
+});
+
+/** Runs openPicker, and selects one file per entry of contentByName in the dialog that it opens. */
+export async function selectFiles(
+  page: Page,
+  openPicker: () => Promise<void>,
+  contentByName: Record<string, string>,
+) {
+  const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), openPicker()]);
+  await fileChooser.setFiles(
+    Object.entries(contentByName).map(([name, content]) => ({
+      name,
+      mimeType: "application/octet-stream",
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+/** Opens a dropdown or a date input, whose accessible name is "<label>: <value>". */
+export async function openField(page: Page, label: string) {
+  await page.getByRole("button", { name: `${label}: ` }).click();
+}

@@ -1,0 +1,34 @@
+import type { Database } from "@/database/database";
+import {
+  countTimelineEvents,
+  listTimelineEvents,
+  sumEventCostsByYear,
+  type EventFilter,
+  type EventSummary,
+  type YearTotal,
+} from "@/database/timeline-events";
+import { getYear } from "@/domain/year-sections";
+
+export const TIMELINE_PAGE_SIZE = 50;
+
+export interface TimelinePage {
+  events: EventSummary[];
+  /** Counts all matching events, also those beyond the page. */
+  eventCount: number;
+  /** Complete totals of the years on the page. */
+  yearTotals: YearTotal[];
+}
+
+export function loadTimelinePage(
+  database: Database,
+  filter: EventFilter,
+  limit: number,
+): TimelinePage {
+  const events = listTimelineEvents(database, filter, limit);
+  const oldestEvent = events.at(-1);
+  return {
+    events,
+    eventCount: countTimelineEvents(database, filter),
+    yearTotals: oldestEvent ? sumEventCostsByYear(database, filter, getYear(oldestEvent.date)) : [],
+  };
+}
