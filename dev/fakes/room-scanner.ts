@@ -1,5 +1,5 @@
 import { writeCacheFile } from "@/dev/fakes/cache-files";
-import type { FakeEnvironment } from "@/dev/fakes/environment";
+import type { Simulation } from "@/dev/fakes/environment";
 import {
   buildCapturedRoom,
   buildCapturedStructure,
@@ -7,13 +7,21 @@ import {
 } from "@/dev/fakes/roomplan-json";
 import { SAMPLE_ROOMS } from "@/dev/fakes/sample-rooms";
 import { renderPicture } from "@/dev/pictures";
+import { createUsdzArchive } from "@/domain/export/usdz/usdz-archive";
 import type { Placement } from "@/domain/geometry/types";
+import type { FileStore } from "@/services/device/file-store";
 import {
   RoomScanError,
   type RoomScanner,
   type ScanErrorCode,
   type ScanListener,
 } from "@/services/device/room-scanner";
+
+/** On a phone without LiDAR, the fake scanner writes to the native file store. */
+export interface ScannerEnvironment {
+  fileStore: FileStore;
+  simulation: Simulation;
+}
 
 export interface FakeRoom extends RoomSpecification {
   /** The placement after merging. Defaults to placement. */
@@ -30,6 +38,7 @@ export interface FakeRoomScanner extends RoomScanner {
 
 /** The distance between repetitions of SAMPLE_ROOMS within one session. */
 const SAMPLE_SPACING_M = 7.04;
+const TWO_WALLS_ONLY = { wallIndexes: [0, 3], openings: [] };
 
 function getSampleRoom(roomIndex: number): RoomSpecification {
   const room = SAMPLE_ROOMS[roomIndex % SAMPLE_ROOMS.length];
@@ -38,7 +47,28 @@ function getSampleRoom(roomIndex: number): RoomSpecification {
   return { ...room, placement: { x: x + offsetM, y, rotation: 0 } };
 }
 
-export function createFakeRoomScanner({ fileStore, simulation }: FakeEnvironment): FakeRoomScanner {
+/** A USDZ that holds only the room's floor. */
+function buildFloorModel({ outline }: RoomSpecification): Uint8Array {
+  return createUsdzArchive(`#usda 1.0
+(
+    defaultPrim = "Floor"
+    metersPerUnit = 1
+    upAxis = "Y"
+)
+def Mesh "Floor"
+{
+    int[] faceVertexCounts = [${outline.length}]
+    int[] faceVertexIndices = [${outline.map((_, index) => index).join(", ")}]
+    point3f[] points = [${outline.map(({ x, y }) => `(${x}, 0, ${-y})`).join(", ")}]
+    uniform token subdivisionScheme = "none"
+}
+`);
+}
+
+export function createFakeRoomScanner({
+  fileStore,
+  simulation,
+}: ScannerEnvironment): FakeRoomScanner {
   const listeners = new Set<ScanListener>();
   const queuedResults: (FakeRoom | ScanErrorCode)[] = [];
   const roomsByJson = new Map<string, FakeRoom>();
@@ -60,9 +90,14 @@ export function createFakeRoomScanner({ fileStore, simulation }: FakeEnvironment
 
     async finishRoom() {
       if (sessionState !== "capturing") throw new RoomScanError("internalError");
+      if (simulation.getState().isStorageFull) throw new RoomScanError("storageFull");
       sessionState = "betweenRooms";
 
-      const result = queuedResults.shift() ?? getSampleRoom(sessionRoomCount);
+      const missingWalls = simulation.getState().isScanIncomplete && TWO_WALLS_ONLY;
+      const result = queuedResults.shift() ?? {
+        ...getSampleRoom(sessionRoomCount),
+        ...missingWalls,
+      };
       if (typeof result === "string") throw new RoomScanError(result);
 
       const room = { roomIndex: sessionRoomCount++, ...result };
@@ -70,7 +105,7 @@ export function createFakeRoomScanner({ fileStore, simulation }: FakeEnvironment
       roomsByJson.set(json, room);
       return {
         captureUri: writeCacheFile(fileStore, "room.json", json),
-        modelUri: writeCacheFile(fileStore, "room.usdz", "Stand-in for RoomPlan's USDZ"),
+        modelUri: writeCacheFile(fileStore, "room.usdz", buildFloorModel(room)),
       };
     },
 

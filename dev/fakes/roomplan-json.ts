@@ -12,6 +12,8 @@ export interface OpeningSpecification {
 export interface ObjectSpecification {
   category: string;
   center: Point;
+  /** At 0, the default, the object's front faces +y. */
+  rotation?: number;
   widthM: number;
   depthM: number;
   heightM: number;
@@ -210,7 +212,10 @@ export function buildCapturedRoom({
     objects: objects.map((object) => {
       const position = toWorldPosition(object.center, object.heightM / 2, placement);
       const dimensions = [object.widthM, object.heightM, object.depthM];
-      const transform = buildUprightTransform(position, placement.rotation);
+      const transform = buildUprightTransform(
+        position,
+        placement.rotation + (object.rotation ?? 0),
+      );
       return { ...buildElement(object.category, dimensions, transform), attributes: {} };
     }),
     sections: [{ label, center: toWorldPosition(center, heightM / 2, placement), story: 0 }],

@@ -2,8 +2,11 @@ import { View, type ViewProps } from "react-native";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
 import { writeCacheFile } from "@/dev/fakes/cache-files";
-import type { FakeEnvironment } from "@/dev/fakes/environment";
-import { createFakeRoomScanner, type FakeRoomScanner } from "@/dev/fakes/room-scanner";
+import {
+  createFakeRoomScanner,
+  type FakeRoomScanner,
+  type ScannerEnvironment,
+} from "@/dev/fakes/room-scanner";
 import { renderNextCameraPicture } from "@/dev/preview/camera-picture";
 import type { ScanElementCounts, ScanInstruction } from "@/services/device/room-scanner";
 
@@ -49,7 +52,7 @@ function PreviewCaptureView(props: ViewProps) {
 }
 
 /** The fake scanner with a drawn camera picture and a scripted sequence of capture events. */
-export function createPreviewRoomScanner(environment: FakeEnvironment): FakeRoomScanner {
+export function createPreviewRoomScanner(environment: ScannerEnvironment): FakeRoomScanner {
   const fakeScanner = createFakeRoomScanner(environment);
   let timers: ReturnType<typeof setTimeout>[] = [];
 

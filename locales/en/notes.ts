@@ -1,1 +1,17 @@
-export default {};
+export default {
+  stripTitle: "Notes and photos",
+  note: "Note",
+  add: "Add note",
+  edit: "Edit note",
+  newTitle: "New note",
+  text: "Note text",
+  placeholder: "What should be remembered here?",
+  save: "Save note",
+  updatedAt: "Last changed {{time}}",
+  counter: "{{length}} of {{maxLength}} characters",
+  textRequired: "Enter the text of the note.",
+  tooLong: "A note holds up to 5,000 characters. Shorten it, or split it in two.",
+  delete: "Delete note",
+  deleteTitle: "Delete this note?",
+  deleteMessage: "This can’t be undone.",
+};

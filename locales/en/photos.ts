@@ -1,1 +1,28 @@
-export default {};
+export default {
+  photo: "Photo",
+  buildingStripTitle: "Photos of the building",
+  add: "Add photo",
+  added_one: "Photo added",
+  added_other: "{{count}} photos added",
+  sources: { camera: "Take photo", library: "Choose from library" },
+  takenAt: "Photo, {{time}}",
+  position: "{{number}} of {{photoCount}}",
+  caption: "Caption",
+  captionPlaceholder: "What does it show?",
+  addCaption: "Add a caption",
+  editCaption: "Edit caption",
+  delete: "Delete photo",
+  deleteTitle: "Delete this photo?",
+  deleteMessage: "It also disappears from every entry that links to it. This can’t be undone.",
+  unreadable: "“{{name}}” can’t be read as a photo. Choose a JPEG, PNG or HEIC image.",
+  severalFailed: "{{failureCount}} photos were not added. {{reason}}",
+  loadFailed: {
+    title: "This image can’t be shown",
+    message: "Its file is missing or damaged. Restore a backup, or add the image again.",
+  },
+  cameraDenied: {
+    title: "Camera access is off",
+    message: "To take photos, allow Raumfolio to use the camera in Settings.",
+    openSettings: "Open Settings",
+  },
+};

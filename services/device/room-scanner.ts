@@ -63,7 +63,7 @@ export interface RoomScanner {
   subscribe(listener: ScanListener): () => void;
   /** Starts a capture. All rooms until stopSession share one AR session. */
   startRoom(): Promise<void>;
-  /** Ends the capture and keeps the AR session. Rejects with RoomScanError. */
+  /** Ends the capture and keeps the AR session. Rejects with RoomScanError, and can be repeated. */
   finishRoom(): Promise<ScannedRoomFiles>;
   /** Discards a running capture and releases the camera. */
   stopSession(): Promise<void>;

@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { AppState, type AppStateStatus } from "react-native";
+import type { Floor } from "@/database/schema/floors";
+import { useServices } from "@/hooks/use-services";
+import { useToast } from "@/hooks/use-toast";
+import { createScanStore, type ScanStore } from "@/services/scan/scan-store";
+
+/** Runs the scanner while the component is mounted. */
+export function useScanStore(floor: Floor): ScanStore {
+  const services = useServices();
+  const showError = useEffectEvent(useToast().showError);
+  const [store] = useState(() => createScanStore(services, floor));
+
+  useEffect(() => {
+    const { openScanner, closeScanner, recheckPermission, saveDraft } = store.getState();
+    const reportError = (error: unknown): void => showError(error);
+
+    async function handleAppState(appState: AppStateStatus): Promise<void> {
+      if (appState === "active") await recheckPermission();
+      // The system may end a background app without notice.
+      if (appState === "background") saveDraft();
+    }
+
+    const subscription = AppState.addEventListener("change", (appState) => {
+      handleAppState(appState).catch(reportError);
+    });
+    openScanner().catch(reportError);
+    return () => {
+      subscription.remove();
+      closeScanner().catch(reportError);
+    };
+  }, [store]);
+
+  return store;
+}

@@ -1,0 +1,126 @@
+import { findPhoto, listPhotos } from "@/database/photos";
+import { renderPicture } from "@/dev/pictures";
+import { createCanvas } from "@/dev/pictures/canvas";
+import { encodeJpeg } from "@/dev/pictures/jpeg";
+import { createTestFloor } from "@/dev/testing/test-records";
+import { createTestServices } from "@/dev/testing/test-services";
+import { isStorageFullError } from "@/services/errors";
+import { recoverPendingPhotos, withPendingTarget } from "@/services/photos/pending-photos";
+import { addPhoto, addPhotos, deletePhoto } from "@/services/photos/photos";
+import { FILES_DIRECTORY, getFileUri } from "@/services/storage/stored-files";
+
+const PHOTO_FILE = { name: "kitchen.jpg", content: renderPicture("kitchen", 80) };
+let services, target;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  const floor = createTestFloor(services.database);
+  target = { buildingId: floor.buildingId, floorId: floor.id };
+});
+
+function selectImages(...files) {
+  services.mediaPicker.queueSelection(files);
+  return services.mediaPicker.pickLibraryImages();
+}
+
+async function addFile(file) {
+  const [image] = await selectImages(file);
+  return addPhoto(services, target, image);
+}
+
+function countFiles() {
+  const { fileStore } = services;
+  const directories = [fileStore.cacheDirectory, getFileUri(services, FILES_DIRECTORY)];
+  return directories.flatMap((directory) => fileStore.listFiles(directory)).length;
+}
+
+function getStoredSize(photo) {
+  return services.imageProcessor.getSize(getFileUri(services, photo.path));
+}
+
+test("addPhoto limits the longest side to 2,048 px", async () => {
+  const content = encodeJpeg(createCanvas(16, 4096, 1).bitmap, 0.5);
+
+  const photo = await addFile({ name: "tall.jpg", content });
+
+  expect(await getStoredSize(photo)).toEqual({ width: 8, height: 2048 });
+});
+
+test("addPhoto does not enlarge a small image", async () => {
+  expect(await getStoredSize(await addFile(PHOTO_FILE))).toEqual({ width: 80, height: 60 });
+});
+
+test("addPhoto leaves only the stored file", async () => {
+  await addFile(PHOTO_FILE);
+
+  expect(countFiles()).toBe(1);
+});
+
+test("takenAt is the camera's time", async () => {
+  const takenAt = "2009-05-01T08:00:00.000Z";
+
+  expect(await addFile({ ...PHOTO_FILE, takenAt })).toMatchObject({ takenAt });
+});
+
+test("takenAt is the current time if the file has none", async () => {
+  const startTime = Date.now();
+
+  const photo = await addFile(PHOTO_FILE);
+
+  expect(Date.parse(photo.takenAt)).toBeGreaterThanOrEqual(startTime);
+});
+
+test.each([
+  ["empty.jpg", ""],
+  ["letter.jpg", "Dear tenant"],
+])("the unreadable file %s is named and leaves nothing behind", async (name, content) => {
+  await expect(addFile({ name, content })).rejects.toMatchObject({
+    messageKey: "photos.unreadable",
+    values: { name },
+  });
+  expect(countFiles()).toBe(0);
+});
+
+test("an unreadable file does not stop the rest of a batch", async () => {
+  const images = await selectImages({ name: "empty.jpg", content: "" }, PHOTO_FILE);
+
+  const { photos, errors } = await addPhotos(services, target, images);
+
+  expect([photos.length, errors.length]).toEqual([1, 1]);
+});
+
+test("full storage is reported as such", async () => {
+  const images = await selectImages(PHOTO_FILE);
+  services.simulation.setState({ isStorageFull: true });
+
+  const { errors } = await addPhotos(services, target, images);
+
+  expect(errors.map(isStorageFullError)).toEqual([true]);
+});
+
+test("deletePhoto removes the row and the file", async () => {
+  const photo = await addFile(PHOTO_FILE);
+
+  deletePhoto(services, photo.id);
+
+  expect(findPhoto(services.database, photo.id)).toBeUndefined();
+  expect(countFiles()).toBe(0);
+});
+
+test("a photo taken while Android destroyed the activity reaches its floor", async () => {
+  void withPendingTarget(services, target, () => new Promise(() => {}));
+  services.mediaPicker.setPendingImages([PHOTO_FILE]);
+
+  await recoverPendingPhotos(services);
+
+  expect(listPhotos(services.database, target)).toHaveLength(1);
+});
+
+test("a pending photo is not added to the target of a picker that has closed", async () => {
+  await withPendingTarget(services, target, async () => []);
+  services.mediaPicker.setPendingImages([PHOTO_FILE]);
+
+  await recoverPendingPhotos(services);
+
+  expect(listPhotos(services.database, target)).toEqual([]);
+});
