@@ -1,6 +1,17 @@
 import type { TFunction } from "i18next";
+import { z } from "zod";
 
-import type { RoomType } from "@/domain/rooms";
+import { ROOM_TYPES, type RoomType } from "@/domain/rooms";
+import { createNameSchema } from "@/domain/validation";
+
+export interface RoomFormValues {
+  name: string;
+  roomType: RoomType;
+}
+
+export function createRoomSchema(t: TFunction): z.ZodType<RoomFormValues, RoomFormValues> {
+  return z.object({ name: createNameSchema(t), roomType: z.enum(ROOM_TYPES) });
+}
 
 /** Returns the first of "Kitchen", "Kitchen 2", … that is unused, or "Room n" for the type "other". */
 export function suggestRoomName(

@@ -69,7 +69,11 @@ function PlanContent({
     const room = floor.rooms.find(({ outline }) => isPointInPolygon(point, outline));
     if (room) onRoomPress?.(room.id);
   }
-  const tapGesture = Gesture.Tap().maxDistance(10).runOnJS(true).onStart(handleTap);
+  const tapGesture = Gesture.Tap()
+    .withTestId("plan-tap")
+    .maxDistance(10)
+    .runOnJS(true)
+    .onStart(handleTap);
   const isZoomed = zoomFactor > 1;
 
   return (

@@ -2,13 +2,19 @@ import type { CapturedElement } from "@/domain/capture/capture-schema";
 import { getElementSegment } from "@/domain/capture/element-coordinates";
 import { computeBounds, expandBounds } from "@/domain/geometry/bounds";
 import { findNeighbors } from "@/domain/geometry/neighbors";
-import { computeDistance } from "@/domain/geometry/points";
+import { computeCrossProduct, computeDistance } from "@/domain/geometry/points";
 import { isPointInPolygon } from "@/domain/geometry/polygons";
-import { computeLength, getPointAlong, intersectLines } from "@/domain/geometry/segments";
+import {
+  computeDirection,
+  computeLength,
+  getPointAlong,
+  intersectLines,
+} from "@/domain/geometry/segments";
 import type { Point, RoomWall, Segment } from "@/domain/geometry/types";
 
 const MIN_WALL_LENGTH_M = 0.005;
 const CORNER_TOLERANCE_M = 0.02;
+const MIN_CORNER_SINE = 0.25;
 const MAX_CORNER_SHIFT_M = 0.3;
 /** Larger than the distance by which merging moves a wall away from its floor polygon. */
 const SIDE_PROBE_DISTANCE_M = 0.25;
@@ -50,6 +56,8 @@ function findFaceCorner(wall: CapturedWall, side: keyof Segment, neighbors: Capt
   for (const neighbor of neighbors) {
     const neighborEndpoint = neighbor.centerLine[side === "start" ? "end" : "start"];
     if (computeDistance(endpoint, neighborEndpoint) > CORNER_TOLERANCE_M) continue;
+    const sine = computeCrossProduct(computeDirection(wall.face), computeDirection(neighbor.face));
+    if (Math.abs(sine) < MIN_CORNER_SINE) continue;
     const corner = intersectLines(wall.face, neighbor.face);
     if (corner && computeDistance(corner, endpoint) < MAX_CORNER_SHIFT_M) return corner;
   }

@@ -96,7 +96,11 @@ function computeTextRotation(line: Segment): number {
   return computeAngle(x + y / 10 > 0 ? line : { start: line.end, end: line.start });
 }
 
-function addDimension(drawing: PlanDrawing, line: Segment, options: PlanAnnotationOptions): void {
+export function addDimension(
+  drawing: PlanDrawing,
+  line: Segment,
+  options: PlanAnnotationOptions,
+): void {
   const { formatters, scale } = options;
   const length = computeLength(line);
   const text = formatters.formatLength(length);

@@ -1,5 +1,6 @@
 import { joinWalls } from "@/domain/floor-plan/join-walls";
 import { mergeWalls } from "@/domain/floor-plan/merge-walls";
+import { bridgeOpenEdges } from "@/domain/floor-plan/open-edges";
 import type { FloorGeometry, FloorRoom } from "@/domain/floor-plan/types";
 import { createAxis, getAxisPoint, type WallAxis } from "@/domain/floor-plan/wall-axis";
 import type { WallFace } from "@/domain/floor-plan/wall-faces";
@@ -86,6 +87,8 @@ export function buildFloorGeometry(
       furniture: placed.furniture.map((item) => ({ ...item, id: `${record.id}/${item.id}` })),
     };
   });
+
+  bridgeOpenEdges(rooms);
 
   const walls = joinWalls(mergeWalls(faces));
   const corners: Point[] = [];

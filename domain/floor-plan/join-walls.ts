@@ -6,15 +6,15 @@ import {
   getAxisOffset,
   getAxisPoint,
 } from "@/domain/floor-plan/wall-axis";
-import { findNearest } from "@/domain/geometry/nearest";
 import { findNeighbors } from "@/domain/geometry/neighbors";
 import { computeCrossProduct, computeDistance } from "@/domain/geometry/points";
 
 /** A join moves a corner of a wall by at most this distance. */
-const MAX_EXTENSION_M = 0.5;
+const MAX_EXTENSION_M = 0.65;
 /** A join closes a gap of at most this width between two bodies. */
-const MAX_GAP_M = 0.14;
-const CORNER_TOLERANCE_M = 0.02;
+const MAX_GAP_M = 0.25;
+/** Covers the shift of a wall between two rooms that touch. */
+const CORNER_TOLERANCE_M = 0.045;
 const MIN_CROSSING_SINE = 0.25;
 const MIN_FACE_LENGTH_M = 0.002;
 
@@ -65,11 +65,13 @@ function findCenterCrossing(wall: MergedWall, other: MergedWall): number {
   return findCrossing(wall, wall.thicknessM / 2, other, other.thicknessM / 2);
 }
 
-/** Returns the gap between an end of wall and other's body: 0 inside it, Infinity if parallel. */
-function computeGap(wall: MergedWall, side: Side, other: MergedWall): number {
-  if (Math.abs(computeSine(wall, other)) < MIN_CROSSING_SINE) return Infinity;
-  const distance = Math.abs(findCenterCrossing(wall, other) - getEndOffset(wall, side));
-  return Math.max(0, distance - other.thicknessM / 2);
+/** True if an end of wall lies inside other's body, or shortly before it. */
+function reachesWall(wall: MergedWall, side: Side, other: MergedWall): boolean {
+  if (Math.abs(computeSine(wall, other)) < MIN_CROSSING_SINE) return false;
+  const offset = findCenterCrossing(wall, other);
+  const distance = side === "start" ? -offset : offset - wall.axis.length;
+  const halfThickness = other.thicknessM / 2;
+  return distance >= -halfThickness - CORNER_TOLERANCE_M && distance <= halfThickness + MAX_GAP_M;
 }
 
 /** Ends the left and right face on other's lines at leftDepth and rightDepth. */
@@ -99,24 +101,27 @@ function buttEnd(end: WallEnd, other: MergedWall): void {
   cutEnd(end, other, depth, depth);
 }
 
-/** Returns the unjoined end that continues the same face from the same point. */
+/** Returns the unjoined end whose left or right face continues the left face of end. */
 function findAdjacentEnd({ joined, side }: WallEnd, neighbors: JoinedWall[]): WallEnd | null {
-  const otherSide = side === "start" ? "end" : "start";
   const point = joined.wall.axis[side];
-  const neighbor = findNearest(
-    neighbors,
-    (other) => (other[otherSide] ? Infinity : computeDistance(point, other.wall.axis[otherSide])),
-    CORNER_TOLERANCE_M,
-  );
-  return neighbor && { joined: neighbor, side: otherSide };
+  for (const other of neighbors) {
+    const { wall } = other;
+    for (const otherSide of SIDES) {
+      if (other[otherSide]) continue;
+      const depth = otherSide === side ? wall.thicknessM : 0;
+      const corner = getAxisPoint(wall.axis, getEndOffset(wall, otherSide), depth);
+      if (computeDistance(point, corner) < CORNER_TOLERANCE_M)
+        return { joined: other, side: otherSide };
+    }
+  }
+  return null;
 }
 
 /** Returns an unjoined end of crossingWalls that reaches wall. */
 function findCornerEnd(wall: MergedWall, crossingWalls: JoinedWall[]): WallEnd | null {
   for (const joined of crossingWalls) {
     for (const side of SIDES) {
-      if (!joined[side] && computeGap(joined.wall, side, wall) <= MAX_GAP_M)
-        return { joined, side };
+      if (!joined[side] && reachesWall(joined.wall, side, wall)) return { joined, side };
     }
   }
   return null;
@@ -131,15 +136,14 @@ function isAcrossCenterLine(other: JoinedWall, wall: MergedWall): boolean {
 }
 
 /** Butts end against a wall that passes it, or else miters it with a wall that ends there too. */
-function joinEnd(end: WallEnd, neighbors: JoinedWall[]): void {
+function joinEnd(end: WallEnd, neighbors: JoinedWall[], adjacentEnd: WallEnd | null): void {
   const { wall } = end.joined;
-  const adjacentEnd = findAdjacentEnd(end, neighbors);
   const isStraight =
     adjacentEnd !== null &&
     Math.abs(computeSine(wall, adjacentEnd.joined.wall)) < MIN_CROSSING_SINE;
   const crossingWalls = isStraight
     ? []
-    : neighbors.filter((other) => computeGap(wall, end.side, other.wall) <= MAX_GAP_M);
+    : neighbors.filter((other) => reachesWall(wall, end.side, other.wall));
   const partner = adjacentEnd ?? findCornerEnd(wall, crossingWalls);
   const passingWall = crossingWalls.find(
     (other) => other !== partner?.joined && isAcrossCenterLine(other, wall),
@@ -183,9 +187,16 @@ export function joinWalls(walls: readonly MergedWall[]): FloorWall[] {
   const neighbors = findNeighbors(joinedWalls, ({ wall }) =>
     getAxisBounds(wall.axis, wall.thicknessM + MAX_GAP_M / 2),
   );
+  // A room's own corners come first, so that a nearby wall of another room cannot take their ends.
   joinedWalls.forEach((joined, index) => {
     for (const side of SIDES) {
-      if (!joined[side]) joinEnd({ joined, side }, neighbors[index]);
+      const adjacentEnd = !joined[side] && findAdjacentEnd({ joined, side }, neighbors[index]);
+      if (adjacentEnd) joinEnd({ joined, side }, neighbors[index], adjacentEnd);
+    }
+  });
+  joinedWalls.forEach((joined, index) => {
+    for (const side of SIDES) {
+      if (!joined[side]) joinEnd({ joined, side }, neighbors[index], null);
     }
   });
   return joinedWalls.map(createFloorWall);

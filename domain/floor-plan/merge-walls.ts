@@ -14,8 +14,8 @@ import type { Opening } from "@/domain/geometry/types";
 
 /** A shorter part of a face takes the thickness of the part beside it. */
 const MIN_SPAN_LENGTH_M = 0.45;
-/** A shorter remainder of a shared face lies inside a corner, which the join fills. */
-const MIN_REMAINDER_LENGTH_M = 0.1;
+/** A room that touches less of a wall's length does not count as bounded by it. */
+const MIN_CONTACT_LENGTH_M = 0.1;
 const THICKNESS_TOLERANCE_M = 0.05;
 
 /** A wall with square ends. Its body lies to the right of axis. */
@@ -83,7 +83,7 @@ function createWall(face: WallFace, span: Span, index: number, matches: FaceMatc
   const roomIds = [face.roomId];
   let heightM = face.heightM;
   for (const match of matches) {
-    if (computeOverlap(match, span) < MIN_REMAINDER_LENGTH_M) continue;
+    if (computeOverlap(match, span) < MIN_CONTACT_LENGTH_M) continue;
     if (!roomIds.includes(match.face.roomId)) roomIds.push(match.face.roomId);
     heightM = Math.max(heightM, match.face.heightM);
   }
@@ -101,18 +101,38 @@ function createWall(face: WallFace, span: Span, index: number, matches: FaceMatc
   };
 }
 
-/** Returns walls for the parts of face that existingWalls do not cover. */
-function createWalls(
+/** Lengthens wall until it covers interval of face. */
+function extendWall(wall: MergedWall, face: WallFace, interval: Interval): void {
+  const { axis } = wall;
+  const { from, to } = projectOntoAxis(axis, {
+    start: getAxisPoint(face.axis, interval.from, 0),
+    end: getAxisPoint(face.axis, interval.to, 0),
+  });
+  wall.axis = createAxis(
+    getAxisPoint(axis, Math.min(from, 0), 0),
+    getAxisPoint(axis, Math.max(to, axis.length), 0),
+  );
+}
+
+/** Covers the rest of face: a short part by extending existingWalls, a long one by new walls. */
+function coverFace(
   face: WallFace,
   matches: FaceMatch[],
   existingWalls: MergedWall[],
 ): MergedWall[] {
   const covered = existingWalls.map((wall) => projectOntoAxis(face.axis, wall.axis));
-  const minLength = Math.min(MIN_REMAINDER_LENGTH_M, face.axis.length);
-  return subtractIntervals({ from: 0, to: face.axis.length }, covered)
-    .filter(({ from, to }) => to - from >= minLength)
-    .flatMap((remainder) => combineSpans(listSpans(remainder, matches), face.openings))
-    .map((span, index) => createWall(face, span, index, matches));
+  const spans: Span[] = [];
+  for (const remainder of subtractIntervals({ from: 0, to: face.axis.length }, covered)) {
+    const adjoiningWall = existingWalls.find(
+      (_, index) => computeOverlap(covered[index], remainder) >= 0,
+    );
+    if (adjoiningWall && remainder.to - remainder.from < MIN_SPAN_LENGTH_M) {
+      extendWall(adjoiningWall, face, remainder);
+    } else {
+      spans.push(...combineSpans(listSpans(remainder, matches), face.openings));
+    }
+  }
+  return spans.map((span, index) => createWall(face, span, index, matches));
 }
 
 /** Adds opening to the entry of walls that holds most of its width. */
@@ -123,6 +143,10 @@ function assignOpening(opening: Opening, face: WallFace, walls: MergedWall[]): v
     if (transferred.widthM > (best?.opening.widthM ?? 0)) best = { wall, opening: transferred };
   }
   best?.wall.openings.push(best.opening);
+}
+
+function isAlongFace(wall: MergedWall, { axis }: WallFace): boolean {
+  return computeOverlap(projectOntoAxis(axis, wall.axis), { from: 0, to: axis.length }) > 0;
 }
 
 /** Rounded, so that rotating a floor does not change the order of faces of equal length. */
@@ -141,19 +165,22 @@ export function mergeWalls(faces: readonly WallFace[]): MergedWall[] {
   const neighbors = findNeighbors(sortedFaces, ({ axis }) =>
     getAxisBounds(axis, MAX_SHARED_THICKNESS_M / 2),
   );
+  const walls: MergedWall[] = [];
   const wallsByFace = new Map<WallFace, MergedWall[]>();
 
   sortedFaces.forEach((face, index) => {
     const matches = matchFaces(face, neighbors[index]);
-    const existingWalls = matches.flatMap((match) => wallsByFace.get(match.face) ?? []);
-    const newWalls = createWalls(face, matches, existingWalls);
-    wallsByFace.set(face, newWalls);
-    for (const opening of face.openings) {
-      assignOpening(opening, face, newWalls.concat(existingWalls));
-    }
+    const matchedWalls = new Set(matches.flatMap((match) => wallsByFace.get(match.face) ?? []));
+    const existingWalls = [...matchedWalls].filter((wall) => isAlongFace(wall, face));
+    const newWalls = coverFace(face, matches, existingWalls);
+    walls.push(...newWalls);
+    wallsByFace.set(face, newWalls.concat(existingWalls));
   });
 
-  const walls = faces.flatMap((face) => wallsByFace.get(face) ?? []);
+  // Offsets are final only now, since coverFace can move the start of a wall.
+  wallsByFace.forEach((faceWalls, face) => {
+    for (const opening of face.openings) assignOpening(opening, face, faceWalls);
+  });
   for (const wall of walls) wall.openings = mergeOpenings(wall.openings);
   return walls;
 }

@@ -18,7 +18,7 @@ export interface FloorRoom {
   outline: Point[];
   /** The parts of the outline that have no wall. */
   openEdges: Segment[];
-  /** Floor in front of walls that merging moved off the outline. Not part of areaM2. */
+  /** Convex floor between the outline and a wall or open neighbor. Not part of areaM2. */
   floorStrips: Point[][];
   furniture: Furniture[];
 }

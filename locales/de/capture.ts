@@ -10,6 +10,7 @@ export default {
       "Bei {{count}} Raum fehlen zu viele Wände, seine Fläche ist daher nur geschätzt. Wenn Sie ihn behalten, wird er mit ≈ gekennzeichnet.",
     lowCoverage_other:
       "Bei {{count}} Räumen fehlen zu viele Wände, ihre Flächen sind daher nur geschätzt. Wenn Sie sie behalten, werden sie mit ≈ gekennzeichnet.",
+    running: "Scan wird importiert …",
     skip: "Überspringen",
     imported_one: "{{count}} Raum importiert",
     imported_other: "{{count}} Räume importiert",

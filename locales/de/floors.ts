@@ -1,7 +1,6 @@
 import type en from "@/locales/en/floors";
 
 export default {
-  floorArea: "Bodenfläche",
   scan: "Raum scannen",
   draw: "Zeichnen",
   drawRoom: "Raum zeichnen",

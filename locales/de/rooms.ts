@@ -21,15 +21,14 @@ export default {
     "Notizen und Fotos bleiben auf dieser Etage. Das Löschen lässt sich nicht rückgängig machen.",
   form: { name: "Name", type: "Raumart", save: "Raum speichern" },
   detail: {
-    floorArea: "Bodenfläche",
     height: "Raumhöhe",
     perimeter: "Umfang",
     doors: "Türen",
     windows: "Fenster",
-    estimateTitle: "Diese Fläche ist geschätzt",
-    estimateMessage:
-      "Im Scan fehlten Wände. Scannen oder zeichnen Sie den Raum neu, um die genaue Fläche zu erhalten.",
-    correct: "Korrigieren",
-    shareModel: "Scan als USDZ teilen",
+    estimate:
+      "Im Scan fehlten Wände, daher ist diese Fläche geschätzt. Für den genauen Wert scannen oder zeichnen Sie den Raum neu.",
+    correct: "Maße korrigieren",
+    shareModel: "3D-Modell teilen",
+    shareModelHint: "USDZ-Datei für AR- und 3D-Apps",
   },
 } satisfies typeof en;

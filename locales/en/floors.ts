@@ -1,5 +1,4 @@
 export default {
-  floorArea: "Floor area",
   scan: "Scan room",
   draw: "Draw",
   drawRoom: "Draw a room",

@@ -18,15 +18,14 @@ export default {
   deleteMessage: "Its notes and photos stay on this floor. This can’t be undone.",
   form: { name: "Name", type: "Room type", save: "Save room" },
   detail: {
-    floorArea: "Floor area",
     height: "Ceiling height",
     perimeter: "Perimeter",
     doors: "Doors",
     windows: "Windows",
-    estimateTitle: "This area is an estimate",
-    estimateMessage:
-      "Some walls were missing from the scan. For an exact area, scan or draw the room again.",
-    correct: "Correct",
-    shareModel: "Share the scan as USDZ",
+    estimate:
+      "Some walls were missing from the scan, so this area is an estimate. For an exact one, scan or draw the room again.",
+    correct: "Correct measurements",
+    shareModel: "Share 3D model",
+    shareModelHint: "USDZ file for AR and 3D apps",
   },
 };
