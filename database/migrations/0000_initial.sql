@@ -40,6 +40,49 @@ CREATE TABLE `floors` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `floors_building_level` ON `floors` (`building_id`,`level`);--> statement-breakpoint
+CREATE TABLE `listing_floors` (
+	`building_id` text NOT NULL,
+	`floor_id` text NOT NULL,
+	PRIMARY KEY(`building_id`, `floor_id`),
+	FOREIGN KEY (`building_id`) REFERENCES `listings`(`building_id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`floor_id`) REFERENCES `floors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `listing_floors_floor` ON `listing_floors` (`floor_id`);--> statement-breakpoint
+CREATE TABLE `listing_photos` (
+	`building_id` text NOT NULL,
+	`photo_id` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	PRIMARY KEY(`building_id`, `photo_id`),
+	FOREIGN KEY (`building_id`) REFERENCES `listings`(`building_id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `listing_photos_photo` ON `listing_photos` (`photo_id`);--> statement-breakpoint
+CREATE TABLE `listings` (
+	`building_id` text PRIMARY KEY NOT NULL,
+	`offer_type` text NOT NULL,
+	`headline` text NOT NULL,
+	`description` text,
+	`price_minor` integer,
+	`currency` text,
+	`living_area_m2` real,
+	`room_count` real,
+	`locality` text,
+	`is_street_shown` integer NOT NULL,
+	`certificate_type` text,
+	`certificate_date` text,
+	`final_energy` real,
+	`primary_energy` real,
+	`energy_source` text,
+	`energy_class` text,
+	`contact_name` text,
+	`contact_phone` text,
+	`contact_email` text,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "listings_price_has_currency" CHECK(price_minor is null or currency is not null)
+);
+--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`floor_id` text NOT NULL,
