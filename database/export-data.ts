@@ -1,17 +1,14 @@
-import { and, eq, inArray } from "drizzle-orm";
-
 import { findBuilding } from "@/database/buildings";
 import type { Database } from "@/database/database";
 import { listDocuments, sumDocumentAmounts } from "@/database/documents";
 import { listFloors } from "@/database/floors";
-import { matchOptionalValue } from "@/database/query-parts";
+import { listNotes } from "@/database/notes";
+import { listPhotos } from "@/database/photos";
 import { listRooms } from "@/database/rooms";
-import { notes } from "@/database/schema/notes";
-import { photos } from "@/database/schema/photos";
 import { listTimelineEvents, sumEventCosts } from "@/database/timeline-events";
 import { getCurrentInstant } from "@/domain/dates";
 import { resolveFloorPlacements } from "@/domain/arrange/floor-placements";
-import type { BuildingData, ExportData, NoteData, PhotoData } from "@/domain/export/export-data";
+import type { BuildingData, ExportData } from "@/domain/export/export-data";
 import {
   listScopeSections,
   type ExportScope,
@@ -38,7 +35,7 @@ export function loadBuildingData(
   return { ...building, floors };
 }
 
-/** Reads only the records of the selected sections. */
+/** Reads only the records of the selected sections. Photos and notes are oldest first. */
 export function loadExportData(
   database: Database,
   scope: ExportScope,
@@ -47,49 +44,24 @@ export function loadExportData(
   const { buildingId, floorId } = scope;
   const sections = listScopeSections(scope).filter((section) => selectedSections.includes(section));
   const building = loadBuildingData(database, scope);
-  const documentFilter = { buildingId, floorId: floorId ?? undefined };
+  const scopeFilter = { buildingId, floorId: floorId ?? undefined };
   const hasCosts = sections.includes("costs");
   return {
     scope: floorId === null ? "building" : "floor",
     sections,
     exportedAt: getCurrentInstant(),
     building,
-    photos: sections.includes("photos") ? listScopePhotos(database, scope) : [],
-    notes: sections.includes("notes") ? listScopeNotes(database, building) : [],
-    documents: sections.includes("documents") ? listDocuments(database, documentFilter) : [],
+    photos: sections.includes("photos") ? listPhotos(database, scopeFilter).reverse() : [],
+    notes: sections.includes("notes")
+      ? building.floors.flatMap((floor) => listNotes(database, { floorId: floor.id }).reverse())
+      : [],
+    documents: sections.includes("documents") ? listDocuments(database, scopeFilter) : [],
     timelineEvents: sections.includes("timeline")
       ? listTimelineEvents(database, { buildingId })
       : [],
     totals: {
-      documents: hasCosts ? sumDocumentAmounts(database, documentFilter) : [],
+      documents: hasCosts ? sumDocumentAmounts(database, scopeFilter) : [],
       timelineEvents: hasCosts && floorId === null ? sumEventCosts(database, { buildingId }) : [],
     },
   };
-}
-
-export function listScopePhotos(
-  database: Database,
-  { buildingId, floorId }: ExportScope,
-): PhotoData[] {
-  return database
-    .select()
-    .from(photos)
-    .where(
-      and(
-        eq(photos.buildingId, buildingId),
-        matchOptionalValue(photos.floorId, floorId ?? undefined),
-      ),
-    )
-    .orderBy(photos.takenAt)
-    .all();
-}
-
-function listScopeNotes(database: Database, building: BuildingData): NoteData[] {
-  const floorIds = building.floors.map((floor) => floor.id);
-  return database
-    .select()
-    .from(notes)
-    .where(inArray(notes.floorId, floorIds))
-    .orderBy(notes.createdAt)
-    .all();
 }

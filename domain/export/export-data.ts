@@ -37,19 +37,19 @@ interface AttachmentData {
   scanSessionId: string | null;
 }
 
-export interface NoteData extends AttachmentData {
+interface NoteData extends AttachmentData {
   text: string;
   createdAt: Instant;
   updatedAt: Instant;
 }
 
-export interface PhotoData extends AttachmentData {
+interface PhotoData extends AttachmentData {
   path: string;
   caption: string | null;
   takenAt: Instant;
 }
 
-export interface DocumentData {
+interface DocumentData {
   id: string;
   buildingId: string;
   floorId: string | null;
@@ -64,7 +64,7 @@ export interface DocumentData {
   sizeBytes: number;
 }
 
-export interface EventData extends EventLinks {
+interface EventData extends EventLinks {
   id: string;
   buildingId: string;
   title: string;

@@ -1,4 +1,4 @@
-import type { PdfBlock } from "@/domain/pdf/types";
+import type { PdfBlock, PdfPart } from "@/domain/pdf/types";
 
 export interface PositionedBlock {
   block: PdfBlock;
@@ -26,6 +26,15 @@ export function paginateBlocks(blocks: PdfBlock[], contentHeight: number): Posit
     group.forEach(appendBlock);
   }
   return pages;
+}
+
+/** Forbids a page break inside part, unless it is longer than a page. */
+export function keepOnOnePage(part: PdfPart): PdfPart {
+  return (contentSize) =>
+    part(contentSize).map((block, index, blocks) => ({
+      ...block,
+      keepWithNext: index < blocks.length - 1,
+    }));
 }
 
 /** Joins blocks that keepWithNext links, as far as the group still fits on an empty page. */

@@ -1,9 +1,11 @@
 import type { Services } from "@/services/services";
+import { assertFreeSpace } from "@/services/storage/stored-files";
 
 /** Longest sides that give about 250 dpi in a two-column grid and across a page. */
 const GRID_PHOTO_SIDE_PX = 900;
 export const FULL_WIDTH_PHOTO_SIDE_PX = 1800;
 const JPEG_QUALITY = 0.75;
+const MAX_JPEG_BYTES = 2_000_000;
 
 /** Returns a downscaled copy of the image at uri as a data URI. */
 export async function embedPhoto(
@@ -11,6 +13,8 @@ export async function embedPhoto(
   uri: string,
   maxSidePx = GRID_PHOTO_SIDE_PX,
 ): Promise<string> {
+  // On a full disk, the image library leaves a partial file whose URI it does not return.
+  assertFreeSpace(fileStore, MAX_JPEG_BYTES);
   const jpeg = await imageProcessor.resizeToJpeg(uri, { maxSidePx, quality: JPEG_QUALITY });
   try {
     return `data:image/jpeg;base64,${await fileStore.readBase64(jpeg.uri)}`;

@@ -5,7 +5,7 @@ import { createPhotoGrid, type PhotoGridOptions } from "@/domain/pdf/parts/image
 import { createTable } from "@/domain/pdf/parts/table";
 import type { PdfPart } from "@/domain/pdf/types";
 
-const GRID_OPTIONS: PhotoGridOptions = { columnCount: 2, aspectRatio: 4 / 3, fit: "contain" };
+const GRID_OPTIONS: PhotoGridOptions = { columnCount: 2, aspectRatio: 3 / 2, fit: "contain" };
 
 /** floor is null for the photos that belong to no floor. */
 export function buildPhotoParts(context: ReportContext, floor: FloorData | null): PdfPart[] {

@@ -53,8 +53,8 @@ function createRoomTable(context: ReportContext, rooms: RoomData[]): PdfPart {
   return createTable(
     [
       { header: t("report.roomNumber"), weight: 26 },
-      { header: t("report.room"), weight: 140 },
-      { header: t("report.method"), weight: 155 },
+      { header: t("report.room"), weight: 160 },
+      { header: t("report.method"), weight: 135 },
       { header: t("report.height"), weight: 48 },
       { header: t("report.floorArea"), weight: 90, align: "right" },
     ],

@@ -28,8 +28,11 @@ export function createFigureCard(figures: Figure[]): PdfPart {
   return ({ width }) => {
     if (figures.length === 0) return [];
     const naturalWidths = figures.map(measureFigureWidth);
-    const scale = (width - 2 * CARD_PADDING) / naturalWidths.reduce((total, next) => total + next);
-    const columnWidths = naturalWidths.map((naturalWidth) => naturalWidth * scale);
+    const freeWidth =
+      width - 2 * CARD_PADDING - naturalWidths.reduce((total, next) => total + next);
+    const columnWidths = naturalWidths.map(
+      (naturalWidth) => naturalWidth + freeWidth / figures.length,
+    );
     const columns = figures.map((figure, index) => layoutFigure(figure, columnWidths[index]));
     const columnElements = columns.map(
       (lines, index) =>

@@ -10,12 +10,13 @@ interface TitleOptions {
   title: string;
   /** Shown at the right edge. */
   figure?: Figure;
+  marginTop?: number;
 }
 
 const FIGURE_GAP = 24;
 const MAX_LARGE_TITLE_LINE_COUNT = 2;
 
-export function createTitle({ eyebrow, title, figure }: TitleOptions): PdfPart {
+export function createTitle({ eyebrow, title, figure, marginTop = 44 }: TitleOptions): PdfPart {
   return ({ width }) => {
     const textWidth = figure ? width - measureFigureWidth(figure) - FIGURE_GAP : width;
     const largeTitleLines = layoutText(title, "title", textWidth);
@@ -28,7 +29,7 @@ export function createTitle({ eyebrow, title, figure }: TitleOptions): PdfPart {
       <div>${renderLines(lines)}</div>
       <div class="text-right">${figure ? renderLines(layoutFigure(figure, width)) : null}</div>
     </header>`;
-    return [{ content, height: sumHeights(lines), marginTop: 44, keepWithNext: true }];
+    return [{ content, height: sumHeights(lines), marginTop, keepWithNext: true }];
   };
 }
 
