@@ -1,0 +1,103 @@
+import { screen } from "expo-router/testing-library";
+
+import { findListing, saveListing } from "@/database/listings";
+import { DEMO_LISTING } from "@/dev/demo/listing";
+import { createTestProperty } from "@/dev/testing/test-property";
+import { createTestServices } from "@/dev/testing/test-services";
+
+import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
+
+let services;
+let property;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  property = createTestProperty(services);
+});
+
+async function openNewForm() {
+  await renderApp(services, `/buildings/${property.building.id}/listing`);
+  await pressControl("Create exposé");
+}
+
+async function openSavedListing(changes = {}) {
+  saveListing(services.database, property.building.id, {
+    ...DEMO_LISTING,
+    photoIds: [property.photo.id],
+    floorIds: [],
+    ...changes,
+  });
+  await renderApp(services, `/buildings/${property.building.id}/listing`);
+}
+
+test("the living area starts empty although rooms are measured", async () => {
+  await openNewForm();
+
+  expect(screen.getByLabelText("Living area")).toHaveDisplayValue("");
+});
+
+test("the first step needs a headline", async () => {
+  await openNewForm();
+
+  await pressControl("Next");
+
+  expect(screen.getByText("Enter a headline.")).toBeOnTheScreen();
+});
+
+test("a completed step is saved at once", async () => {
+  await openNewForm();
+  await enterText("Headline", "Quiet and sunny");
+
+  await pressControl("Next");
+
+  expect(findListing(services.database, property.building.id).headline).toBe("Quiet and sunny");
+});
+
+test("an error in another step brings that step back", async () => {
+  await openSavedListing();
+  await pressControl(/^Contact/);
+  await enterText("Email", "anna@");
+  await pressControl("Back");
+
+  await pressControl("Save and close");
+
+  expect(screen.getByText("Enter an address such as name@example.com.")).toBeOnTheScreen();
+});
+
+test("closing the form asks before it discards input", async () => {
+  await openNewForm();
+  await enterText("Headline", "Quiet and sunny");
+
+  await pressControl("Close");
+
+  expect(services.dialogPresenter.getOpenDialog().title).toBe("Discard your changes?");
+});
+
+test("missing details are named before the export", async () => {
+  await openSavedListing({ finalEnergy: null, energyClass: null });
+
+  await pressControl("Export exposé");
+
+  expect(services.dialogPresenter.getOpenDialog().message).toBe(
+    "Missing: Final energy, Energy class",
+  );
+  expect(services.shareSheet.sharedFiles).toEqual([]);
+});
+
+test("an incomplete exposé can be exported anyway", async () => {
+  await openSavedListing({ finalEnergy: null });
+  await pressControl("Export exposé");
+
+  await answerDialog(services, "Export anyway");
+
+  expect(services.shareSheet.sharedFiles).toMatchObject([{ mimeType: "application/pdf" }]);
+});
+
+test("deleting the exposé returns to the empty state", async () => {
+  await openSavedListing();
+  await pressControl("Delete exposé");
+
+  await answerDialog(services, "Delete");
+
+  expect(screen.getByRole("button", { name: "Create exposé" })).toBeOnTheScreen();
+});

@@ -1,0 +1,74 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { ListingStepProps } from "@/components/listing/step-props";
+import { AppText } from "@/components/ui/app-text";
+import { LabeledChips } from "@/components/ui/choice-chips";
+import { FormDateInput } from "@/components/ui/date-input";
+import { FormTextInput } from "@/components/ui/labeled-text-input";
+import { NoticeBanner } from "@/components/ui/notice-banner";
+import { CERTIFICATE_TYPES } from "@/domain/listing/listing";
+import { ENERGY_UNIT } from "@/domain/listing/quantities";
+
+function CertificateFields({ control }: Pick<ListingStepProps, "control">) {
+  const { t } = useTranslation();
+  const unit = <AppText variant="secondary">{ENERGY_UNIT}</AppText>;
+  return (
+    <>
+      <FormDateInput
+        control={control}
+        name="energy.certificateDate"
+        label={t("listing.fields.certificateDate")}
+        isOptional
+      />
+      <FormTextInput
+        control={control}
+        name="energy.finalEnergy"
+        label={t("listing.fields.finalEnergy")}
+        inputMode="decimal"
+        trailing={unit}
+      />
+      <FormTextInput
+        control={control}
+        name="energy.primaryEnergy"
+        label={t("listing.fields.primaryEnergy")}
+        inputMode="decimal"
+        trailing={unit}
+      />
+      <FormTextInput
+        control={control}
+        name="energy.energySource"
+        label={t("listing.fields.energySource")}
+        placeholder={t("listing.hints.energySource")}
+      />
+      <FormTextInput
+        control={control}
+        name="energy.energyClass"
+        label={t("listing.fields.energyClass")}
+        hint={t("listing.hints.energyClass")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </>
+  );
+}
+
+export default function EnergyStep({ control }: ListingStepProps) {
+  const { t } = useTranslation();
+  const { field: typeField } = useController({ control, name: "energy.certificateType" });
+  return (
+    <>
+      <LabeledChips
+        label={t("listing.fields.certificateType")}
+        options={CERTIFICATE_TYPES.map((value) => ({
+          value,
+          label: t(`listing.certificateTypes.${value}`),
+        }))}
+        value={typeField.value}
+        onChange={typeField.onChange}
+      />
+      {typeField.value !== "unavailable" && <CertificateFields control={control} />}
+      <NoticeBanner message={t("listing.legalNotice")} />
+    </>
+  );
+}

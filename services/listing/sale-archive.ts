@@ -1,0 +1,131 @@
+import { listDocuments } from "@/database/documents";
+import { loadExportData } from "@/database/export-data";
+import { findListing } from "@/database/listings";
+import type { StoredDocument } from "@/database/schema/documents";
+import { getToday } from "@/domain/dates";
+import type { ExportData } from "@/domain/export/export-data";
+import { EXPORT_MIME_TYPES } from "@/domain/export/export-options";
+import { createFileName } from "@/domain/file-names";
+import type { Listing } from "@/domain/listing/listing";
+import { assignEntryPaths, buildArchiveIndex } from "@/domain/listing/sale-archive";
+import { joinUri } from "@/services/device/file-store";
+import { createExportFile, type ExportFile } from "@/services/export/export-cache";
+import { writeFormatFile } from "@/services/export/format-writers";
+import { writeListingFile } from "@/services/listing/listing-pdf";
+import { writePdfFile } from "@/services/pdf/print-pdf";
+import type { Services } from "@/services/services";
+import { getLocalization } from "@/services/settings/localization";
+import { assertFreeSpace, getFileUri } from "@/services/storage/stored-files";
+import {
+  createProgressTracker,
+  type ProgressTracker,
+  type TaskControl,
+} from "@/services/tasks/progress-tracker";
+
+interface SaleArchiveRequest {
+  buildingId: string;
+  documentIds: string[];
+}
+
+interface ArchiveContent {
+  planData: ExportData;
+  listing: Listing | undefined;
+  documents: StoredDocument[];
+}
+
+/** The report, the documents, the index and the ZIP. */
+const STEP_COUNT_WITHOUT_LISTING = 4;
+
+/** Copies and zips files natively, so that no document passes through JavaScript memory. */
+export async function createSaleArchive(
+  services: Services,
+  { buildingId, documentIds }: SaleArchiveRequest,
+  control?: TaskControl,
+): Promise<ExportFile> {
+  const { archiver, database, fileStore } = services;
+  const { t } = getLocalization(services);
+  const content: ArchiveContent = {
+    planData: loadExportData(database, { buildingId, floorId: null }, ["plans"]),
+    listing: findListing(database, buildingId),
+    documents: listDocuments(database, { buildingId, ids: documentIds }),
+  };
+  const tracker = createProgressTracker(
+    STEP_COUNT_WITHOUT_LISTING + (content.listing ? 1 : 0),
+    control,
+  );
+  const fileName = createFileName(
+    [t("listing.saleArchive.title"), content.planData.building.name],
+    "zip",
+  );
+
+  return createExportFile(
+    fileStore,
+    { fileName, mimeType: EXPORT_MIME_TYPES.zip },
+    async (uri, outputDirectory) => {
+      const stagingDirectory = joinUri(outputDirectory, "staging");
+      await stageContent(services, content, stagingDirectory, tracker);
+      await tracker.startStep(t("export.steps.zip"));
+      // The archiver reports a full disk as a generic failure.
+      const stagedFiles = fileStore.listFiles(stagingDirectory);
+      assertFreeSpace(
+        fileStore,
+        stagedFiles.reduce((total, file) => total + file.sizeBytes, 0),
+      );
+      await archiver.zipDirectory(stagingDirectory, uri, tracker.reportStepFraction);
+      fileStore.remove(stagingDirectory);
+      await tracker.advanceStep(1);
+    },
+  );
+}
+
+async function stageContent(
+  services: Services,
+  { planData, listing, documents }: ArchiveContent,
+  directory: string,
+  tracker: ProgressTracker,
+): Promise<void> {
+  const { t, formatters } = getLocalization(services);
+  const { building } = planData;
+  const listingEntry = createPdfEntry(t("listing.title"));
+  const planEntry = createPdfEntry(t("listing.saleArchive.plans"));
+  const indexEntry = createPdfEntry(t("listing.saleArchive.index"));
+
+  if (listing)
+    await writeListingFile(
+      services,
+      building.id,
+      listing,
+      joinUri(directory, listingEntry.entryPath),
+      tracker,
+    );
+  await writeFormatFile(
+    services,
+    planData,
+    "pdf",
+    joinUri(directory, planEntry.entryPath),
+    tracker,
+  );
+
+  await tracker.startStep(t("listing.saleArchive.copyingDocuments"));
+  const documentEntries = assignEntryPaths(documents, t);
+  for (const [index, { filePath, entryPath }] of documentEntries.entries()) {
+    services.fileStore.copy(getFileUri(services, filePath), joinUri(directory, entryPath));
+    await tracker.advanceStep((index + 1) / documents.length);
+  }
+
+  await tracker.startStep(t("listing.saleArchive.writingIndex"));
+  const generatedEntries = listing ? [listingEntry, planEntry] : [planEntry];
+  const indexDocument = buildArchiveIndex({
+    buildingName: building.name,
+    date: getToday(),
+    generatedEntries,
+    documentEntries,
+    t,
+    formatters,
+  });
+  await writePdfFile(services, indexDocument, joinUri(directory, indexEntry.entryPath));
+}
+
+function createPdfEntry(title: string): { title: string; entryPath: string } {
+  return { title, entryPath: createFileName([title], "pdf") };
+}
