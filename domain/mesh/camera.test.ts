@@ -1,4 +1,11 @@
-import { DEFAULT_CAMERA, MAX_ZOOM, orbitCamera, panCamera, zoomCamera } from "@/domain/mesh/camera";
+import {
+  DEFAULT_CAMERA,
+  interpolateCamera,
+  MAX_ZOOM,
+  orbitCamera,
+  panCamera,
+  zoomCamera,
+} from "@/domain/mesh/camera";
 
 const VIEWPORT = { width: 400, height: 600 };
 const VIEWPORT_CENTER = { x: 200, y: 300 };
@@ -11,10 +18,12 @@ test("orbitCamera stops at the view from straight above", () => {
   expect(orbitCamera(DEFAULT_CAMERA, 0, 10).elevation).toBe(Math.PI / 2);
 });
 
-test("orbitCamera discards full turns", () => {
-  const camera = orbitCamera(DEFAULT_CAMERA, 6 * Math.PI + 1, 0);
+test("interpolateCamera does not unwind full turns", () => {
+  const start = orbitCamera(DEFAULT_CAMERA, 6 * Math.PI + 1, 0);
 
-  expect(camera.azimuth).toBeCloseTo(DEFAULT_CAMERA.azimuth + 1);
+  const camera = interpolateCamera(start, DEFAULT_CAMERA, 0.5);
+
+  expect(camera.azimuth).toBeCloseTo(DEFAULT_CAMERA.azimuth + 0.5);
 });
 
 test("zoomCamera keeps the point under the fingers in position", () => {

@@ -1,3 +1,5 @@
+import type { ViewSize } from "@/domain/floor-plan/plan-viewport";
+import { clamp } from "@/domain/geometry/intervals";
 import type { Point } from "@/domain/geometry/types";
 
 /** An orthographic camera that orbits the model's center. Angles are radians. */
@@ -13,11 +15,6 @@ export interface Camera {
   offsetY: number;
 }
 
-export interface Viewport {
-  width: number;
-  height: number;
-}
-
 export const DEFAULT_CAMERA: Camera = {
   azimuth: 0.72,
   elevation: 0.72,
@@ -31,31 +28,24 @@ const MAX_ELEVATION = Math.PI / 2;
 const MIN_ZOOM = 0.6;
 export const MAX_ZOOM = 8;
 
-function clampValue(value: number, minimum: number, maximum: number): number {
-  "worklet";
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 /** The camera stays above the floor, which the draw order requires. */
 export function orbitCamera(camera: Camera, azimuthDelta: number, elevationDelta: number): Camera {
   "worklet";
-  const turn = camera.azimuth + azimuthDelta - DEFAULT_CAMERA.azimuth;
   return {
     ...camera,
-    // Within half a turn of the default, so that an animated reset takes the shorter direction.
-    azimuth: DEFAULT_CAMERA.azimuth + Math.atan2(Math.sin(turn), Math.cos(turn)),
-    elevation: clampValue(camera.elevation + elevationDelta, MIN_ELEVATION, MAX_ELEVATION),
+    azimuth: camera.azimuth + azimuthDelta,
+    elevation: clamp(camera.elevation + elevationDelta, MIN_ELEVATION, MAX_ELEVATION),
   };
 }
 
 /** Limits the offset so that the model cannot leave the viewport. */
-export function panCamera(camera: Camera, delta: Point, viewport: Viewport): Camera {
+export function panCamera(camera: Camera, delta: Point, viewport: ViewSize): Camera {
   "worklet";
   const maxOffset = (camera.zoom * Math.min(viewport.width, viewport.height)) / 2;
   return {
     ...camera,
-    offsetX: clampValue(camera.offsetX + delta.x, -maxOffset, maxOffset),
-    offsetY: clampValue(camera.offsetY + delta.y, -maxOffset, maxOffset),
+    offsetX: clamp(camera.offsetX + delta.x, -maxOffset, maxOffset),
+    offsetY: clamp(camera.offsetY + delta.y, -maxOffset, maxOffset),
   };
 }
 
@@ -64,14 +54,29 @@ export function zoomCamera(
   camera: Camera,
   factor: number,
   focalPoint: Point,
-  viewport: Viewport,
+  viewport: ViewSize,
 ): Camera {
   "worklet";
-  const zoom = clampValue(camera.zoom * factor, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clamp(camera.zoom * factor, MIN_ZOOM, MAX_ZOOM);
   const growth = zoom / camera.zoom - 1;
   const delta = {
     x: growth * (viewport.width / 2 + camera.offsetX - focalPoint.x),
     y: growth * (viewport.height / 2 + camera.offsetY - focalPoint.y),
   };
   return panCamera({ ...camera, zoom }, delta, viewport);
+}
+
+/** Turns in the shorter direction. `progress` runs from 0 to 1. */
+export function interpolateCamera(start: Camera, end: Camera, progress: number): Camera {
+  "worklet";
+  const turn = end.azimuth - start.azimuth;
+  const interpolate = (key: keyof Camera): number =>
+    start[key] + (end[key] - start[key]) * progress;
+  return {
+    azimuth: end.azimuth - Math.atan2(Math.sin(turn), Math.cos(turn)) * (1 - progress),
+    elevation: interpolate("elevation"),
+    zoom: interpolate("zoom"),
+    offsetX: interpolate("offsetX"),
+    offsetY: interpolate("offsetY"),
+  };
 }

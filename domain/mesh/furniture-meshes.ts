@@ -27,7 +27,7 @@ export function buildFurnitureMeshes(item: Furniture): FurnitureMesh[] {
     };
     const mesh = meshes.find((candidate) => candidate.material === material);
     if (mesh) mesh.prisms.push(prism);
-    else meshes.push({ kind: "furniture", category, item, material, prisms: [prism] });
+    else meshes.push({ kind: "furniture", item, material, prisms: [prism] });
   }
   return meshes;
 }

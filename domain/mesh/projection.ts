@@ -1,6 +1,7 @@
+import type { ViewSize } from "@/domain/floor-plan/plan-viewport";
 import type { Point } from "@/domain/geometry/types";
 import { listLeavesBackToFront } from "@/domain/mesh/bsp-tree";
-import { type Camera, DEFAULT_CAMERA, type Viewport } from "@/domain/mesh/camera";
+import { type Camera, DEFAULT_CAMERA } from "@/domain/mesh/camera";
 import { computeCutHeight } from "@/domain/mesh/cutaway";
 import type { Scene } from "@/domain/mesh/scene";
 import type { Solid, Surface } from "@/domain/mesh/solid";
@@ -24,7 +25,7 @@ export interface Projection {
 
 const VIEWPORT_FILL_RATIO = 0.94;
 
-export function createProjection(scene: Scene, camera: Camera, viewport: Viewport): Projection {
+export function createProjection(scene: Scene, camera: Camera, viewport: ViewSize): Projection {
   "worklet";
   const { center, radiusM } = scene;
   // The scale ignores the current angles, so the model keeps its size while the camera orbits.

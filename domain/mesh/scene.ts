@@ -30,11 +30,11 @@ export interface Scene {
 }
 
 function getSurface(mesh: Mesh): Surface {
-  return mesh.kind === "floor" ? mesh.roomType : mesh.material;
+  return mesh.material === "floor" ? mesh.roomType : mesh.material;
 }
 
 function getWallIndex(mesh: Mesh, floor: FloorGeometry): number | null {
-  if (mesh.kind === "floor") return null;
+  if (mesh.material === "floor") return null;
   return mesh.kind === "furniture" ? findMountingWallIndex(mesh.item, floor.walls) : mesh.wallIndex;
 }
 

@@ -18,6 +18,14 @@ export interface FloorMesh {
   roomType: RoomType;
 }
 
+/** Floor between a room's outline and walls that stand off it. It is not part of the room's area. */
+export interface InfillMesh {
+  kind: "infill";
+  material: "floor";
+  prisms: Prism[];
+  roomType: RoomType;
+}
+
 /** A wall's solid parts, or the frame or pane of one of its windows. */
 export interface WallMesh {
   kind: "wall" | "window";
@@ -32,9 +40,8 @@ export interface FurnitureMesh {
   kind: "furniture";
   material: "furniture" | "fabric" | "wood" | "metal" | "screen";
   prisms: Prism[];
-  category: string;
   item: Furniture;
 }
 
-export type Mesh = FloorMesh | WallMesh | FurnitureMesh;
+export type Mesh = FloorMesh | InfillMesh | WallMesh | FurnitureMesh;
 export type MeshMaterial = Mesh["material"];

@@ -1,1 +1,22 @@
-export default {};
+export default {
+  wholeFloor: "Whole floor",
+  scope: "What to show",
+  reset: "Reset view",
+  turnLeft: "Turn left",
+  turnRight: "Turn right",
+  gestureHint: "Drag to turn, pinch to zoom",
+  viewInAr: "View in AR",
+  preparingAr: "Preparing the model…",
+  ceilingHeight: "{{height}} high",
+  doorCount_one: "{{count}} door",
+  doorCount_other: "{{count}} doors",
+  windowCount_one: "{{count}} window",
+  windowCount_other: "{{count}} windows",
+  description: "3D model with {{doors}} and {{windows}}. {{rooms}}.",
+  empty: {
+    title: "Nothing to show yet",
+    message: "Scan or draw a room, and it appears here in 3D.",
+    scan: "Scan room",
+    draw: "Draw a room",
+  },
+};

@@ -1,0 +1,96 @@
+import { Canvas, Fill } from "@shopify/react-native-skia";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DotGrid } from "@/components/floor-plan/dot-grid";
+import { FilterChips } from "@/components/ui/choice-chips";
+import { MeasuredView } from "@/components/ui/measured-view";
+import { ScreenFrame, useContentBottomPadding } from "@/components/ui/screen-frame";
+import { ScreenTitle } from "@/components/ui/screen-header";
+import ArButton from "@/components/viewer/ar-button";
+import ModelStage from "@/components/viewer/model-stage";
+import { useOrbitCamera } from "@/components/viewer/use-orbit-camera";
+import type { FloorWithBuilding } from "@/database/floors";
+import { joinLabels } from "@/domain/labels";
+import { DEFAULT_CAMERA } from "@/domain/mesh/camera";
+import type { RoomRecord } from "@/domain/rooms";
+import { useColors } from "@/hooks/use-colors";
+import { useServices } from "@/hooks/use-services";
+
+interface ModelViewerProps {
+  floor: FloorWithBuilding;
+  rooms: RoomRecord[];
+  /** null selects the whole floor. */
+  initialRoomId: string | null;
+}
+
+function GridBackdrop() {
+  const colors = useColors();
+  return (
+    <MeasuredView>
+      {(size) => (
+        <Canvas style={size}>
+          <Fill color={colors.surface} />
+          <DotGrid {...size} color={colors["grid-dot"]} />
+        </Canvas>
+      )}
+    </MeasuredView>
+  );
+}
+
+export default function ModelViewer({ floor, rooms, initialRoomId }: ModelViewerProps) {
+  const { t } = useTranslation();
+  const { roomScanner } = useServices();
+  const orbit = useOrbitCamera();
+  const [roomId, setRoomId] = useState(initialRoomId);
+  const selectedRoom = rooms.find((room) => room.id === roomId);
+  const visibleRooms = useMemo(
+    () => rooms.filter((room) => roomId === null || room.id === roomId),
+    [rooms, roomId],
+  );
+
+  // The key cancels a model that is still being written for the previous selection.
+  const footer = roomScanner.isQuickLookAvailable() && (
+    <ArButton key={roomId} buildingId={floor.buildingId} floorId={floor.id} roomId={roomId} />
+  );
+  const paddingBottom = useContentBottomPadding({ navigation: "close", footer });
+
+  function resetCamera(): void {
+    orbit.animateCamera(DEFAULT_CAMERA);
+  }
+
+  function selectRoom(nextRoomId: string | null): void {
+    setRoomId(nextRoomId);
+    resetCamera();
+  }
+
+  return (
+    <ScreenFrame
+      navigation="close"
+      actions={[{ icon: "refresh", label: t("viewer.reset"), onPress: resetCamera }]}
+      backdrop={<GridBackdrop />}
+      footer={footer}
+    >
+      <View className="flex-1 px-5" style={{ paddingBottom }}>
+        <ScreenTitle
+          overline={joinLabels(floor.building.name, selectedRoom && floor.label)}
+          title={selectedRoom?.name ?? floor.label}
+        />
+        <ModelStage rooms={visibleRooms} {...orbit} />
+        {rooms.length > 1 && (
+          <View className="pt-3">
+            <FilterChips
+              label={t("viewer.scope")}
+              options={[
+                { value: null, label: t("viewer.wholeFloor") },
+                ...rooms.map((room) => ({ value: room.id, label: room.name })),
+              ]}
+              value={roomId}
+              onChange={selectRoom}
+            />
+          </View>
+        )}
+      </View>
+    </ScreenFrame>
+  );
+}
