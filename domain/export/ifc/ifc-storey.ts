@@ -73,8 +73,8 @@ function addElements(
   { floor, geometry }: Storey,
   placement: StepReference,
 ): StepReference[] {
-  const slabs = computeSlabOutlines(geometry.rooms.map((room) => room.outline)).map(
-    (outline, index) => addSlab(model, outline, `${floor.id}/${index}`, placement),
+  const slabs = computeSlabOutlines(geometry).map((outline, index) =>
+    addSlab(model, outline, `${floor.id}/${index}`, placement),
   );
   const elements = [...slabs];
   const assumedElements = [...slabs];

@@ -1,33 +1,33 @@
+import { buildFurnishedRoom, buildRoomGrid } from "@/dev/testing/export-buildings";
 import { computeSlabOutlines } from "@/domain/export/ifc/slab-outlines";
+import { buildFloorGeometry } from "@/domain/floor-plan/floor-geometry";
 import { computeArea } from "@/domain/geometry/polygons";
 
-function buildSquare(x, y) {
-  return [
-    { x, y },
-    { x: x + 3, y },
-    { x: x + 3, y: y + 3 },
-    { x, y: y + 3 },
-  ];
+function buildRoomAt(x) {
+  return { ...buildFurnishedRoom(`room-${x}`), placement: { x, y: 0, rotation: 0 } };
+}
+
+function listSlabAreas(rooms) {
+  return computeSlabOutlines(buildFloorGeometry(rooms)).map(computeArea);
 }
 
 test("a slab reaches the outer wall faces", () => {
-  expect(computeSlabOutlines([buildSquare(0, 0)]).map(computeArea)).toEqual([
-    expect.closeTo(3.32 ** 2),
-  ]);
+  expect(listSlabAreas([buildRoomAt(0)])).toEqual([expect.closeTo(4.32 * 3.32)]);
 });
 
 test("rooms on both sides of a thick wall share one slab", () => {
-  expect(computeSlabOutlines([buildSquare(0, 0), buildSquare(3.4, 0)])).toHaveLength(1);
+  expect(listSlabAreas([buildRoomAt(0), buildRoomAt(4.39)])).toEqual([expect.closeTo(8.71 * 3.32)]);
 });
 
 test("detached rooms have a slab each", () => {
-  expect(computeSlabOutlines([buildSquare(0, 0), buildSquare(5, 0)])).toHaveLength(2);
+  expect(listSlabAreas([buildRoomAt(0), buildRoomAt(6)])).toHaveLength(2);
 });
 
 test("the slab continues below an enclosed room that was not captured", () => {
-  const ring = [buildSquare(3, 0), buildSquare(6, 3), buildSquare(3, 6), buildSquare(0, 3)];
+  const rooms = buildRoomGrid("a", 3, 3);
+  const [expectedArea] = listSlabAreas(rooms);
 
-  expect(computeSlabOutlines(ring).map(computeArea)).toEqual(
-    computeSlabOutlines([...ring, buildSquare(3, 3)]).map(computeArea),
-  );
+  expect(listSlabAreas(rooms.filter((_, index) => index !== 4))).toEqual([
+    expect.closeTo(expectedArea),
+  ]);
 });

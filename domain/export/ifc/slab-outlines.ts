@@ -1,32 +1,26 @@
-import { EndType, inflatePathsD, JoinType } from "clipper2-ts";
-
-import { EXTERIOR_WALL_THICKNESS_M } from "@/domain/floor-plan/wall-thickness";
+import type { FloorGeometry } from "@/domain/floor-plan/types";
+import { offsetPolygons } from "@/domain/geometry/clipping";
 import { computeSignedArea, removeCollinearCorners } from "@/domain/geometry/polygons";
 import type { Point } from "@/domain/geometry/types";
 
-/** Growing and shrinking by this margin closes the slab below a thick wall between two rooms. */
-const CLOSING_MARGIN_M = 0.1;
-const MITER_LIMIT = 4;
-const DECIMAL_COUNT = 4;
+/** Growing and then shrinking by this margin closes the slab below the walls between rooms. */
+const CLOSING_MARGIN_M = 0.25;
 const COLLINEAR_TOLERANCE_M = 0.005;
+const MIN_SLAB_AREA_M2 = 0.1;
 
-function offsetPolygons(polygons: Point[][], distanceM: number): Point[][] {
-  return inflatePathsD(
-    polygons,
-    distanceM,
-    JoinType.Miter,
-    EndType.Polygon,
-    MITER_LIMIT,
-    DECIMAL_COUNT,
-  );
+/** A hole, which has a negative area, is a room that was not captured: the slab continues there. */
+function isOuterBoundary(outline: Point[]): boolean {
+  return computeSignedArea(outline) >= MIN_SLAB_AREA_M2;
 }
 
 /** Returns one outline for each group of adjoining rooms, up to the outer faces of its walls. */
-export function computeSlabOutlines(roomOutlines: Point[][]): Point[][] {
-  const grownOutlines = offsetPolygons(roomOutlines, EXTERIOR_WALL_THICKNESS_M + CLOSING_MARGIN_M);
-  // A hole between rooms is a room that was not captured, so the slab continues below it.
-  const outerOutlines = grownOutlines.filter((outline) => computeSignedArea(outline) > 0);
-  return offsetPolygons(outerOutlines, -CLOSING_MARGIN_M).map((outline) =>
-    removeCollinearCorners(outline, COLLINEAR_TOLERANCE_M),
-  );
+export function computeSlabOutlines({ rooms, walls }: FloorGeometry): Point[][] {
+  const footprints = [
+    ...rooms.map((room) => room.outline),
+    ...walls.filter((wall) => wall.roomIds.length === 1).map((wall) => wall.footprint),
+  ];
+  const grownOutlines = offsetPolygons(footprints, CLOSING_MARGIN_M).filter(isOuterBoundary);
+  return offsetPolygons(grownOutlines, -CLOSING_MARGIN_M)
+    .filter(isOuterBoundary)
+    .map((outline) => removeCollinearCorners(outline, COLLINEAR_TOLERANCE_M));
 }

@@ -14,6 +14,7 @@ import { MODEL_BOTTOM_M } from "@/domain/mesh/wall-meshes";
 /** Prim names are ASCII identifiers. The user's names go into displayName. */
 const PRIM_NAMES: Record<Mesh["kind"], string> = {
   floor: "Floor",
+  infill: "Infill",
   wall: "Wall",
   window: "Window",
   furniture: "Furniture",
@@ -23,7 +24,7 @@ function formatMeshMetadata(mesh: Mesh): string {
   const binding = 'prepend apiSchemas = ["MaterialBindingAPI"]';
   if (mesh.kind === "floor") return `${binding}; displayName = ${formatUsdString(mesh.roomName)}`;
   if (mesh.kind === "furniture")
-    return `${binding}; displayName = ${formatUsdString(mesh.category)}`;
+    return `${binding}; displayName = ${formatUsdString(mesh.item.category)}`;
   return binding;
 }
 

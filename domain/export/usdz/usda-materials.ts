@@ -35,5 +35,5 @@ export function formatMaterialsPrim(): string {
 }
 
 export function getMaterialPath(mesh: Mesh): string {
-  return `${MATERIALS_PATH}/${mesh.kind === "floor" ? mesh.roomType : mesh.material}`;
+  return `${MATERIALS_PATH}/${"roomType" in mesh ? mesh.roomType : mesh.material}`;
 }

@@ -10,7 +10,7 @@ import { MODEL_BOTTOM_M } from "@/domain/mesh/wall-meshes";
 
 /** Extends floors and walls down through the slab, so that no gap shows between two storeys. */
 function extendToStoreyBelow(mesh: Mesh): Mesh {
-  if (mesh.kind !== "floor" && mesh.kind !== "wall") return mesh;
+  if (mesh.kind === "furniture" || mesh.kind === "window") return mesh;
   const prisms = mesh.prisms.map((prism) =>
     prism.bottomM === MODEL_BOTTOM_M ? { ...prism, bottomM: -SLAB_THICKNESS_M } : prism,
   );
