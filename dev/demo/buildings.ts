@@ -1,11 +1,11 @@
 import { createBuilding } from "@/database/buildings";
 import { createFloor } from "@/database/floors";
 import { createId } from "@/database/ids";
+import { createRoom } from "@/database/rooms";
 import type { Floor, NewFloor } from "@/database/schema/floors";
-import { type NewRoom, rooms } from "@/database/schema/rooms";
+import type { NewRoom } from "@/database/schema/rooms";
 import { IDENTITY_PLACEMENT } from "@/domain/geometry/placements";
-import { computeArea } from "@/domain/geometry/polygons";
-import { roundArea } from "@/domain/units";
+import { measureGeometry } from "@/domain/rooms";
 import type { Services } from "@/services/services";
 import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
 import { CITY_FLAT_LAYOUT } from "./city-flat-layout";
@@ -21,22 +21,21 @@ function addDemoRoom(
 ): void {
   const { id = createId(), name, roomType, captureMethod } = room;
   const { geometry, rawJson } = captureRoomLayout(layout, room);
-  const path = buildFilePath(floor.buildingId, "captures", `${id}.json`);
+  const path = buildFilePath(floor.buildingId, "rooms", `${id}.json`);
   const hasScan = captureMethod !== "drawn";
   const row: NewRoom = {
-    ...geometry,
+    ...measureGeometry(geometry),
     id,
     floorId: floor.id,
     name,
     roomType,
     captureMethod,
-    areaM2: roundArea(computeArea(geometry.outline)),
     placement: IDENTITY_PLACEMENT,
     rawCapturePath: hasScan ? path : null,
     scannedAt: hasScan ? floor.createdAt : null,
   };
   storeFiles(services, hasScan ? [{ path, content: rawJson }] : [], (transaction) =>
-    transaction.insert(rooms).values(row).run(),
+    createRoom(transaction, row),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { SnapFeatures, SnapGuides } from "@/domain/arrange/snapping";
 import { getOpeningSegment } from "@/domain/editor/openings";
+import { getParallelSegment, reverseSegment } from "@/domain/editor/segment-transforms";
 import { PARTITION_THICKNESS_M } from "@/domain/floor-plan/wall-thickness";
 import { listEdges } from "@/domain/geometry/polygons";
 import { computeLength, getPointAlong } from "@/domain/geometry/segments";
@@ -21,10 +22,7 @@ export function listSnapFeatures(rooms: readonly RoomGeometry[]): SnapFeatures {
 
 /** Returns the face on the other side of a partition. It runs in the opposite direction. */
 function getOppositeFace(face: Segment): Segment {
-  return {
-    start: getPointAlong(face, computeLength(face), -PARTITION_THICKNESS_M),
-    end: getPointAlong(face, 0, -PARTITION_THICKNESS_M),
-  };
+  return reverseSegment(getParallelSegment(face, -PARTITION_THICKNESS_M));
 }
 
 function extendEdge(edge: Segment): Segment {

@@ -1,5 +1,5 @@
 import { type EditErrorReason, attemptEdit } from "@/domain/editor/edit-error";
-import { type LengthFieldName, MEASURED_ENDS, getLengthField } from "@/domain/editor/length-fields";
+import { type LengthFieldName, getLengthField } from "@/domain/editor/length-fields";
 import { DOOR_SWINGS, getSwingIndex, setDoorSwing } from "@/domain/editor/openings";
 import { parseLength } from "@/domain/editor/parse-length";
 import type { RoomDraft } from "@/domain/editor/room-draft";
@@ -36,6 +36,7 @@ export type EditorAction =
   | { type: "select"; target: SelectionTarget }
   | { type: "tapPlan"; target: SelectionTarget }
   | { type: "setMovingEnd"; movingEnd: SegmentEnd }
+  | { type: "setMeasuredEnd"; measuredEnd: SegmentEnd }
   | { type: "setGeometry"; geometry: RoomGeometry }
   | { type: "setDraft"; draft: RoomDraft }
   | { type: "undo" };
@@ -66,14 +67,15 @@ function pushGeometry(state: EditorState, geometry: RoomGeometry): EditorState {
 /** Each keystroke starts from the draft before the first, so "1" on the way to "12" has no effect. */
 function typeLength(state: EditorState, name: LengthFieldName, text: string): EditorState {
   const baseState = state.activeInput?.name === name ? popDraft(state) : state;
+  const otherInputs = state.rejectedInputs.filter((input) => input.name !== name);
+  if (text === "") return { ...baseState, rejectedInputs: otherInputs };
+
   const { draft, selection, unitSystem } = baseState;
   const field = getLengthField(draft.geometry, selection, name);
   const { value, error } = attemptEdit(() => field.applyLength(parseLength(text, unitSystem)));
   const activeInput = { name, text, error };
-  const otherInputs = state.rejectedInputs.filter((input) => input.name !== name);
   return {
     ...pushGeometry(baseState, value ?? draft.geometry),
-    selection: { ...selection, measuredEnd: MEASURED_ENDS[name] ?? selection.measuredEnd },
     activeInput,
     rejectedInputs: error ? [...otherInputs, activeInput] : otherInputs,
   };
@@ -119,6 +121,8 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
       return tapPlan(state, action.target);
     case "setMovingEnd":
       return setMovingEnd(state, action.movingEnd);
+    case "setMeasuredEnd":
+      return { ...state, selection: { ...state.selection, measuredEnd: action.measuredEnd } };
     case "setGeometry":
       return pushGeometry(state, action.geometry);
     case "setDraft":

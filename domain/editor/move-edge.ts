@@ -1,17 +1,9 @@
 import { EditError } from "@/domain/editor/edit-error";
 import { LENGTH_EPSILON_M, MIN_WALL_LENGTH_M } from "@/domain/editor/limits";
+import { translateSegment } from "@/domain/editor/segment-transforms";
 import { type SegmentEnd, areNearlyParallel } from "@/domain/editor/sides";
-import { addPoints } from "@/domain/geometry/points";
 import { computeLength, intersectLines, projectPoint } from "@/domain/geometry/segments";
 import type { Point, Segment } from "@/domain/geometry/types";
-
-export function translateSegment<T extends Segment>(segment: T, displacement: Point): T {
-  return {
-    ...segment,
-    start: addPoints(segment.start, displacement),
-    end: addPoints(segment.end, displacement),
-  };
-}
 
 /** Returns the new start of nextEdge on movedEdge's line, or null if nextEdge would collapse. */
 function trimEdge(nextEdge: Segment, movedEdge: Segment): Point | null {

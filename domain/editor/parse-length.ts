@@ -71,3 +71,8 @@ export function parseLength(text: string, unitSystem: UnitSystem): number {
   if (lengthM === null) throw new EditError("invalidLength", `text="${text}" is not a length`);
   return lengthM;
 }
+
+/** True if text is only the start of a number, as "0." is of "0.8". */
+export function isLengthPrefix(text: string): boolean {
+  return /^0?[.,]?$/.test(text.trim());
+}

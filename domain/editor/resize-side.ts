@@ -6,8 +6,9 @@ import {
   moveInnerWallWithShift,
   moveWallsWithEdge,
 } from "@/domain/editor/follow-sides";
-import { propagateEdgeMove, translateSegment } from "@/domain/editor/move-edge";
+import { propagateEdgeMove } from "@/domain/editor/move-edge";
 import { validateOutline, validateWallLength } from "@/domain/editor/outline";
+import { translateSegment } from "@/domain/editor/segment-transforms";
 import {
   CONTACT_TOLERANCE_M,
   type RoomSide,

@@ -1,3 +1,4 @@
+import { joinSplitWalls } from "@/domain/editor/join-split-walls";
 import { type WallStep, buildOutline, buildRoomGeometry } from "@/domain/editor/outline";
 import type { RoomGeometry } from "@/domain/geometry/types";
 
@@ -34,6 +35,10 @@ export function createShapeDraft(shape: RoomShape, heightM = DEFAULT_HEIGHT_M): 
     geometry: buildRoomGeometry(outline, heightM),
     openSteps: shape === "wallByWall" ? [] : null,
   };
+}
+
+export function createStoredRoomDraft(room: RoomGeometry): RoomDraft {
+  return { shape: null, geometry: joinSplitWalls(room), openSteps: null };
 }
 
 export function closeOutline(draft: RoomDraft, steps: readonly WallStep[]): RoomDraft {

@@ -63,3 +63,7 @@ export function listSides({ outline, walls }: RoomGeometry): RoomSide[] {
   }
   return [...edgeSides, ...innerSides];
 }
+
+export function getOppositeEnd(segmentEnd: SegmentEnd): SegmentEnd {
+  return segmentEnd === "start" ? "end" : "start";
+}

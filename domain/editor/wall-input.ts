@@ -20,6 +20,18 @@ type InputFormat = Pick<Formatters, "language" | "unitSystem">;
 
 const ANGLE_FRACTION_DIGITS = 2;
 
+/** A new wall turns at a right angle, in the direction in which the outline has been running. */
+export function createWallInput(steps: readonly WallStep[], stepIndex = steps.length): WallInput {
+  const totalTurnDegrees = steps.reduce((sum, step) => sum + step.turnDegrees, 0);
+  const turnDegrees = steps[stepIndex]?.turnDegrees ?? (totalTurnDegrees > 0 ? 90 : -90);
+  return {
+    stepIndex,
+    lengthText: "",
+    turnDirection: turnDegrees > 0 ? "left" : "right",
+    angleText: String(Math.abs(turnDegrees)),
+  };
+}
+
 function parseTurn({ angleText, turnDirection }: WallInput, { language }: InputFormat): number {
   const result = parseDecimalNumber(angleText.replace("°", ""), ANGLE_FRACTION_DIGITS, language);
   const degrees = result.isValid ? result.scaledValue / 10 ** ANGLE_FRACTION_DIGITS : 0;
@@ -39,7 +51,7 @@ export function applyWallInput(
   const turnDegrees = stepIndex === 0 ? 0 : parseTurn(input, format);
   const hasLength = lengthText.trim() !== "";
   const nextSteps = [...steps];
-  if (!hasLength && stepIndex === steps.length) return nextSteps;
+  if (!hasLength && stepIndex >= steps.length) return nextSteps;
   const lengthM = hasLength ? parseLength(lengthText, format.unitSystem) : steps[stepIndex].lengthM;
   nextSteps[stepIndex] = { turnDegrees, lengthM };
   validateSteps(nextSteps);
