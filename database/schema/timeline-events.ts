@@ -10,7 +10,9 @@ export const timelineEvents = sqliteTable(
   "timeline_events",
   {
     id: defineIdColumn(),
-    buildingId: text("building_id").notNull().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     title: text("title").notNull(),
     date: text("date").notNull(),
     category: text("category", { enum: EVENT_CATEGORIES }).notNull(),
@@ -20,7 +22,15 @@ export const timelineEvents = sqliteTable(
     createdAt: defineInstantColumn("created_at"),
   },
   (table) => [
-    index("timeline_events_date").on(table.date, table.createdAt),
+    // The cost columns let the year totals of all buildings be read from the index alone.
+    index("timeline_events_date").on(table.date, table.createdAt, table.currency, table.costMinor),
+    index("timeline_events_category_date").on(
+      table.category,
+      table.date,
+      table.createdAt,
+      table.currency,
+      table.costMinor,
+    ),
     index("timeline_events_building_date").on(table.buildingId, table.date, table.createdAt),
     check("timeline_events_cost_has_currency", sql`cost_minor is null or currency is not null`),
   ],
@@ -29,8 +39,12 @@ export const timelineEvents = sqliteTable(
 export const eventDocuments = sqliteTable(
   "event_documents",
   {
-    eventId: text("event_id").notNull().references(() => timelineEvents.id, { onDelete: "cascade" }),
-    documentId: text("document_id").notNull().references(() => documents.id, { onDelete: "cascade" }),
+    eventId: text("event_id")
+      .notNull()
+      .references(() => timelineEvents.id, { onDelete: "cascade" }),
+    documentId: text("document_id")
+      .notNull()
+      .references(() => documents.id, { onDelete: "cascade" }),
   },
   (table) => [
     primaryKey({ columns: [table.eventId, table.documentId] }),
@@ -41,8 +55,12 @@ export const eventDocuments = sqliteTable(
 export const eventPhotos = sqliteTable(
   "event_photos",
   {
-    eventId: text("event_id").notNull().references(() => timelineEvents.id, { onDelete: "cascade" }),
-    photoId: text("photo_id").notNull().references(() => photos.id, { onDelete: "cascade" }),
+    eventId: text("event_id")
+      .notNull()
+      .references(() => timelineEvents.id, { onDelete: "cascade" }),
+    photoId: text("photo_id")
+      .notNull()
+      .references(() => photos.id, { onDelete: "cascade" }),
   },
   (table) => [
     primaryKey({ columns: [table.eventId, table.photoId] }),
