@@ -169,5 +169,6 @@ CREATE TABLE `timeline_events` (
 	CONSTRAINT "timeline_events_cost_has_currency" CHECK(cost_minor is null or currency is not null)
 );
 --> statement-breakpoint
-CREATE INDEX `timeline_events_date` ON `timeline_events` (`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `timeline_events_date` ON `timeline_events` (`date`,`created_at`,`currency`,`cost_minor`);--> statement-breakpoint
+CREATE INDEX `timeline_events_category_date` ON `timeline_events` (`category`,`date`,`created_at`,`currency`,`cost_minor`);--> statement-breakpoint
 CREATE INDEX `timeline_events_building_date` ON `timeline_events` (`building_id`,`date`,`created_at`);
