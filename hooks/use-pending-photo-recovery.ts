@@ -1,13 +1,13 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import { recoverPendingPhotos } from "@/services/photos/pending-photos";
 
 export function usePendingPhotoRecovery(): void {
   const services = useServices();
-  const showError = useEffectEvent(useToast().showError);
+  const { showError } = useToast();
 
   useEffect(() => {
-    recoverPendingPhotos(services).catch((error) => showError(error));
-  }, [services]);
+    recoverPendingPhotos(services).catch(showError);
+  }, [services, showError]);
 }

@@ -37,7 +37,8 @@ export function useScanCancelGuard(store: ScanStore): void {
     if (draft?.text.trim() || listAttachments(services.database, scope, 1).length > 0) {
       return confirmWithAttachments();
     }
-    if (step.name !== "capturing" || !counts?.wallCount) return true;
+    const hasCapture = step.name === "failed" ? step.hasCapture : Boolean(counts?.wallCount);
+    if (!hasCapture) return true;
     return confirm({
       title: t("scan.cancel.title"),
       message: t("scan.cancel.message"),

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 import type { Floor } from "@/database/schema/floors";
 import { useServices } from "@/hooks/use-services";
@@ -8,12 +8,11 @@ import { createScanStore, type ScanStore } from "@/services/scan/scan-store";
 /** Runs the scanner while the component is mounted. */
 export function useScanStore(floor: Floor): ScanStore {
   const services = useServices();
-  const showError = useEffectEvent(useToast().showError);
+  const { showError } = useToast();
   const [store] = useState(() => createScanStore(services, floor));
 
   useEffect(() => {
     const { openScanner, closeScanner, recheckPermission, saveDraft } = store.getState();
-    const reportError = (error: unknown): void => showError(error);
 
     async function handleAppState(appState: AppStateStatus): Promise<void> {
       if (appState === "active") await recheckPermission();
@@ -22,14 +21,14 @@ export function useScanStore(floor: Floor): ScanStore {
     }
 
     const subscription = AppState.addEventListener("change", (appState) => {
-      handleAppState(appState).catch(reportError);
+      handleAppState(appState).catch(showError);
     });
-    openScanner().catch(reportError);
+    openScanner().catch(showError);
     return () => {
       subscription.remove();
-      closeScanner().catch(reportError);
+      closeScanner().catch(showError);
     };
-  }, [store]);
+  }, [store, showError]);
 
   return store;
 }

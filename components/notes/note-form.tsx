@@ -81,6 +81,7 @@ export default function NoteForm({ floorId, roomId, note }: NoteFormProps) {
         multiline
         autoFocus={!note}
         className="pt-3"
+        style={{ minHeight: 180 }}
       />
     </ScreenContainer>
   );

@@ -25,6 +25,7 @@ function PhotoPages({
     <FlatList
       horizontal
       pagingEnabled
+      tabIndex={0}
       scrollEnabled={!isZoomed}
       showsHorizontalScrollIndicator={false}
       data={photos}

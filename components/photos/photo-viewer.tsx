@@ -45,7 +45,7 @@ function PhotoDetails({ photo, positionLabel }: { photo: Photo; positionLabel: s
         >
           {photo.caption ?? t("photos.addCaption")}
         </AppText>
-        <Icon name="pencil-outline" size={20} />
+        <Icon name="create-outline" size={20} />
       </TapTarget>
       <AppText variant="secondary">{formatDateTime(photo.takenAt)}</AppText>
     </View>

@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { z } from "zod";
 import PlanThumbnail from "@/components/floor-plan/plan-thumbnail";
 import { AppText } from "@/components/ui/app-text";
+import { ButtonPair } from "@/components/ui/button-pair";
 import { FilterChips } from "@/components/ui/choice-chips";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { NoticeBanner } from "@/components/ui/notice-banner";
-import { PillButton } from "@/components/ui/pill-button";
 import { ScreenContainer } from "@/components/ui/screen-container";
 import { listRooms, updateRoom } from "@/database/rooms";
 import type { Room } from "@/database/schema/rooms";
@@ -65,21 +65,14 @@ export default function RoomNameStep({ store, room }: { store: ScanStore; room: 
       overline={t("scan.naming.overline")}
       title={t("scan.naming.title")}
       footer={
-        <View className="flex-row flex-wrap gap-2.5">
-          <PillButton
-            variant="secondary"
-            label={t("scan.naming.scanNext")}
-            className="grow"
-            disabled={isBusy}
-            onPress={handleSubmit(scanNextRoom)}
-          />
-          <PillButton
-            label={t("common.done")}
-            className="grow"
-            isBusy={isBusy}
-            onPress={handleSubmit(completeScan)}
-          />
-        </View>
+        <ButtonPair
+          secondary={{
+            label: t("scan.naming.scanNext"),
+            disabled: isBusy,
+            onPress: handleSubmit(scanNextRoom),
+          }}
+          primary={{ label: t("common.done"), isBusy, onPress: handleSubmit(completeScan) }}
+        />
       }
     >
       <View className="gap-4 pt-1">

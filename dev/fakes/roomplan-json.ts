@@ -212,10 +212,9 @@ export function buildCapturedRoom({
     objects: objects.map((object) => {
       const position = toWorldPosition(object.center, object.heightM / 2, placement);
       const dimensions = [object.widthM, object.heightM, object.depthM];
-      const transform = buildUprightTransform(
-        position,
-        placement.rotation + (object.rotation ?? 0),
-      );
+      // An object's front is its local +Z, which points along -y in the plan at angle 0.
+      const angle = placement.rotation + (object.rotation ?? 0) + Math.PI;
+      const transform = buildUprightTransform(position, angle);
       return { ...buildElement(object.category, dimensions, transform), attributes: {} };
     }),
     sections: [{ label, center: toWorldPosition(center, heightM / 2, placement), story: 0 }],

@@ -7,7 +7,7 @@ export default {
   searching: "Wände werden gesucht",
   processing: "Raum wird berechnet …",
   permissionMessage:
-    "Raumfolio vermisst Räume mit der Kamera. Erlauben Sie den Zugriff in den Einstellungen. Der Scan bleibt auf diesem Gerät.",
+    "Raumfolio erfasst Räume mit der Kamera. Erlauben Sie den Zugriff in den Einstellungen. Der Scan bleibt auf diesem Gerät.",
   lowCoverageMessage:
     "Für ein genaues Aufmaß fehlen zu viele Wände. Eine geschätzte Fläche wird mit ≈ gekennzeichnet.",
   mergeFailed:

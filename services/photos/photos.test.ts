@@ -1,9 +1,11 @@
+import UPNG from "upng-js";
 import { findPhoto, listPhotos } from "@/database/photos";
 import { renderPicture } from "@/dev/pictures";
 import { createCanvas } from "@/dev/pictures/canvas";
 import { encodeJpeg } from "@/dev/pictures/jpeg";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
+import { detectMimeType } from "@/domain/file-signature";
 import { isStorageFullError } from "@/services/errors";
 import { recoverPendingPhotos, withPendingTarget } from "@/services/photos/pending-photos";
 import { addPhoto, addPhotos, deletePhoto } from "@/services/photos/photos";
@@ -48,6 +50,16 @@ test("addPhoto limits the longest side to 2,048 px", async () => {
 
 test("addPhoto does not enlarge a small image", async () => {
   expect(await getStoredSize(await addFile(PHOTO_FILE))).toEqual({ width: 80, height: 60 });
+});
+
+test("addPhoto stores a PNG without an extension as JPEG", async () => {
+  const { data, width, height } = createCanvas(40, 30, 1).bitmap;
+  const content = new Uint8Array(UPNG.encode([data.buffer], width, height, 0));
+
+  const photo = await addFile({ name: "Screenshot", content });
+
+  const storedBytes = await services.fileStore.readBytes(getFileUri(services, photo.path));
+  expect(detectMimeType(storedBytes)).toBe("image/jpeg");
 });
 
 test("addPhoto leaves only the stored file", async () => {
