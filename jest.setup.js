@@ -26,3 +26,4 @@ jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));

@@ -40,6 +40,17 @@ const NAVIGATION_THEMES = {
   dark: createNavigationTheme("dark"),
 };
 
+/** Applies one color scheme to its subtree, for token classes and for useColors. */
+export function ThemeScope({ scheme, children }: PropsWithChildren<{ scheme: ColorScheme }>) {
+  return (
+    <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>
+      <View className="flex-1" style={VARIABLES[scheme]}>
+        {children}
+      </View>
+    </NavigationThemeProvider>
+  );
+}
+
 export function ThemeProvider({
   appearance,
   children,
@@ -49,11 +60,9 @@ export function ThemeProvider({
   // This calls Appearance.setColorScheme, so alerts, pickers and the keyboard follow.
   useEffect(() => colorScheme.set(appearance), [appearance]);
   return (
-    <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>
+    <ThemeScope scheme={scheme}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <View className="flex-1" style={VARIABLES[scheme]}>
-        {children}
-      </View>
-    </NavigationThemeProvider>
+      {children}
+    </ThemeScope>
   );
 }

@@ -1,4 +1,4 @@
-import { countDistinct, eq, getTableColumns, sql } from "drizzle-orm";
+import { countDistinct, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import { areaTotalColumns, type AreaTotals } from "@/database/area-totals";
 import type { Database } from "@/database/database";
 import { buildings, type Building, type NewBuilding } from "@/database/schema/buildings";
@@ -36,7 +36,13 @@ export function listBuildings(database: Database): Building[] {
     .all();
 }
 
-export function listBuildingSummaries(database: Database): BuildingSummary[] {
+/** Returns the first `limit` buildings. The limit applies before the joins. */
+export function listBuildingSummaries(database: Database, limit: number): BuildingSummary[] {
+  const pageIds = database
+    .select({ id: buildings.id })
+    .from(buildings)
+    .orderBy(...CREATION_ORDER)
+    .limit(limit);
   return database
     .select({
       ...getTableColumns(buildings),
@@ -46,6 +52,7 @@ export function listBuildingSummaries(database: Database): BuildingSummary[] {
     .from(buildings)
     .leftJoin(floors, eq(floors.buildingId, buildings.id))
     .leftJoin(rooms, eq(rooms.floorId, floors.id))
+    .where(inArray(buildings.id, pageIds))
     .groupBy(buildings.id)
     .orderBy(...CREATION_ORDER)
     .all();

@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 import type { Settings } from "@/domain/settings";
 import type { DeviceServices } from "@/services/device/device-services";
+import { clearExportCache } from "@/services/export/export-cache";
 import { loadSettings } from "@/services/settings/settings";
 import { openStorage, type Storage } from "@/services/storage/open-storage";
 
@@ -12,6 +13,7 @@ export interface Services extends DeviceServices, Storage {
 export async function openServices<Device extends DeviceServices>(
   device: Device,
 ): Promise<Device & Services> {
+  clearExportCache(device.fileStore);
   const storage = await openStorage(device);
   return { ...device, ...storage, settings: await loadSettings(device) };
 }

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack } from "expo-router";
 import AppProviders from "@/components/shell/app-providers";
+import BackgroundTasks from "@/components/shell/background-tasks";
 import { useSettings } from "@/hooks/use-settings";
 
 export default function AppNavigator() {
@@ -17,6 +18,7 @@ export default function AppNavigator() {
           />
         </Stack>
       </BottomSheetModalProvider>
+      <BackgroundTasks />
     </AppProviders>
   );
 }

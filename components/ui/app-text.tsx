@@ -1,4 +1,4 @@
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/tokens";
 import { useColors } from "@/hooks/use-colors";
 
@@ -39,7 +39,12 @@ export function AppText({
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: colors[colorName] }, isTabular && { fontVariant: ["tabular-nums"] }, style]}
+      // NativeWind appends to a style array in place, which would corrupt a memoized one.
+      style={StyleSheet.flatten([
+        { color: colors[colorName] },
+        isTabular && { fontVariant: ["tabular-nums"] },
+        style,
+      ])}
       maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? 1.2 : 2}
       {...textProps}
     />

@@ -1,4 +1,5 @@
-import { ScrollView, View } from "react-native";
+import { useRef } from "react";
+import { ScrollView, View, type LayoutRectangle } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { TapTarget } from "@/components/ui/tap-target";
 
@@ -21,7 +22,11 @@ function Chips<Value>({
   value,
   onChange,
   className,
-}: ChoiceProps<Value> & { className: string }) {
+  onSelectedLayout,
+}: ChoiceProps<Value> & {
+  className: string;
+  onSelectedLayout?: (layout: LayoutRectangle) => void;
+}) {
   return (
     <View role="radiogroup" aria-label={label} className={`flex-row gap-2 ${className}`}>
       {options.map((option) => {
@@ -31,6 +36,7 @@ function Chips<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
+            onLayout={({ nativeEvent }) => isSelected && onSelectedLayout?.(nativeEvent.layout)}
             onPress={() => onChange(option.value)}
             className={`min-h-11 max-w-[260px] justify-center rounded-2xl border px-[18px] ${isSelected ? "border-primary bg-primary" : "border-border bg-card"}`}
           >
@@ -48,16 +54,29 @@ function Chips<Value>({
   );
 }
 
+/** The width of the narrowest supported phone, less one gutter. */
+const MIN_VISIBLE_WIDTH = 300;
+
 /** One row of chips that scrolls sideways, through the screen's gutters. */
 export function FilterChips<Value>(props: ChoiceProps<Value>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealChip({ x, width }: LayoutRectangle): void {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, x + width - MIN_VISIBLE_WIDTH),
+      animated: false,
+    });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0"
     >
-      <Chips className="px-5" {...props} />
+      <Chips className="px-5" onSelectedLayout={revealChip} {...props} />
     </ScrollView>
   );
 }

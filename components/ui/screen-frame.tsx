@@ -10,6 +10,8 @@ export interface ScreenFrameProps extends Pick<ScreenHeaderProps, "navigation" |
   /** The bar of main actions at the bottom. It stays above the keyboard. */
   footer?: ReactNode;
   floatingAction?: IconAction;
+  /** A decoration behind the whole screen, safe areas included. */
+  backdrop?: ReactNode;
 }
 
 /** Returns the padding that keeps the end of the content clear of the floating button and the home bar. */
@@ -29,6 +31,7 @@ export function ScreenFrame({
   actions,
   footer,
   floatingAction,
+  backdrop,
   onFooterHeightChange,
   children,
 }: PropsWithChildren<ScreenFrameProps & { onFooterHeightChange?: (height: number) => void }>) {
@@ -40,6 +43,11 @@ export function ScreenFrame({
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      {backdrop && (
+        <View aria-hidden className="absolute inset-0">
+          {backdrop}
+        </View>
+      )}
       <View className="w-full flex-1 self-center" style={{ maxWidth: layoutSizes.maxContentWidth }}>
         <NavigationBar navigation={navigation} actions={actions} />
         <View className="flex-1">{children}</View>

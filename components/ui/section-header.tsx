@@ -10,7 +10,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <View className="mt-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="mt-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <AppText role="heading" variant="label" className="shrink">
         {title}
       </AppText>

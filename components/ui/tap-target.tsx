@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 export interface TapTargetProps extends Omit<
@@ -21,11 +27,12 @@ export function TapTarget({ style, disabled, onPress, ...pressableProps }: TapTa
       onPress={() => onPress?.()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[
+      // NativeWind appends to a style array in place, which would corrupt a memoized one.
+      style={StyleSheet.flatten([
         style,
         isPressed && { opacity: 0.75, transform: [{ scale: pressedScale }] },
         disabled && { opacity: 0.5 },
-      ]}
+      ])}
       {...pressableProps}
     />
   );

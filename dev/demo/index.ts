@@ -1,11 +1,19 @@
 import { findBuilding } from "@/database/buildings";
 import type { Services } from "@/services/services";
 import { addDemoBuildings } from "./buildings";
+import { addDemoDocuments } from "./documents";
 import { DEMO_IDS } from "./ids";
+import { addDemoListing } from "./listing";
+import { addDemoNotesAndPhotos } from "./notes-and-photos";
+import { addDemoEvents } from "./timeline";
 
 /** Adds the demo portfolio, unless one of its buildings is already there. */
 export async function loadDemoData(services: Services): Promise<void> {
   if ([DEMO_IDS.lakeHouse, DEMO_IDS.cityFlat].some((id) => findBuilding(services.database, id)))
     return;
   await addDemoBuildings(services);
+  await addDemoNotesAndPhotos(services);
+  await addDemoDocuments(services);
+  await addDemoEvents(services);
+  addDemoListing(services);
 }

@@ -12,6 +12,7 @@ export const NETWORK_CONDITIONS = [
 /** The state of the simulated phone, which tests and the dev menu switch. */
 export interface SimulationState {
   hasLidar: boolean;
+  isScanIncomplete: boolean;
   isCameraAllowed: boolean;
   areNotificationsAllowed: boolean;
   isStorageFull: boolean;
@@ -28,6 +29,7 @@ export interface FakeEnvironment {
 export function createSimulation(): Simulation {
   return createStore<SimulationState>(() => ({
     hasLidar: true,
+    isScanIncomplete: false,
     isCameraAllowed: true,
     areNotificationsAllowed: true,
     isStorageFull: false,

@@ -7,6 +7,7 @@ import type { DevControls } from "./dev-controls";
 
 const SWITCHES = [
   { key: "hasLidar", label: "LiDAR" },
+  { key: "isScanIncomplete", label: "Scans miss walls" },
   { key: "isCameraAllowed", label: "Camera permission" },
   { key: "areNotificationsAllowed", label: "Notification permission" },
   { key: "isStorageFull", label: "Storage full" },

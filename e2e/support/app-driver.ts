@@ -6,11 +6,18 @@ type Role = Parameters<Page["getByRole"]>[0];
 
 /** The first load waits for Metro to build the bundle. */
 const STARTUP_TIMEOUT_MS = 200_000;
+const RENDER_TIMEOUT_MS = 40_000;
 
 /** Drives the preview as a user would, plus the dev menu's switches. */
 export function createAppDriver(page: Page) {
-  const waitForFirstScreen = () =>
-    page.getByRole("heading").first().waitFor({ timeout: STARTUP_TIMEOUT_MS });
+  async function waitForFirstScreen() {
+    try {
+      await page.getByRole("heading").first().waitFor({ timeout: RENDER_TIMEOUT_MS });
+    } catch (cause) {
+      const pageErrors = (await page.pageErrors()).join("; ") || "none; see Metro's output";
+      throw new Error(`The app did not start. Page errors: ${pageErrors}`, { cause });
+    }
+  }
   const getControl = (name: string | RegExp, role: Role = "button") =>
     page.getByRole(role, { name, exact: true });
 

@@ -11,6 +11,15 @@ export default {
   floorCount_other: "{{count}} Etagen",
   roomCount_one: "{{count}} Raum",
   roomCount_other: "{{count}} Räume",
+  noteCount_one: "{{count}} Notiz",
+  noteCount_other: "{{count}} Notizen",
+  photoCount_one: "{{count}} Foto",
+  photoCount_other: "{{count}} Fotos",
+  documentCount_one: "{{count}} Dokument",
+  documentCount_other: "{{count}} Dokumente",
+  eventCount_one: "{{count}} Ereignis",
+  eventCount_other: "{{count}} Ereignisse",
+  search: "Suchen",
   noPlan: "Noch kein Grundriss",
   empty: {
     title: "Noch keine Gebäude",
@@ -47,6 +56,7 @@ export default {
   deletion: {
     title: "„{{name}}“ löschen?",
     contents: "Ebenfalls gelöscht werden: {{contents}}.",
+    photosStay: "Die Fotos bleiben beim Gebäude.",
     irreversible: "Das lässt sich nicht rückgängig machen.",
   },
 } satisfies typeof en;

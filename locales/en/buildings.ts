@@ -9,6 +9,15 @@ export default {
   floorCount_other: "{{count}} floors",
   roomCount_one: "{{count}} room",
   roomCount_other: "{{count}} rooms",
+  noteCount_one: "{{count}} note",
+  noteCount_other: "{{count}} notes",
+  photoCount_one: "{{count}} photo",
+  photoCount_other: "{{count}} photos",
+  documentCount_one: "{{count}} document",
+  documentCount_other: "{{count}} documents",
+  eventCount_one: "{{count}} event",
+  eventCount_other: "{{count}} events",
+  search: "Search",
   noPlan: "No floor plan yet",
   empty: {
     title: "No buildings yet",
@@ -45,6 +54,7 @@ export default {
   deletion: {
     title: "Delete “{{name}}”?",
     contents: "This also deletes {{contents}}.",
+    photosStay: "Its photos stay with the building.",
     irreversible: "This can’t be undone.",
   },
 };

@@ -4,6 +4,7 @@ import { getSchemaVersion, migrateDatabase } from "@/database/migrate";
 import type { DatabaseConnection } from "@/services/device/database-driver";
 import type { DeviceServices } from "@/services/device/device-services";
 import { joinUri } from "@/services/device/file-store";
+import { getActiveDataDirectory } from "@/services/storage/data-directory";
 import { FILES_DIRECTORY } from "@/services/storage/stored-files";
 
 export interface Storage {
@@ -13,18 +14,12 @@ export interface Storage {
   database: Database;
 }
 
-const DATA_DIRECTORY_KEY = "dataDirectory";
-const INITIAL_DATA_DIRECTORY = "data/initial";
 const DATABASE_FILE_NAME = "raumfolio.sqlite";
 
 /** Opens and migrates the active database, and removes the files that no row refers to. */
-export async function openStorage({
-  settingsStore,
-  fileStore,
-  databaseDriver,
-}: DeviceServices): Promise<Storage> {
-  const directoryPath = (await settingsStore.getItem(DATA_DIRECTORY_KEY)) ?? INITIAL_DATA_DIRECTORY;
-  const dataDirectory = joinUri(fileStore.documentDirectory, directoryPath);
+export async function openStorage(device: DeviceServices): Promise<Storage> {
+  const { fileStore, databaseDriver } = device;
+  const dataDirectory = await getActiveDataDirectory(device);
   const storedPaths = fileStore
     .listFiles(joinUri(dataDirectory, FILES_DIRECTORY))
     .map(({ path }) => `${FILES_DIRECTORY}/${path}`);

@@ -72,3 +72,8 @@ export function deleteWithFiles(
   });
   removeFiles(services, unreferencedPaths);
 }
+
+/** Returns the size of the database and all stored files. */
+export function measureUsedBytes({ fileStore, dataDirectory }: Services): number {
+  return fileStore.listFiles(dataDirectory).reduce((sum, file) => sum + file.sizeBytes, 0);
+}

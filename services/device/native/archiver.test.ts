@@ -1,0 +1,42 @@
+import { subscribe, unzip, zip } from "react-native-zip-archive";
+import { createNativeArchiver } from "./archiver";
+
+jest.mock("react-native-zip-archive", () => ({
+  NO_COMPRESSION: 0,
+  zip: jest.fn(),
+  unzip: jest.fn(),
+  subscribe: jest.fn(),
+}));
+
+const removeSubscription = jest.fn();
+beforeEach(() => {
+  jest.resetAllMocks();
+  subscribe.mockReturnValue({ remove: removeSubscription });
+});
+
+test("URIs reach the library as decoded paths", async () => {
+  await createNativeArchiver().zipDirectory(
+    "file:///cache/pack",
+    "file:///cache/K%C3%BCche%201.zip",
+  );
+
+  expect(zip).toHaveBeenCalledWith("/cache/pack", "/cache/Küche 1.zip", 0);
+});
+
+test("progress events reach the listener", async () => {
+  const onProgress = jest.fn();
+  zip.mockImplementation(async () =>
+    subscribe.mock.calls[0][0]({ progress: 0.5, filePath: "/a.zip" }),
+  );
+
+  await createNativeArchiver().zipDirectory("file:///a", "file:///a.zip", onProgress);
+
+  expect(onProgress).toHaveBeenCalledWith(0.5);
+});
+
+test("a failure ends the progress subscription", async () => {
+  unzip.mockRejectedValue(new Error("failed to open zip file"));
+
+  await expect(createNativeArchiver().unzipArchive("file:///a.zip", "file:///a")).rejects.toThrow();
+  expect(removeSubscription).toHaveBeenCalled();
+});

@@ -1,0 +1,45 @@
+import { listBuildings } from "@/database/buildings";
+import { createTestRoom } from "@/dev/testing/test-records";
+import { createTestServices } from "@/dev/testing/test-services";
+import { joinUri } from "@/services/device/file-store";
+import { openServices } from "@/services/services";
+import { updateSettings } from "@/services/settings/settings";
+import { deleteAllData } from "@/services/storage/delete-all-data";
+import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
+
+test("deleteAllData removes every row", async () => {
+  const services = await createTestServices();
+  createTestRoom(services.database);
+
+  await deleteAllData(services);
+
+  expect(listBuildings((await openServices(services)).database)).toEqual([]);
+});
+
+test("deleteAllData removes stored and cached files", async () => {
+  const services = await createTestServices();
+  const path = buildFilePath("building", "scans", "room.json");
+  storeFiles(services, [{ path, content: "{}" }], (transaction) =>
+    createTestRoom(transaction, { rawCapturePath: path }),
+  );
+  services.fileStore.write(
+    joinUri(services.fileStore.cacheDirectory, "picker/invoice.pdf"),
+    "%PDF",
+  );
+
+  await deleteAllData(services);
+
+  expect([...services.fileStore.files.keys()]).toEqual([]);
+});
+
+test("deleteAllData resets the settings and creates a new deviceId", async () => {
+  const services = await createTestServices();
+  const { deviceId } = services.settings.getState();
+  await updateSettings(services, { crashReports: true, currency: "CHF" });
+
+  await deleteAllData(services);
+
+  const settings = (await openServices(services)).settings.getState();
+  expect(settings).toMatchObject({ crashReports: false, currency: "EUR" });
+  expect(settings.deviceId).not.toBe(deviceId);
+});
