@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { findDocument, listDocuments } from "@/database/documents";
+import { createId } from "@/database/ids";
 import { createPhoto } from "@/database/photos";
 import { listTimelineEvents } from "@/database/timeline-events";
 import { writeCacheFile } from "@/dev/fakes/cache-files";
@@ -237,7 +238,7 @@ describe("query counts", () => {
     const createIds = (createRow) => Array.from({ length: rowCount }, () => createRow().id);
     const linkedDocIds = createIds(() => createTestDocument(database, { buildingId }));
     const linkedPhotoIds = createIds(() =>
-      createPhoto(database, { buildingId, path: "photo.jpg", caption: "Boiler" }),
+      createPhoto(database, { buildingId, path: `${createId()}.jpg`, caption: "Boiler" }),
     );
     const [eventId] = createIds(() =>
       createTestEvent(database, { buildingId, linkedDocIds, linkedPhotoIds }),

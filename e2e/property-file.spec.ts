@@ -1,5 +1,6 @@
 import { getDemoDocumentId } from "@/dev/demo/documents";
 import { DEMO_IDS } from "@/dev/demo/ids";
+import { DOCUMENT_PAGE_SIZE } from "@/services/documents/document-page";
 import { INVOICE_PDF, openField, selectFiles } from "./support/documents";
 import { expect, test } from "./support/fixtures";
 
@@ -69,3 +70,24 @@ for (const timezoneId of ["Pacific/Honolulu", "Pacific/Kiritimati"]) {
     });
   });
 }
+
+test("scrolling loads documents beyond the first page", async ({ app, page }) => {
+  const fileNames = Array.from(
+    { length: DOCUMENT_PAGE_SIZE },
+    (_, index) => `Receipt ${index}.pdf`,
+  );
+  await app.loadDemoData();
+  await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}/documents`);
+  await app.pressControl("Add document");
+  await selectFiles(
+    page,
+    () => app.pressControl(/^Choose files/),
+    Object.fromEntries(fileNames.map((name) => [name, INVOICE_PDF])),
+  );
+  await expect(app.getText(`Receipt ${DOCUMENT_PAGE_SIZE - 1}`)).toBeVisible({ timeout: 60_000 });
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getText("Purchase contract")).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});

@@ -4,7 +4,6 @@ interface PageLimit {
   limit: number;
   /** Raises limit, unless loadedCount shows that the list is complete. */
   loadMore(loadedCount: number): void;
-  resetLimit(): void;
 }
 
 /**
@@ -18,6 +17,5 @@ export function usePageLimit(pageSize: number): PageLimit {
     loadMore(loadedCount) {
       if (loadedCount >= limit) setLimit(limit * 2);
     },
-    resetLimit: () => setLimit(pageSize),
   };
 }

@@ -42,7 +42,7 @@ export default function TimelineScreen() {
   const addAction: IconAction = {
     icon: "add",
     label: t("timeline.add"),
-    onPress: () => router.push({ pathname: "/events/new", params: { buildingId, category } }),
+    onPress: () => router.navigate({ pathname: "/events/new", params: { buildingId, category } }),
   };
   const filterAction: IconAction = {
     icon: areCategoriesShown ? "funnel" : "funnel-outline",

@@ -63,9 +63,9 @@ export default function DocumentDetail({ document }: { document: DocumentSummary
           onPress: () => deleteDocument(document),
         },
         {
-          icon: "pencil-outline",
+          icon: "create-outline",
           label: t("common.edit"),
-          onPress: () => router.push(`/documents/${document.id}/edit`),
+          onPress: () => router.navigate(`/documents/${document.id}/edit`),
         },
       ]}
       footer={<PillButton icon="share-outline" label={t("common.share")} onPress={shareDocument} />}
@@ -82,7 +82,7 @@ export default function DocumentDetail({ document }: { document: DocumentSummary
           title={event.title}
           subtitle={joinLabels(t(`timeline.categories.${event.category}`), formatDate(event.date))}
           hasChevron
-          onPress={() => router.push(`/events/${event.id}`)}
+          onPress={() => router.navigate(`/events/${event.id}`)}
         />
       ))}
     </ScreenContainer>

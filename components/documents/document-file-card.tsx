@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { StoredImage } from "@/components/ui/stored-image";
 import type { StoredDocument } from "@/database/schema/documents";
+import { joinLabels } from "@/domain/labels";
 import { useAction } from "@/hooks/use-action";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useServices } from "@/hooks/use-services";
@@ -28,7 +29,9 @@ export default function DocumentFileCard({ document, isExpanded = false }: Docum
   const hasLargeImage = isExpanded && !isPdf;
   const typeName = document.mimeType.split("/")[1].toUpperCase();
   const [openFile] = useAction(() =>
-    isPdf ? previewDocument(services, document) : router.push(`/documents/${document.id}/image`),
+    isPdf
+      ? previewDocument(services, document)
+      : router.navigate(`/documents/${document.id}/image`),
   );
 
   return (
@@ -40,7 +43,9 @@ export default function DocumentFileCard({ document, isExpanded = false }: Docum
           <AppText variant="rowTitle">
             {t(isPdf ? "documents.detail.openPdf" : "documents.detail.openImage")}
           </AppText>
-          <AppText variant="secondary">{`${typeName} · ${formatByteSize(document.sizeBytes)}`}</AppText>
+          <AppText variant="secondary">
+            {joinLabels(typeName, formatByteSize(document.sizeBytes))}
+          </AppText>
         </View>
         <Icon name={isPdf ? "open-outline" : "expand-outline"} size={20} />
       </View>

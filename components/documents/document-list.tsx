@@ -62,7 +62,8 @@ export default function DocumentList({ building }: { building: Building }) {
 
   function showImportedDocuments(importedDocuments: StoredDocument[]): void {
     setQuery(null);
-    if (importedDocuments.length === 1) router.push(`/documents/${importedDocuments[0].id}/edit`);
+    if (importedDocuments.length === 1)
+      router.navigate(`/documents/${importedDocuments[0].id}/edit`);
   }
 
   return (

@@ -10,6 +10,7 @@ import {
   toggleSelectedId,
   type SelectionProps,
 } from "@/components/ui/selection-panel";
+import { joinLabels } from "@/domain/labels";
 import { useDocumentPage } from "@/hooks/use-document-page";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -37,7 +38,10 @@ export default function DocumentPicker({ buildingId, selectedIds, onChange }: Se
         <CheckboxRow
           leading={<DocumentThumbnail document={document} />}
           title={document.title}
-          subtitle={`${t(`documents.categories.${document.category}`)} · ${formatDate(document.date)}`}
+          subtitle={joinLabels(
+            t(`documents.categories.${document.category}`),
+            formatDate(document.date),
+          )}
           isChecked={selectedIds.includes(document.id)}
           onChange={() => onChange(toggleSelectedId(selectedIds, document.id))}
         />

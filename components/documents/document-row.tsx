@@ -35,7 +35,7 @@ export default function DocumentRow({
       subtitle={joinLabels(...details)}
       value={formatOptionalAmount(document.amountMinor, document.currency, language)}
       trailing={isExpired && <StatusBadge tone="warning" label={t("documents.expired")} />}
-      onPress={() => router.push(`/documents/${document.id}`)}
+      onPress={() => router.navigate(`/documents/${document.id}`)}
       {...deleteActionProps}
     />
   );

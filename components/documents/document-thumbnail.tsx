@@ -7,7 +7,7 @@ export const DOCUMENT_ICONS: Record<DocumentCategory, IconName> = {
   invoice: "receipt-outline",
   energyCertificate: "flash-outline",
   insurance: "shield-checkmark-outline",
-  contract: "create-outline",
+  contract: "ribbon-outline",
   other: "document-text-outline",
 };
 

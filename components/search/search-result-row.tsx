@@ -1,7 +1,5 @@
 import { useRouter, type Href } from "expo-router";
-import type { TFunction } from "i18next";
 import type { ComponentProps } from "react";
-import { useTranslation } from "react-i18next";
 import { DOCUMENT_ICONS } from "@/components/documents/document-thumbnail";
 import { EVENT_ICONS } from "@/components/timeline/event-icons";
 import { ListRow } from "@/components/ui/list-row";
@@ -18,7 +16,6 @@ type RowContent = Partial<ComponentProps<typeof ListRow>> & { href: Href };
 function describeRecord(
   record: SearchRecord,
   query: string,
-  t: TFunction,
   { formatDate, language }: Formatters,
 ): RowContent {
   const { id, buildingName } = record;
@@ -39,11 +36,7 @@ function describeRecord(
       return {
         href: `/documents/${id}`,
         icon: DOCUMENT_ICONS[record.category],
-        subtitle: joinLabels(
-          t(`documents.categories.${record.category}`),
-          formatDate(record.date),
-          buildingName,
-        ),
+        subtitle: joinLabels(formatDate(record.date), buildingName),
         value: formatOptionalAmount(record.amountMinor, record.currency, language),
       };
     case "event":
@@ -80,8 +73,7 @@ export default function SearchResultRow({
   record: SearchRecord;
   query: string;
 }) {
-  const { t } = useTranslation();
   const router = useRouter();
-  const { href, ...rowContent } = describeRecord(record, query, t, useFormatters());
-  return <ListRow title={record.title} onPress={() => router.push(href)} {...rowContent} />;
+  const { href, ...rowContent } = describeRecord(record, query, useFormatters());
+  return <ListRow title={record.title} onPress={() => router.navigate(href)} {...rowContent} />;
 }

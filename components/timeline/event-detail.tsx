@@ -37,7 +37,7 @@ function LinkedPhotos({ photoIds }: { photoIds: string[] }) {
           <TapTarget
             key={photo.id}
             aria-label={getPhotoLabel(photo)}
-            onPress={() => router.push(`/photos/${photo.id}?photoIds=${photoIds.join(",")}`)}
+            onPress={() => router.navigate(`/photos/${photo.id}?photoIds=${photoIds.join(",")}`)}
             className="w-1/2 p-1"
           >
             <StoredImage path={photo.path} className="aspect-[4/3] w-full rounded-2xl" />
@@ -66,7 +66,7 @@ export default function EventDetail({ event }: { event: EventSummary }) {
     deleteTimelineEvent(database, event.id);
     goBack();
   });
-  const openForm = (): void => router.push(`/events/${event.id}/edit`);
+  const openForm = (): void => router.navigate(`/events/${event.id}/edit`);
 
   const dateFigure = { label: t("timeline.form.date"), value: formatDate(event.date) };
   const cost = formatOptionalAmount(event.costMinor, event.currency, language);
@@ -79,7 +79,7 @@ export default function EventDetail({ event }: { event: EventSummary }) {
       title={event.title}
       actions={[
         { icon: "trash-outline", label: t("common.delete"), onPress: confirmDeletion },
-        { icon: "pencil-outline", label: t("common.edit"), onPress: openForm },
+        { icon: "create-outline", label: t("common.edit"), onPress: openForm },
       ]}
     >
       <FigureCard

@@ -50,7 +50,7 @@ export default function EventRow({
   const cost = formatOptionalAmount(event.costMinor, event.currency, language);
 
   return (
-    <TapTarget onPress={() => router.push(`/events/${event.id}`)} className="flex-row gap-3.5">
+    <TapTarget onPress={() => router.navigate(`/events/${event.id}`)} className="flex-row gap-3.5">
       <View className="items-center">
         <View
           className={`h-9 w-9 items-center justify-center rounded-full ${isDamage ? "bg-danger-fill" : "bg-surface"}`}

@@ -30,7 +30,7 @@ export default function TimelineEmptyMessage({
         <PillButton
           icon="add"
           label={t("timeline.noBuildings.action")}
-          onPress={() => router.push("/buildings/new")}
+          onPress={() => router.navigate("/buildings/new")}
         />
       </EmptyListMessage>
     );

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
+import { joinLabels } from "@/domain/labels";
 import type { Money } from "@/domain/money";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -11,7 +12,9 @@ export default function YearHeading({ year, totals }: { year: string; totals: Mo
         {year}
       </AppText>
       <AppText variant="secondary" isTabular className="shrink text-right">
-        {totals.map(({ amountMinor, currency }) => formatAmount(amountMinor, currency)).join(" · ")}
+        {joinLabels(
+          ...totals.map(({ amountMinor, currency }) => formatAmount(amountMinor, currency)),
+        )}
       </AppText>
     </View>
   );

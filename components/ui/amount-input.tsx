@@ -8,10 +8,10 @@ import {
 import { useTranslation } from "react-i18next";
 import { Platform, View, type TextInput } from "react-native";
 import { AppText } from "@/components/ui/app-text";
+import { CurrencyPanel } from "@/components/ui/currency-panel";
 import type { FieldFrameProps } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
 import { LabeledTextInput } from "@/components/ui/labeled-text-input";
-import { ChoicePanel } from "@/components/ui/menu-panel";
 import { TapTarget } from "@/components/ui/tap-target";
 import {
   createAmountFieldValue,
@@ -19,9 +19,8 @@ import {
   type AmountFieldValue,
 } from "@/domain/amount-field";
 import { parseAmount } from "@/domain/amount-parser";
-import { CURRENCY_CODES, formatAmountDigits } from "@/domain/money";
+import { formatAmountDigits } from "@/domain/money";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useSettings } from "@/hooks/use-settings";
 
 interface AmountInputProps extends FieldFrameProps {
   value: AmountFieldValue;
@@ -39,7 +38,6 @@ export function AmountInput({
 }: AmountInputProps) {
   const { t } = useTranslation();
   const { language } = useFormatters();
-  const settings = useSettings();
   const [isEditing, setIsEditing] = useState(false);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const { text, currency } = value;
@@ -48,7 +46,6 @@ export function AmountInput({
     result.isValid || isEditing
       ? undefined
       : describeAmountError(t, result.error, currency, language);
-  const currencyCodes = [...new Set([settings.currency, ...CURRENCY_CODES])];
 
   function finishEditing(): void {
     setIsEditing(false);
@@ -79,11 +76,9 @@ export function AmountInput({
         }
         {...inputProps}
       />
-      <ChoicePanel
-        title={t("inputs.currency")}
+      <CurrencyPanel
         isOpen={isPanelOpen}
         onClose={() => setIsPanelOpen(false)}
-        options={currencyCodes.map((code) => ({ value: code, label: code }))}
         value={currency}
         onChange={(chosenCurrency) => onChange({ text, currency: chosenCurrency })}
       />

@@ -1,7 +1,7 @@
 import { getDemoDocumentId } from "@/dev/demo/documents";
 import { DEMO_IDS } from "@/dev/demo/ids";
 import { DEMO_EVENT_IDS } from "@/dev/demo/timeline";
-import { INVOICE_PDF, openField, selectFiles } from "@/e2e/support/documents";
+import { INVOICE_PDF, openField, selectFiles, swipeLeft } from "@/e2e/support/documents";
 import type { Scenario } from "@/e2e/support/scenarios";
 
 const LONG_TITLE =
@@ -48,7 +48,7 @@ export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) 
   await captureState("timeline-long-title");
 };
 
-export const browseRecords: Scenario = async ({ app, t, captureState }) => {
+export const browseRecords: Scenario = async ({ app, page, t, captureState }) => {
   await app.loadDemoData();
   await app.openRoute("/timeline");
   await captureState("timeline-list");
@@ -70,6 +70,8 @@ export const browseRecords: Scenario = async ({ app, t, captureState }) => {
 
   await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}/documents`);
   await captureState("documents-list");
+  await swipeLeft(page, app.getControl(/^Boiler service /));
+  await captureState("documents-swipe");
   await app.pressControl(t("documents.searchLabel"));
   await app.getControl(t("documents.searchLabel"), "searchbox").fill("201");
   await captureState("documents-search");

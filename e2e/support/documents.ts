@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { createLetterPdf } from "@/dev/demo/letter-pdf";
 
 export const INVOICE_PDF = createLetterPdf({
@@ -26,4 +26,13 @@ export async function selectFiles(
 /** Opens a dropdown or a date input, whose accessible name is "<label>: <value>". */
 export async function openField(page: Page, label: string) {
   await page.getByRole("button", { name: `${label}: ` }).click();
+}
+
+export async function swipeLeft(page: Page, row: Locator) {
+  await row.scrollIntoViewIfNeeded();
+  const { x, y } = (await row.boundingBox())!;
+  await page.mouse.move(x + 180, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 20, { steps: 10 });
+  await page.mouse.up();
 }
