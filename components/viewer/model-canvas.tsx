@@ -10,7 +10,7 @@ import {
   VertexMode,
 } from "@shopify/react-native-skia";
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 import { modelColorsByScheme } from "@/constants/model-colors";
 import type { ColorScheme } from "@/constants/tokens";
@@ -28,6 +28,8 @@ interface ModelCanvasProps {
   viewport: ViewSize;
 }
 
+/** Skia does not anti-alias vertices, so low-density screens get a larger canvas, scaled down. */
+const SUPERSAMPLING_FACTOR = PixelRatio.get() > 2 ? 1 : 2;
 const SHADE_COUNT = 25;
 const MAX_SHADOW_RATIO = 0.36;
 
@@ -48,9 +50,15 @@ export default function ModelCanvas({ geometry, camera, viewport }: ModelCanvasP
   const shades = useMemo(() => createShades(scheme), [scheme]);
   const scene = useMemo(() => buildScene(geometry), [geometry]);
 
+  const canvasSize = {
+    width: viewport.width * SUPERSAMPLING_FACTOR,
+    height: viewport.height * SUPERSAMPLING_FACTOR,
+  };
+
   const picture = useDerivedValue(() => {
     const faces = projectScene(scene, createProjection(scene, camera.get(), viewport));
     return createPicture((canvas) => {
+      canvas.scale(SUPERSAMPLING_FACTOR, SUPERSAMPLING_FACTOR);
       const paint = Skia.Paint();
       for (const { positions, colors, indices } of buildTriangleBatches(faces, shades)) {
         const vertices = Skia.MakeVertices(VertexMode.Triangles, positions, null, colors, indices);
@@ -58,12 +66,21 @@ export default function ModelCanvas({ geometry, camera, viewport }: ModelCanvasP
         canvas.drawVertices(vertices, BlendMode.Dst, paint);
         vertices.dispose();
       }
-    }, viewport);
+    }, canvasSize);
   });
 
   return (
-    <Canvas style={StyleSheet.absoluteFill}>
-      <Picture picture={picture} />
-    </Canvas>
+    <View
+      style={{
+        ...canvasSize,
+        pointerEvents: "none",
+        transformOrigin: "top left",
+        transform: [{ scale: 1 / SUPERSAMPLING_FACTOR }],
+      }}
+    >
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Picture picture={picture} />
+      </Canvas>
+    </View>
   );
 }

@@ -50,7 +50,7 @@ export default function ModelStage({
       </View>
       <View className="flex-row items-center gap-2 pt-1">
         <IconButton
-          icon="arrow-undo-outline"
+          icon="chevron-back"
           label={t("viewer.turnLeft")}
           onPress={() => turnCamera(-TURN_ANGLE)}
         />
@@ -65,7 +65,7 @@ export default function ModelStage({
           )}
         </View>
         <IconButton
-          icon="arrow-redo-outline"
+          icon="chevron-forward"
           label={t("viewer.turnRight")}
           onPress={() => turnCamera(TURN_ANGLE)}
         />

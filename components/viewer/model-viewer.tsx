@@ -3,10 +3,10 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DotGrid } from "@/components/floor-plan/dot-grid";
+import { AppText } from "@/components/ui/app-text";
 import { FilterChips } from "@/components/ui/choice-chips";
 import { MeasuredView } from "@/components/ui/measured-view";
 import { ScreenFrame, useContentBottomPadding } from "@/components/ui/screen-frame";
-import { ScreenTitle } from "@/components/ui/screen-header";
 import ArButton from "@/components/viewer/ar-button";
 import ModelStage from "@/components/viewer/model-stage";
 import { useOrbitCamera } from "@/components/viewer/use-orbit-camera";
@@ -72,10 +72,15 @@ export default function ModelViewer({ floor, rooms, initialRoomId }: ModelViewer
       footer={footer}
     >
       <View className="flex-1 px-5" style={{ paddingBottom }}>
-        <ScreenTitle
-          overline={joinLabels(floor.building.name, selectedRoom && floor.label)}
-          title={selectedRoom?.name ?? floor.label}
-        />
+        {/* One line each, unlike ScreenTitle, so that long names leave room for the model. */}
+        <View className="pt-3">
+          <AppText variant="label" numberOfLines={1}>
+            {joinLabels(floor.building.name, selectedRoom && floor.label)}
+          </AppText>
+          <AppText role="heading" variant="title" numberOfLines={1}>
+            {selectedRoom?.name ?? floor.label}
+          </AppText>
+        </View>
         <ModelStage rooms={visibleRooms} {...orbit} />
         {rooms.length > 1 && (
           <View className="pt-3">

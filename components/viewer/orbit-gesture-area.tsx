@@ -44,7 +44,7 @@ export default function OrbitGestureArea({
 
   return (
     <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pan, pinch))}>
-      <View collapsable={false} className="flex-1">
+      <View collapsable={false} className="flex-1 overflow-hidden">
         {children}
       </View>
     </GestureDetector>

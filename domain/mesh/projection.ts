@@ -23,7 +23,7 @@ export interface Projection {
   projectVertex: (point: Point, heightM: number) => Point;
 }
 
-const VIEWPORT_FILL_RATIO = 0.94;
+const VIEWPORT_FILL_RATIO = 0.9;
 
 export function createProjection(scene: Scene, camera: Camera, viewport: ViewSize): Projection {
   "worklet";

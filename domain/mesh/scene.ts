@@ -6,6 +6,7 @@ import { computeDirection } from "@/domain/geometry/segments";
 import type { Point } from "@/domain/geometry/types";
 import { type BspTree, buildBspTree } from "@/domain/mesh/bsp-tree";
 import { listConvexParts } from "@/domain/mesh/convex-parts";
+import { buildCornerFillers } from "@/domain/mesh/corner-fillers";
 import { buildWallCutaway, findMountingWallIndex, type WallCutaway } from "@/domain/mesh/cutaway";
 import { buildFloorMeshes } from "@/domain/mesh/floor-meshes";
 import type { Solid, Surface } from "@/domain/mesh/solid";
@@ -60,7 +61,7 @@ function listGroundPolygons({ footprint, surface }: Solid): GroundPolygon[] {
 }
 
 export function listSolids(floor: FloorGeometry): Solid[] {
-  return buildFloorMeshes(floor).flatMap((mesh) => {
+  return [...buildFloorMeshes(floor), ...buildCornerFillers(floor.walls)].flatMap((mesh) => {
     const wallIndex = getWallIndex(mesh, floor);
     return mesh.prisms.map((prism) => createSolid(prism, getSurface(mesh), wallIndex));
   });
