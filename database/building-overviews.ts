@@ -6,6 +6,8 @@ import { countFloorContents, type RecordCounts } from "@/database/record-counts"
 import { floors } from "@/database/schema/floors";
 import { rooms, type Room } from "@/database/schema/rooms";
 
+export const BUILDINGS_PAGE_SIZE = 6;
+
 export interface BuildingOverview extends BuildingSummary {
   /** The rooms of the floor whose plan represents the building. */
   coverRooms: Room[];

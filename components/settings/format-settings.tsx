@@ -4,17 +4,11 @@ import { View } from "react-native";
 import { TileGrid } from "@/components/ui/action-tile";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { CurrencyPanel, getCurrencyLabel } from "@/components/ui/currency-panel";
 import { Icon } from "@/components/ui/icon";
-import { ChoicePanel } from "@/components/ui/menu-panel";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { CURRENCY_CODES, getCurrencySymbol } from "@/domain/money";
 import { AREA_UNITS, UNIT_SYSTEMS } from "@/domain/units";
 import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
-
-function getCurrencyLabel(currency: string): string {
-  const symbol = getCurrencySymbol(currency);
-  return symbol === currency ? currency : `${currency} ${symbol}`;
-}
 
 export default function FormatSettings() {
   const { t } = useTranslation();
@@ -41,11 +35,9 @@ export default function FormatSettings() {
           </View>
         </Card>
       </TileGrid>
-      <ChoicePanel
-        title={t("settings.currency")}
+      <CurrencyPanel
         isOpen={isPanelOpen}
         onClose={() => setIsPanelOpen(false)}
-        options={CURRENCY_CODES.map((value) => ({ value, label: getCurrencyLabel(value) }))}
         value={currency}
         onChange={(value) => updateSettings({ currency: value })}
       />

@@ -31,8 +31,7 @@ export function LabeledTextInput({
     <FieldFrame label={label} error={error} hint={hint} className={className} isFocused={isFocused}>
       <TextInput
         aria-label={label}
-        className={`min-w-0 flex-1 px-0 py-2 font-medium text-[18px] text-foreground outline-none ${inputProps.multiline ? "min-h-28" : "min-h-11"}`}
-        placeholderTextColor={colors.muted}
+        className={`min-w-0 flex-1 px-0 py-2 font-medium text-[18px] text-foreground outline-none placeholder:text-muted ${inputProps.multiline ? "min-h-28" : "min-h-11"}`}
         selectionColor={colors.accent}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         maxFontSizeMultiplier={2}
