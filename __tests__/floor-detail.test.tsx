@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Text as SvgText } from "react-native-svg";
 
@@ -96,7 +97,9 @@ describe("the plan", () => {
     const eastRoom = addRoom({ placement: { x: 4.12, y: 0, rotation: 0 } });
     await openPlan();
 
-    act(() => fireGestureHandler(getByGestureTestId("plan-tap"), [{ x: 260, y: 190 }]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId("plan-tap"), [{ state: State.ACTIVE, x: 260, y: 190 }]),
+    );
     await flushUpdates();
 
     expect(screen).toHavePathname(`/rooms/${eastRoom.id}`);

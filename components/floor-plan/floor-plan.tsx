@@ -27,7 +27,7 @@ import type { RoomRecord } from "@/domain/rooms";
 import { useColors } from "@/hooks/use-colors";
 import { useFormatters } from "@/hooks/use-formatters";
 
-const TOOLBAR_HEIGHT = 58;
+const TOOLBAR_HEIGHT = 60;
 const PLAN_INSETS = { top: 12, right: 16, bottom: 4, left: 12 };
 const BUTTON_ZOOM_FACTOR = 2.5;
 
@@ -98,7 +98,7 @@ function PlanContent({
         </View>
       </GestureDetector>
       <View
-        className="flex-row items-center gap-2 pb-1.5 pl-5 pr-2.5"
+        className={`flex-row items-center gap-2 border-t pl-5 pr-2 ${isZoomed ? "border-border" : "border-surface"}`}
         style={{ height: TOOLBAR_HEIGHT }}
       >
         <PlanScaleBar scale={scale} layoutScale={layoutScale} />

@@ -1,22 +1,30 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { MenuPanel } from "@/components/ui/menu-panel";
+import { useSharePlanImage } from "@/components/listing/use-share-plan-image";
+import { type MenuItem, MenuPanel } from "@/components/ui/menu-panel";
 import type { Floor } from "@/database/schema/floors";
 import { useDeleteFloor } from "@/hooks/use-deletion";
 import { useGoBack } from "@/hooks/use-go-back";
 
 interface FloorMenuProps {
   floor: Floor;
+  hasRooms: boolean;
   isOpen: boolean;
   onClose: () => void;
   onImport: () => void;
 }
 
-export default function FloorMenu({ floor, onImport, ...panelProps }: FloorMenuProps) {
+export default function FloorMenu({ floor, hasRooms, onImport, ...panelProps }: FloorMenuProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const deleteFloor = useDeleteFloor(useGoBack());
+  const sharePlanImage = useSharePlanImage();
+  const shareItem: MenuItem = {
+    title: t("listing.planImage.shareThis"),
+    icon: "image-outline",
+    onPress: () => sharePlanImage(floor),
+  };
   return (
     <MenuPanel
       title={floor.label}
@@ -27,6 +35,7 @@ export default function FloorMenu({ floor, onImport, ...panelProps }: FloorMenuP
           icon: "download-outline",
           onPress: onImport,
         },
+        ...(hasRooms ? [shareItem] : []),
         {
           title: t("floors.rename"),
           icon: "pencil-outline",

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { SwipeToDelete } from "@/components/ui/swipe-to-delete";
 import type { Room } from "@/database/schema/rooms";
 import { ROOM_COLOR_NAMES } from "@/domain/floor-plan/plan-style";
-import { computeRoomSize } from "@/domain/floor-plan/room-size";
+import { formatRoomSize } from "@/domain/floor-plan/room-size";
 import { joinLabels } from "@/domain/labels";
 import { useColors } from "@/hooks/use-colors";
 import { useDeleteRoom } from "@/hooks/use-delete-room";
@@ -22,10 +22,11 @@ interface RoomRowProps {
 export default function RoomRow({ room, roomNumber, onPress }: RoomRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { formatArea, formatLength } = useFormatters();
+  const formatters = useFormatters();
+  const { formatArea, formatLength } = formatters;
   const deleteRoom = useDeleteRoom();
   const subtitle = joinLabels(
-    computeRoomSize(room.outline).map(formatLength).join(" × "),
+    formatRoomSize(room.outline, formatters),
     t("rooms.height", { height: formatLength(room.heightM) }).replaceAll(" ", "\u00A0"),
   );
   const numberTile = (

@@ -24,13 +24,21 @@ const floorSchema = elementSchema.extend({
 /** Swift encodes an enum case as an object with one key, such as {"sofa": {}}. */
 const objectSchema = elementSchema.extend({ category: z.record(z.string(), z.unknown()) });
 
+/** Keeps one of several elements that have the same position and size. */
+function removeDuplicates<Element extends CapturedElement>(elements: Element[]): Element[] {
+  const elementsByShape = new Map(
+    elements.map((element) => [`${element.transform};${element.dimensions}`, element]),
+  );
+  return [...elementsByShape.values()];
+}
+
 export const capturedRoomSchema = z.object({
   story: z.number().default(0),
-  walls: z.array(elementSchema),
-  doors: z.array(elementSchema).default([]),
-  windows: z.array(elementSchema).default([]),
-  openings: z.array(elementSchema).default([]),
-  objects: z.array(objectSchema).default([]),
+  walls: z.array(elementSchema).transform(removeDuplicates),
+  doors: z.array(elementSchema).transform(removeDuplicates).default([]),
+  windows: z.array(elementSchema).transform(removeDuplicates).default([]),
+  openings: z.array(elementSchema).transform(removeDuplicates).default([]),
+  objects: z.array(objectSchema).transform(removeDuplicates).default([]),
   floors: z.array(floorSchema).default([]),
   sections: z.array(z.object({ label: z.unknown() })).default([]),
 });

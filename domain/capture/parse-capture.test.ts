@@ -165,6 +165,23 @@ describe("input", () => {
   const document = buildCapturedRoom({ outline });
   const [wall] = document.walls;
 
+  test("may have 5,000 elements, and a repeated wall is read once", () => {
+    const { geometry } = parseFirstRoom({ walls: Array(1250).fill(document.walls).flat() });
+
+    expect(geometry.walls).toHaveLength(4);
+  });
+
+  test("a room with 501 different walls is rejected", () => {
+    const walls = Array.from({ length: 501 }, (_, index) => ({
+      ...wall,
+      dimensions: [1 + index / 100, 2, 0],
+    }));
+
+    expect(() => parseFirstRoom({ walls })).toThrow(
+      expect.objectContaining({ reason: "tooManyWalls" }),
+    );
+  });
+
   test("may start with a byte order mark", () => {
     expect(parseCapture(`\uFEFF${JSON.stringify(document)}`).rooms[0].quality).toBe("complete");
   });

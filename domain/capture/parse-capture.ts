@@ -1,11 +1,13 @@
 import { z } from "zod";
 
-import { capturedRoomSchema } from "@/domain/capture/capture-schema";
+import { type CapturedRoom, capturedRoomSchema } from "@/domain/capture/capture-schema";
 import { readRoomGeometry, readRoomType } from "@/domain/capture/read-room";
 import { assessScanQuality } from "@/domain/capture/scan-quality";
 import { CaptureError, type ParsedCapture, type ParsedRoom } from "@/domain/capture/types";
 
 export const MAX_CAPTURE_ELEMENTS = 5000;
+/** The work on one room grows with the square of its walls. Real rooms have under 50. */
+export const MAX_ROOM_WALLS = 500;
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
 
@@ -32,6 +34,16 @@ function assertElementCount(lists: unknown[][]): void {
   }
 }
 
+function assertWallCount({ walls, floors }: CapturedRoom): void {
+  const cornerCount = floors.flatMap((floor) => floor.polygonCorners).length;
+  if (Math.max(walls.length, cornerCount) > MAX_ROOM_WALLS) {
+    throw new CaptureError(
+      "tooManyWalls",
+      `wallCount=${walls.length} or cornerCount=${cornerCount} exceeds ${MAX_ROOM_WALLS}`,
+    );
+  }
+}
+
 function listElementArrays(document: RoomDocument): unknown[][] {
   return Object.keys(capturedRoomSchema.shape)
     .map((key) => document[key])
@@ -44,7 +56,7 @@ function parseRoom(document: RoomDocument, rawJson: string): ParsedRoom {
     const [{ path, message }] = error.issues;
     throw new CaptureError("invalidElement", `Invalid value at ${path.join(".")}: ${message}`);
   }
-  assertElementCount(room.floors.map((floor) => floor.polygonCorners));
+  assertWallCount(room);
   const geometry = readRoomGeometry(room);
   return {
     geometry,

@@ -24,8 +24,8 @@ export interface ParsedCapture {
   rooms: ParsedRoom[];
 }
 
-export type CaptureErrorReason =
-  "tooManyElements" | "invalidJson" | "notCapture" | "invalidElement";
+type CaptureErrorReason =
+  "tooManyElements" | "tooManyWalls" | "invalidJson" | "notCapture" | "invalidElement";
 
 export class CaptureError extends Error {
   constructor(

@@ -7,7 +7,7 @@ import {
   getAxisPoint,
 } from "@/domain/floor-plan/wall-axis";
 import { findNeighbors } from "@/domain/geometry/neighbors";
-import { computeCrossProduct, computeDistance } from "@/domain/geometry/points";
+import { computeCrossProduct, computeDistance, computeMidpoint } from "@/domain/geometry/points";
 
 /** A join moves a corner of a wall by at most this distance. */
 const MAX_EXTENSION_M = 0.65;
@@ -74,15 +74,18 @@ function reachesWall(wall: MergedWall, side: Side, other: MergedWall): boolean {
   return distance >= -halfThickness - CORNER_TOLERANCE_M && distance <= halfThickness + MAX_GAP_M;
 }
 
-/** Ends the left and right face on other's lines at leftDepth and rightDepth. */
+/**
+ * Ends the left and right face on other's lines at leftDepth and rightDepth, or square at offset if
+ * those lines cross too far from it.
+ */
 function cutEnd(
   { joined, side }: WallEnd,
   other: MergedWall,
   leftDepth: number,
   rightDepth: number,
+  offset = getEndOffset(joined.wall, side),
 ): void {
   const { wall } = joined;
-  const offset = getEndOffset(wall, side);
   const left = findCrossing(wall, 0, other, leftDepth);
   const right = findCrossing(wall, wall.thicknessM, other, rightDepth);
   const isInRange = Math.max(Math.abs(left - offset), Math.abs(right - offset)) <= MAX_EXTENSION_M;
@@ -91,8 +94,10 @@ function cutEnd(
 
 function miterEnd(end: WallEnd, partner: WallEnd): void {
   const other = partner.joined.wall;
-  if (end.side === partner.side) cutEnd(end, other, other.thicknessM, 0);
-  else cutEnd(end, other, 0, other.thicknessM);
+  const { axis } = end.joined.wall;
+  const offset = getAxisOffset(axis, computeMidpoint(axis[end.side], other.axis[partner.side]));
+  if (end.side === partner.side) cutEnd(end, other, other.thicknessM, 0, offset);
+  else cutEnd(end, other, 0, other.thicknessM, offset);
 }
 
 function buttEnd(end: WallEnd, other: MergedWall): void {

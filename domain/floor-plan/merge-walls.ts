@@ -60,13 +60,18 @@ function canCombineSpans(first: Span, second: Span, openings: Opening[]): boolea
   return isShort || hasEqualGap || isInsideOpening;
 }
 
-/** Combines consecutive spans where possible. The longer one decides the gap. */
+/** The longer span decides, unless only the other one has a room behind it over some length. */
+function chooseGap(first: Span, second: Span): number | null {
+  const [shorter, longer] = [first, second].sort((a, b) => a.to - a.from - (b.to - b.from));
+  return shorter.to - shorter.from < MIN_SPAN_LENGTH_M ? longer.gap : (longer.gap ?? shorter.gap);
+}
+
 function combineSpans(spans: Span[], openings: Opening[]): Span[] {
   const combined: Span[] = [];
   for (const span of spans) {
     const previous = combined[combined.length - 1];
     if (previous && canCombineSpans(previous, span, openings)) {
-      const gap = span.to - span.from > previous.to - previous.from ? span.gap : previous.gap;
+      const gap = chooseGap(previous, span);
       combined[combined.length - 1] = { from: previous.from, to: span.to, gap };
     } else {
       combined.push(span);

@@ -11,7 +11,7 @@ import {
   type ViewSize,
 } from "@/domain/floor-plan/plan-viewport";
 import { computeScaleBar, type ScaleBar } from "@/domain/floor-plan/scale-bar";
-import type { FloorGeometry, PlanText } from "@/domain/floor-plan/types";
+import type { FloorGeometry, PlanAnnotationOptions, PlanText } from "@/domain/floor-plan/types";
 import type { Formatters } from "@/domain/formatters";
 import { html } from "@/domain/pdf/html";
 
@@ -20,11 +20,11 @@ const colors = colorsByScheme.light;
 const SCALE_BAR_SPACE = 26;
 const SCALE_BAR_HEIGHT = 4;
 
-export interface PlanSvgOptions extends ViewSize {
+export interface PlanSvgOptions
+  extends ViewSize, Pick<PlanAnnotationOptions, "hasDimensions" | "labelOverflow"> {
   padding?: number;
   /** With formatters, the plan has room labels, a scale bar and, by default, dimensions. */
   formatters?: Formatters;
-  hasDimensions?: boolean;
 }
 
 function renderStroke({ color, width, opacity = 1, dash }: PlanStroke, scale: number): string {
@@ -58,14 +58,17 @@ function renderScaleBar({ width, segmentCount, label }: ScaleBar, x: number, y: 
 
 /** Renders floor, fitted to width × height points, in the light colors. */
 export function renderPlanSvg(floor: FloorGeometry, options: PlanSvgOptions): string {
-  const { width, height, padding = 2, formatters, hasDimensions = true } = options;
+  const { width, height, padding = 2, formatters, hasDimensions = true, labelOverflow } = options;
   const insets = { ...createInsets(padding), bottom: padding + (formatters ? SCALE_BAR_SPACE : 0) };
   const viewport =
     formatters && hasDimensions
       ? fitAnnotatedFloor(floor, options, insets)
       : fitBounds(floor.bounds, options, insets);
   const { x, y, scale } = viewport;
-  const drawing = buildPlanDrawing(floor, formatters && { formatters, scale, hasDimensions });
+  const drawing = buildPlanDrawing(
+    floor,
+    formatters && { formatters, scale, hasDimensions, labelOverflow },
+  );
   const scaleBar = formatters && computeScaleBar(scale, width / 3, formatters);
 
   return [

@@ -5,7 +5,7 @@ import type { Point } from "@/domain/geometry/types";
 const MAX_ZOOM_FACTOR = 12;
 
 /** Magnifies a fitted view by factor, then moves it by x and y points. */
-export type PlanZoom = Record<"factor" | "x" | "y", number>;
+type PlanZoom = Record<"factor" | "x" | "y", number>;
 
 export const INITIAL_ZOOM: PlanZoom = { factor: 1, x: 0, y: 0 };
 

@@ -22,7 +22,9 @@ const AREA_FONT_SIZE = 10.5;
 const LABEL_PADDING = 2;
 const LINE_HEIGHT = 1.25;
 
-const READABLE_SIZE_FACTORS = [1, 0.8];
+/** Below this many points per metre, all labels have the smaller size. */
+const COMPACT_SCALE = 24;
+const COMPACT_SIZE_FACTOR = 0.8;
 const SHRINKING_SIZE_FACTORS = [1, 0.8, 0.6, 0.4, 0.25, 0.15, 0.08];
 
 interface LabelLine {
@@ -93,11 +95,12 @@ function chooseLabel(
       }
     );
   }
+  const sizeFactors = scale < COMPACT_SCALE ? [COMPACT_SIZE_FACTOR] : [1, COMPACT_SIZE_FACTOR];
   const wrappedLines = [...wrapName(room.name).map(createNameLine), areaLine];
   return (
-    fitLabel(lines, space, scale, READABLE_SIZE_FACTORS) ??
-    fitLabel(wrappedLines, space, scale, READABLE_SIZE_FACTORS) ??
-    fitLabel([createNameLine(String(room.number))], space, scale, READABLE_SIZE_FACTORS)
+    fitLabel(lines, space, scale, sizeFactors) ??
+    fitLabel(wrappedLines, space, scale, sizeFactors) ??
+    fitLabel([createNameLine(String(room.number))], space, scale, sizeFactors)
   );
 }
 

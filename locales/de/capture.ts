@@ -7,7 +7,7 @@ export default {
     action: "Scan importieren",
     hint: "RoomPlan-JSON-Dateien aus anderen Scan-Apps",
     lowCoverage_one:
-      "Bei {{count}} Raum fehlen zu viele Wände, seine Fläche ist daher nur geschätzt. Wenn Sie ihn behalten, wird er mit ≈ gekennzeichnet.",
+      "Bei einem Raum fehlen zu viele Wände, seine Fläche ist daher nur geschätzt. Wenn Sie ihn behalten, wird er mit ≈ gekennzeichnet.",
     lowCoverage_other:
       "Bei {{count}} Räumen fehlen zu viele Wände, ihre Flächen sind daher nur geschätzt. Wenn Sie sie behalten, werden sie mit ≈ gekennzeichnet.",
     running: "Scan wird importiert …",
@@ -21,8 +21,10 @@ export default {
     fileTooLarge: "„{{name}}“ ist größer als {{maxMegabytes}} MB. Es wurde nichts importiert.",
     tooManyElements:
       "„{{name}}“ enthält mehr als {{maxElements}} Elemente. Es wurde nichts importiert.",
+    tooManyWalls:
+      "Ein Raum in „{{name}}“ hat mehr als {{maxWalls}} Wände oder Ecken. Es wurde nichts importiert.",
     invalidJson:
-      "„{{name}}“ ist keine vollständige JSON-Datei in UTF-8. Wählen Sie einen RoomPlan-JSON-Export.",
+      "„{{name}}“ ist keine gültige JSON-Datei in UTF-8. Wählen Sie einen RoomPlan-JSON-Export.",
     notCapture: "„{{name}}“ ist kein RoomPlan-Scan. Wählen Sie einen RoomPlan-JSON-Export.",
     invalidElement:
       "„{{name}}“ enthält fehlende oder ungültige Maße. Exportieren Sie den Scan erneut.",

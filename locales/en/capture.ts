@@ -3,7 +3,7 @@ export default {
   keepEstimate: "Keep as estimate",
   import: {
     action: "Import scan",
-    hint: "RoomPlan JSON files from any scanning app",
+    hint: "RoomPlan JSON from another app",
     lowCoverage_one:
       "Too many walls are missing from {{count}} room, so its area is only an estimate. If you keep it, it is marked with ≈.",
     lowCoverage_other:
@@ -18,7 +18,9 @@ export default {
   errors: {
     fileTooLarge: "“{{name}}” is larger than {{maxMegabytes}} MB. Nothing was imported.",
     tooManyElements: "“{{name}}” has more than {{maxElements}} elements. Nothing was imported.",
-    invalidJson: "“{{name}}” is not a complete JSON file in UTF-8. Choose a RoomPlan JSON export.",
+    tooManyWalls:
+      "A room in “{{name}}” has more than {{maxWalls}} walls or corners. Nothing was imported.",
+    invalidJson: "“{{name}}” is not a valid JSON file in UTF-8. Choose a RoomPlan JSON export.",
     notCapture: "“{{name}}” is not a RoomPlan scan. Choose a RoomPlan JSON export.",
     invalidElement: "“{{name}}” has missing or impossible measurements. Export the scan again.",
   },

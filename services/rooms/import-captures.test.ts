@@ -113,7 +113,7 @@ test("a full disk saves no room", async () => {
 test.each([
   ["is larger than 50 MB", () => new Uint8Array(50_000_001)],
   ["has more than 5,000 elements", () => JSON.stringify({ walls: Array(5001).fill({}) })],
-  ["is not a complete JSON file", () => "%PDF-1.7"],
+  ["is not a valid JSON file", () => "%PDF-1.7"],
   ["is not a RoomPlan scan", () => "{}"],
   ["has missing or impossible measurements", () => '{"walls":[{}]}'],
 ])("the message names a file that %s", async (cause, createContent) => {

@@ -1,6 +1,6 @@
 import { listRooms } from "@/database/rooms";
 import type { Room } from "@/database/schema/rooms";
-import { MAX_CAPTURE_ELEMENTS, parseCapture } from "@/domain/capture/parse-capture";
+import { MAX_CAPTURE_ELEMENTS, MAX_ROOM_WALLS, parseCapture } from "@/domain/capture/parse-capture";
 import { CaptureError, type ParsedCapture, type ParsedRoom } from "@/domain/capture/types";
 import { findFreePlacement } from "@/domain/floor-plan/free-placement";
 import { suggestRoomName } from "@/domain/room-names";
@@ -30,7 +30,11 @@ async function readCaptureFile(
   } catch (error) {
     if (!(error instanceof CaptureError)) throw error;
     const maxElements = getLocalization(services).formatters.formatNumber(MAX_CAPTURE_ELEMENTS, 0);
-    throw new UserFacingError(`capture.errors.${error.reason}`, { name, maxElements });
+    throw new UserFacingError(`capture.errors.${error.reason}`, {
+      name,
+      maxElements,
+      maxWalls: MAX_ROOM_WALLS,
+    });
   }
 }
 

@@ -11,7 +11,7 @@ import { UserFacingError } from "@/services/errors";
 import type { Services } from "@/services/services";
 import { buildFilePath, type NewFile, storeFiles } from "@/services/storage/stored-files";
 
-export interface CapturedRoomInput {
+interface CapturedRoomInput {
   parsedRoom: ParsedRoom;
   name: string;
   /** The scanner's USDZ file, which is copied. */

@@ -117,6 +117,7 @@ export default function FloorDetailScreen() {
       />
       <FloorMenu
         floor={floor}
+        hasRooms={hasRooms}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         onImport={importScan}
