@@ -59,18 +59,23 @@ export function ScreenFrame({
             <FloatingButton {...floatingAction} />
           </View>
         )}
-        {footer && (
-          <KeyboardStickyView offset={{ opened: bottomInset }}>
+      </View>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            className="border-t border-border bg-background"
+            style={{ paddingBottom: bottomInset }}
+            onLayout={({ nativeEvent }) => onFooterHeightChange?.(nativeEvent.layout.height)}
+          >
             <View
-              className="gap-3 border-t border-border bg-background px-5 pt-3.5"
-              style={{ paddingBottom: bottomInset + 12 }}
-              onLayout={({ nativeEvent }) => onFooterHeightChange?.(nativeEvent.layout.height)}
+              className="w-full gap-3 self-center px-5 pb-3 pt-3.5"
+              style={{ maxWidth: layoutSizes.maxContentWidth }}
             >
               {footer}
             </View>
-          </KeyboardStickyView>
-        )}
-      </View>
+          </View>
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
