@@ -7,6 +7,20 @@ CREATE TABLE `buildings` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `category_fetches` (
+	`category` text PRIMARY KEY NOT NULL,
+	`fetched_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `companies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`trades` text NOT NULL,
+	`service_area` text NOT NULL,
+	`phone` text,
+	`fetched_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`building_id` text NOT NULL,
@@ -40,6 +54,59 @@ CREATE TABLE `floors` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `floors_building_level` ON `floors` (`building_id`,`level`);--> statement-breakpoint
+CREATE TABLE `inquiries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`remote_id` text,
+	`trade_category` text NOT NULL,
+	`company_id` text,
+	`company_name` text,
+	`company_phone` text,
+	`building_id` text NOT NULL,
+	`floor_id` text,
+	`floor_label` text,
+	`site_address` text NOT NULL,
+	`postal_code` text NOT NULL,
+	`description` text NOT NULL,
+	`urgency` text NOT NULL,
+	`preferred_dates` text NOT NULL,
+	`contact_name` text NOT NULL,
+	`contact_phone` text NOT NULL,
+	`status` text DEFAULT 'draft' NOT NULL,
+	`status_history` text DEFAULT '[]' NOT NULL,
+	`draft_step` text DEFAULT 'site' NOT NULL,
+	`declined_company_ids` text DEFAULT '[]' NOT NULL,
+	`rejection_reasons` text DEFAULT '[]' NOT NULL,
+	`has_unconfirmed_attempt` integer DEFAULT false NOT NULL,
+	`is_missing_on_server` integer DEFAULT false NOT NULL,
+	`appointment` text,
+	`company_message` text,
+	`event_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`floor_id`) REFERENCES `floors`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`event_id`) REFERENCES `timeline_events`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "inquiries_remote_id_once_sent" CHECK((remote_id is null) = (status in ('draft', 'queued')))
+);
+--> statement-breakpoint
+CREATE INDEX `inquiries_updated` ON `inquiries` (`updated_at`);--> statement-breakpoint
+CREATE INDEX `inquiries_status` ON `inquiries` (`status`);--> statement-breakpoint
+CREATE INDEX `inquiries_building` ON `inquiries` (`building_id`);--> statement-breakpoint
+CREATE INDEX `inquiries_floor` ON `inquiries` (`floor_id`);--> statement-breakpoint
+CREATE INDEX `inquiries_event` ON `inquiries` (`event_id`);--> statement-breakpoint
+CREATE TABLE `inquiry_photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`inquiry_id` text NOT NULL,
+	`source_photo_id` text,
+	`path` text NOT NULL,
+	`upload_state` text DEFAULT 'pending' NOT NULL,
+	FOREIGN KEY (`inquiry_id`) REFERENCES `inquiries`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`source_photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `inquiry_photos_inquiry` ON `inquiry_photos` (`inquiry_id`);--> statement-breakpoint
+CREATE INDEX `inquiry_photos_source` ON `inquiry_photos` (`source_photo_id`);--> statement-breakpoint
+CREATE INDEX `inquiry_photos_upload_state` ON `inquiry_photos` (`upload_state`);--> statement-breakpoint
 CREATE TABLE `listing_floors` (
 	`building_id` text NOT NULL,
 	`floor_id` text NOT NULL,
