@@ -9,11 +9,13 @@ import AppProviders from "@/components/shell/app-providers";
 import FailureScreen from "@/components/shell/failure-screen";
 import { FONT_SOURCES } from "@/config/fonts";
 import { RestartContext, ServicesContext } from "@/context/services-context";
+import { useRenderErrorReport } from "@/hooks/use-crash-reporting";
 import { useStartup } from "@/hooks/use-startup";
 
 void SplashScreen.preventAutoHideAsync();
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  useRenderErrorReport(error);
   return (
     <AppProviders>
       <FailureScreen phase="render" onRetry={retry} />

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { countInquiries } from "@/database/inquiries";
 import {
   countBuildingContents,
   countFloorContents,
@@ -37,10 +38,13 @@ function useDeletionPrompt(): (
 }
 
 export function useDeleteBuilding(onDeleted?: () => void): (building: Building) => Promise<void> {
+  const { t } = useTranslation();
   const services = useServices();
   const confirmDeletion = useDeletionPrompt();
   const [run] = useAction(async ({ id, name }: Building) => {
-    if (!(await confirmDeletion(name, countBuildingContents(services.database, id)))) return;
+    const remark = countInquiries(services.database, id) > 0 && t("inquiries.deletionRemark");
+    if (!(await confirmDeletion(name, countBuildingContents(services.database, id), remark)))
+      return;
     deleteBuilding(services, id);
     onDeleted?.();
   });

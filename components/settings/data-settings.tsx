@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { ListRow, SwitchRow } from "@/components/ui/list-row";
 import { PillButton } from "@/components/ui/pill-button";
 import { SectionHeader } from "@/components/ui/section-header";
+import { countInquiries } from "@/database/inquiries";
 import { useAction } from "@/hooks/use-action";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -25,9 +26,10 @@ export default function DataSettings() {
   useFocusEffect(useCallback(() => setUsedBytes(measureUsedBytes(services)), [services]));
 
   const [confirmAndDeleteAll] = useAction(async () => {
+    const remark = countInquiries(services.database) > 0 && t("inquiries.deletionRemark");
     const isConfirmed = await confirm({
       title: t("settings.deleteAll.title"),
-      message: t("settings.deleteAll.message"),
+      message: [t("settings.deleteAll.message"), remark].filter(Boolean).join(" "),
       confirmLabel: t("settings.deleteAll.confirm"),
     });
     if (!isConfirmed) return;

@@ -3,6 +3,7 @@ import type { Services } from "@/services/services";
 import { addDemoBuildings } from "./buildings";
 import { addDemoDocuments } from "./documents";
 import { DEMO_IDS } from "./ids";
+import { addDemoInquiries } from "./inquiries";
 import { addDemoListing } from "./listing";
 import { addDemoNotesAndPhotos } from "./notes-and-photos";
 import { addDemoEvents } from "./timeline";
@@ -16,4 +17,5 @@ export async function loadDemoData(services: Services): Promise<void> {
   await addDemoDocuments(services);
   await addDemoEvents(services);
   addDemoListing(services);
+  addDemoInquiries(services);
 }

@@ -8,9 +8,12 @@ import { createFakeDatePicker } from "./date-picker";
 import { createFakeDialogPresenter } from "./dialog-presenter";
 import { createFakeDocumentPreviewer } from "./document-previewer";
 import type { FakeEnvironment } from "./environment";
+import { createFakeErrorMonitor } from "./error-monitor";
 import { createFakeHaptics } from "./haptics";
+import { createFakeHttpClient } from "./http-client";
 import { createFakeImageProcessor } from "./image-processor";
 import { createFakeMediaPicker } from "./media-picker";
+import { createFakeNetworkMonitor } from "./network-monitor";
 import { createFakePdfRenderer } from "./pdf-renderer";
 import { createFakeRoomScanner } from "./room-scanner";
 import { createFakeSettingsStore } from "./settings-store";
@@ -39,9 +42,12 @@ export function createFakeDevice(sqlJs: SqlJsStatic, environment: FakeEnvironmen
     deviceInfo: createFakeDeviceInfo(),
     dialogPresenter: createFakeDialogPresenter(),
     documentPreviewer: createFakeDocumentPreviewer(),
+    errorMonitor: createFakeErrorMonitor(),
     haptics: createFakeHaptics(),
+    httpClient: createFakeHttpClient(environment),
     imageProcessor: createFakeImageProcessor(environment),
     mediaPicker: createFakeMediaPicker(environment),
+    networkMonitor: createFakeNetworkMonitor(environment),
     pdfRenderer: createFakePdfRenderer(environment),
     roomScanner: createFakeRoomScanner(environment),
     settingsStore: createFakeSettingsStore(),

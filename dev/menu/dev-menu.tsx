@@ -79,6 +79,11 @@ export default function DevMenu({ controls }: { controls: DevControls }) {
           />
         ))}
       </View>
+      <MenuButton
+        label="Throw a test error"
+        isFilled={false}
+        onPress={() => void Promise.reject(new Error("Test error from the dev menu."))}
+      />
     </View>
   );
 }

@@ -6,8 +6,11 @@ import type { DeviceServices } from "@/services/device/device-services";
 import { createPreviewDatePicker } from "./date-picker";
 import { createPreviewDialogPresenter } from "./dialog-presenter";
 import { createPreviewDocumentPreviewer } from "./document-previewer";
+import { createPreviewErrorMonitor } from "./error-monitor";
+import { createPreviewHttpClient } from "./http-client";
 import { createPreviewImageProcessor } from "./image-processor";
 import { createPreviewMediaPicker } from "./media-picker";
+import { createPreviewNetworkMonitor } from "./network-monitor";
 import { createPreviewPdfRenderer } from "./pdf-renderer";
 import { createPreviewRoomScanner } from "./room-scanner";
 import { createPreviewShareSheet } from "./share-sheet";
@@ -27,8 +30,11 @@ export function createPreviewServices(
     },
     dialogPresenter: createPreviewDialogPresenter(),
     documentPreviewer: createPreviewDocumentPreviewer(environment),
+    errorMonitor: createPreviewErrorMonitor(),
+    httpClient: createPreviewHttpClient(environment),
     imageProcessor: createPreviewImageProcessor(environment),
     mediaPicker: createPreviewMediaPicker(environment),
+    networkMonitor: createPreviewNetworkMonitor(environment),
     pdfRenderer: createPreviewPdfRenderer(environment),
     roomScanner: createPreviewRoomScanner(environment),
     settingsStore: AsyncStorage,

@@ -7,10 +7,13 @@ import { createNativeDatePicker } from "./date-picker";
 import { createNativeDeviceInfo } from "./device-info";
 import { createNativeDialogPresenter } from "./dialog-presenter";
 import { createNativeDocumentPreviewer } from "./document-previewer";
+import { createNativeErrorMonitor } from "./error-monitor";
 import { createNativeFileStore } from "./file-store";
 import { createNativeHaptics } from "./haptics";
+import { createNativeHttpClient } from "./http-client";
 import { createNativeImageProcessor } from "./image-processor";
 import { createNativeMediaPicker } from "./media-picker";
+import { createNativeNetworkMonitor } from "./network-monitor";
 import { createNativePdfRenderer } from "./pdf-renderer";
 import { createNativeRoomScanner } from "./room-scanner";
 import { createNativeShareSheet } from "./share-sheet";
@@ -24,10 +27,13 @@ export function createDeviceServices(): DeviceServices {
     deviceInfo: createNativeDeviceInfo(),
     dialogPresenter: createNativeDialogPresenter(),
     documentPreviewer: createNativeDocumentPreviewer(),
+    errorMonitor: createNativeErrorMonitor(),
     fileStore: createNativeFileStore(),
     haptics: createNativeHaptics(),
+    httpClient: createNativeHttpClient(environment),
     imageProcessor: createNativeImageProcessor(),
     mediaPicker: createNativeMediaPicker(),
+    networkMonitor: createNativeNetworkMonitor(),
     pdfRenderer: createNativePdfRenderer(),
     roomScanner: createNativeRoomScanner(),
     settingsStore: AsyncStorage,
