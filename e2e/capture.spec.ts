@@ -5,12 +5,12 @@ import { openNewFloor } from "./support/floors";
 import { dragPointer, getCenter, startDrag } from "./support/pointer";
 
 /** Brings a new room, which starts 0.8 m below its neighbor, close enough to snap. */
-const SNAP_OFFSET_PX = { x: 5, y: -21 };
+const SNAP_OFFSET_PX = { x: 5, y: -28 };
 
 test.beforeEach(async ({ app, page, t }) => {
   await app.setSimulation({ hasLidar: false });
   await openNewFloor({ app, page, t }, "Lake House");
-  await app.pressControl("Draw a room");
+  await app.pressControl("Draw");
   await typeWallLengths(app, ["400 cm", "3,00"]);
   await saveRoom(app, "Study");
 });
@@ -31,7 +31,7 @@ async function saveRoom(app, name?: string) {
 
 /** Adds an L-shaped room, opens Arrange, and returns the drag that snaps it to the first room. */
 async function prepareSnap(app, page) {
-  await app.pressControl("Draw a room");
+  await app.pressControl("Draw");
   await app.pressControl("L-shape", "radio");
   await typeWallLengths(app, ["5", "2.5", "2", "1.5"]);
   await saveRoom(app, "Hall");

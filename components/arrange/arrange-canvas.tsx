@@ -12,7 +12,7 @@ import { usePlanViewport } from "@/components/floor-plan/use-plan-viewport";
 import {
   type MovableShape,
   buildShapeLabels,
-  listPlacedCorners,
+  computeHandlePoint,
 } from "@/domain/arrange/arrange-scene";
 import { findShapeAt } from "@/domain/arrange/drag";
 import { computeViewBounds, isFullyVisible } from "@/domain/arrange/view-bounds";
@@ -22,14 +22,13 @@ import {
   createInsets,
   fitBounds,
 } from "@/domain/floor-plan/plan-viewport";
-import { computeBounds, getBoundsCenter } from "@/domain/geometry/bounds";
 import type { Point } from "@/domain/geometry/types";
 import { useColors } from "@/hooks/use-colors";
 import { useFormatters } from "@/hooks/use-formatters";
 
 // Sizes are points.
-const HANDLE_DISTANCE = 20;
-const VIEW_INSETS = { ...createInsets(4), top: 38 };
+const HANDLE_OFFSET = 5;
+const VIEW_INSETS = createInsets(12);
 
 interface ArrangeCanvasProps {
   arrangement: Arrangement;
@@ -57,11 +56,7 @@ export default function ArrangeCanvas({ arrangement, selectedShape, size }: Arra
   );
   const layoutScale = fittedViewport.scale * zoomFactor;
 
-  const selectedBounds = computeBounds(listPlacedCorners(selectedShape));
-  const handlePoint = {
-    x: getBoundsCenter(selectedBounds).x,
-    y: selectedBounds.maxY + HANDLE_DISTANCE / layoutScale,
-  };
+  const handlePoint = computeHandlePoint(selectedShape, HANDLE_OFFSET / layoutScale);
   const { dragGesture, dragPosition } = useShapeDrag(arrangement, viewport, handlePoint);
 
   function handleTap(viewPoint: Point): void {

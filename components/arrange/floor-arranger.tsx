@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { type AccessibilityActionEvent, View } from "react-native";
+import { type AccessibilityActionEvent, View, useWindowDimensions } from "react-native";
 
 import ArrangeCanvas from "@/components/arrange/arrange-canvas";
 import { useArrangement } from "@/components/arrange/use-arrangement";
@@ -23,6 +23,23 @@ const ACCESSIBLE_MOVES = [
   { name: "up", x: 0, y: 0.1 },
   { name: "down", x: 0, y: -0.1 },
 ] as const;
+
+const MIN_WINDOW_HEIGHT_FOR_LARGE_TITLE = 700;
+
+/** On a short screen the title moves up into the navigation bar, to leave the space to the plan. */
+function ArrangeTitle({ floorLabel }: { floorLabel: string }) {
+  const { t } = useTranslation();
+  if (useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LARGE_TITLE) {
+    return <ScreenTitle navigation="close" overline={floorLabel} title={t("floors.arrange")} />;
+  }
+  return (
+    <View className="-mt-12 mb-3 ml-14 h-11 justify-center" style={{ pointerEvents: "none" }}>
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.1}>
+        {t("floors.arrange")}
+      </AppText>
+    </View>
+  );
+}
 
 /** Has a constant height, so that a warning does not resize the plan above it. */
 function StatusLine({ overlaps, hint }: { overlaps: RoomOverlap[]; hint: string }) {
@@ -112,7 +129,7 @@ export default function FloorArranger({ stack }: { stack: FloorStack }) {
       }
     >
       <View className="flex-1 px-5 pb-4">
-        <ScreenTitle navigation="close" overline={floor.label} title={t("floors.arrange")} />
+        <ArrangeTitle floorLabel={floor.label} />
         <FilterChips
           label={t("arrange.selection")}
           options={options}

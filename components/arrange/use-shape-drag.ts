@@ -18,7 +18,7 @@ import type { Point } from "@/domain/geometry/types";
 import { useServices } from "@/hooks/use-services";
 
 // Sizes are points.
-const SNAP_DISTANCE = 12;
+const SNAP_DISTANCE = 14;
 const HANDLE_TOUCH_RADIUS = 24;
 const MIN_DRAG_DISTANCE = 4;
 

@@ -1,6 +1,6 @@
 import { Canvas, Group } from "@shopify/react-native-skia";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
@@ -27,6 +27,9 @@ import { useFormatters } from "@/hooks/use-formatters";
 // Sizes are points.
 const PLAN_PADDING = 34;
 const TAP_RADIUS = 38;
+const MIN_HEIGHT = 170;
+
+const WINDOW_HEIGHT_FRACTION = 0.31;
 /** The part of the canvas that scrolls out of view above a focused field. */
 const KEYBOARD_HIDDEN_FRACTION = 0.26;
 
@@ -91,13 +94,17 @@ function CanvasContent({
 /** The live plan of the room editor. It zooms, and reports taps in plan coordinates. */
 export default function EditorCanvas(props: EditorCanvasProps) {
   const { t } = useTranslation();
+  const height = Math.max(
+    Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION),
+    MIN_HEIGHT,
+  );
   return (
     <View
       accessible
       role="img"
       aria-label={joinLabels(t("editor.plan"), props.areaText)}
       className="w-full overflow-hidden rounded-3xl border border-border bg-surface"
-      style={{ aspectRatio: 1.29 }}
+      style={{ height }}
     >
       <MeasuredView>{(size) => <CanvasContent {...props} size={size} />}</MeasuredView>
     </View>

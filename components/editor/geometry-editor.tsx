@@ -4,7 +4,7 @@ import EditorCanvas from "@/components/editor/editor-canvas";
 import OpeningPanel from "@/components/editor/opening-panel";
 import type { RoomEditor } from "@/components/editor/use-room-editor";
 import WallPanel from "@/components/editor/wall-panel";
-import { buildRoomDrawing } from "@/domain/editor/editor-drawing";
+import { buildRoomDrawing, computeRoomDrawingBounds } from "@/domain/editor/editor-drawing";
 import { getSelectionHighlight } from "@/domain/editor/highlight";
 import { findSelectedOpening, findTargetAt } from "@/domain/editor/selection";
 import { getOppositeEnd } from "@/domain/editor/sides";
@@ -48,7 +48,7 @@ export default function GeometryEditor({ editor, ...roomFields }: GeometryEditor
   return (
     <View className="gap-5">
       <EditorCanvas
-        bounds={floor.bounds}
+        bounds={computeRoomDrawingBounds(floor)}
         buildDrawing={(options) => buildRoomDrawing(floor, options)}
         highlight={highlight}
         areaText={formatArea(room.areaM2, room.isEstimate)}

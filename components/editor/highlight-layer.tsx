@@ -40,7 +40,10 @@ export default function HighlightLayer({ highlight, colors, scale }: HighlightLa
     case "wall":
       return (
         <Group>
-          <Line {...lineProps} />
+          <Line {...lineProps} strokeWidth={haloWidth} opacity={0.12} />
+          {highlight.solidSegments.map(({ start, end }, index) => (
+            <Line key={index} {...lineProps} p1={start} p2={end} />
+          ))}
           <Circle c={segment.start} r={handleRadius} color={colors.accent} />
           <Circle c={segment.end} r={handleRadius} color={colors.accent} />
           <Circle

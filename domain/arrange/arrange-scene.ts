@@ -74,6 +74,12 @@ export function listPlacedCorners({ outlines, placement }: MovableShape): Point[
   return transformPoints(outlines.flat(), placement);
 }
 
+/** Returns the point offsetM above and to the right of the shape's top right corner. */
+export function computeHandlePoint(shape: MovableShape, offsetM: number): Point {
+  const [corner] = listPlacedCorners(shape).sort((a, b) => b.x + b.y - (a.x + a.y));
+  return { x: corner.x + offsetM, y: corner.y + offsetM };
+}
+
 function buildScene(groups: readonly RoomGroup[], backdropRooms: RoomGeometry[]): ArrangeScene {
   const shapes = groups.map(buildShape);
   const backdropOutlines = backdropRooms.map(({ outline }) => outline);

@@ -7,7 +7,7 @@ import {
 import { expandBounds, getBoundsSize } from "@/domain/geometry/bounds";
 import type { Bounds } from "@/domain/geometry/types";
 
-const MARGIN_FRACTION = 0.1;
+const MARGIN_FRACTION = 0.08;
 
 /** Returns contentBounds with free space around it, into which a shape can be dragged. */
 export function computeViewBounds(contentBounds: Bounds): Bounds {

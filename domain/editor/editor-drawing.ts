@@ -9,7 +9,7 @@ import { computeBounds, expandBounds, getBoundsCenter } from "@/domain/geometry/
 import { offsetSegments } from "@/domain/geometry/clipping";
 import { computeArea, computeSignedArea, listEdges } from "@/domain/geometry/polygons";
 import { computeDistanceToSegment } from "@/domain/geometry/segments";
-import type { Point, Segment } from "@/domain/geometry/types";
+import type { Bounds, Point, Segment } from "@/domain/geometry/types";
 import { roundArea } from "@/domain/units";
 
 // Sizes are points.
@@ -64,6 +64,15 @@ function addMissingDimensions(
     const line = getParallelSegment(edge, INNER_DIMENSION_DISTANCE / options.scale);
     addDimension(drawing, reverseSegment(line), options);
   }
+}
+
+/** Returns the bounds of floor, including the leaves of doors that open outwards. */
+export function computeRoomDrawingBounds(floor: FloorGeometry): Bounds {
+  const { polygons, lines } = buildPlanDrawing(floor);
+  return computeBounds([
+    ...polygons.flatMap(({ points }) => points),
+    ...lines.map(({ end }) => end),
+  ]);
 }
 
 /** Draws a floor of one room with the length of each wall and a large area label. */

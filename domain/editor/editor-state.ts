@@ -1,5 +1,6 @@
 import { type EditErrorReason, attemptEdit } from "@/domain/editor/edit-error";
 import { type LengthFieldName, getLengthField } from "@/domain/editor/length-fields";
+import { MIN_WALL_LENGTH_M } from "@/domain/editor/limits";
 import { DOOR_SWINGS, getSwingIndex, setDoorSwing } from "@/domain/editor/openings";
 import { parseLength } from "@/domain/editor/parse-length";
 import type { RoomDraft } from "@/domain/editor/room-draft";
@@ -10,6 +11,7 @@ import {
   listSidesClockwise,
 } from "@/domain/editor/selection";
 import type { SegmentEnd } from "@/domain/editor/sides";
+import { computeLength } from "@/domain/geometry/segments";
 import type { RoomGeometry } from "@/domain/geometry/types";
 import type { UnitSystem } from "@/domain/units";
 
@@ -42,8 +44,10 @@ export type EditorAction =
   | { type: "undo" };
 
 function createSelection({ geometry }: RoomDraft): Selection {
-  const [firstSide] = listSidesClockwise(geometry);
-  return { sideId: firstSide.id, openingId: null, movingEnd: "start", measuredEnd: "end" };
+  const longestSide = listSidesClockwise(geometry).reduce((longest, side) =>
+    computeLength(side) > computeLength(longest) + MIN_WALL_LENGTH_M ? side : longest,
+  );
+  return { sideId: longestSide.id, openingId: null, movingEnd: "start", measuredEnd: "end" };
 }
 
 export function createEditorState(draft: RoomDraft, unitSystem: UnitSystem): EditorState {
@@ -81,13 +85,15 @@ function typeLength(state: EditorState, name: LengthFieldName, text: string): Ed
   };
 }
 
-/** Only the ceiling height's field stays the same when the selection changes. */
+/** Only the ceiling height's field remains on screen, and only from one wall to the next. */
 function selectTarget(state: EditorState, target: SelectionTarget): EditorState {
   return {
     ...state,
     selection: { ...state.selection, ...target },
     activeInput: null,
-    rejectedInputs: state.rejectedInputs.filter(({ name }) => name === "ceilingHeight"),
+    rejectedInputs: state.rejectedInputs.filter(
+      ({ name }) => name === "ceilingHeight" && target.openingId === null,
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import { getCornerSegment, getOpeningSegment } from "@/domain/editor/openings";
+import { getCornerSegment, getOpeningSegment, listSolidSegments } from "@/domain/editor/openings";
 import { type WallStep, traceWalls } from "@/domain/editor/outline";
 import { getParallelSegment } from "@/domain/editor/segment-transforms";
 import { type Selection, findSelectedOpening, getSelectedSide } from "@/domain/editor/selection";
@@ -9,7 +9,7 @@ import type { RoomGeometry, Segment } from "@/domain/geometry/types";
 
 /** The mark on the part of the plan that the fields below it change. */
 export type Highlight =
-  | { kind: "wall"; segment: Segment; movingEnd: SegmentEnd }
+  | { kind: "wall"; segment: Segment; solidSegments: Segment[]; movingEnd: SegmentEnd }
   | { kind: "opening"; segment: Segment; measuredSegment: Segment }
   | { kind: "nextWall"; segment: Segment };
 
@@ -23,8 +23,15 @@ function getCenterLine(face: Segment): Segment {
 export function getSelectionHighlight(geometry: RoomGeometry, selection: Selection): Highlight {
   const opening = findSelectedOpening(geometry, selection);
   if (!opening) {
-    const segment = getCenterLine(getSelectedSide(geometry, selection));
-    return { kind: "wall", segment, movingEnd: selection.movingEnd };
+    const side = getSelectedSide(geometry, selection);
+    return {
+      kind: "wall",
+      segment: getCenterLine(side),
+      solidSegments: side.walls
+        .flatMap((wall) => listSolidSegments(geometry, wall))
+        .map(getCenterLine),
+      movingEnd: selection.movingEnd,
+    };
   }
   return {
     kind: "opening",
@@ -40,6 +47,6 @@ export function getTraceHighlight(steps: readonly WallStep[], input: WallInput):
     steps.length === 0 ? FIRST_PREVIEW_STEP : { turnDegrees, lengthM: PREVIEW_LENGTH_M };
   const segment = traceWalls([...steps, previewStep])[input.stepIndex];
   return input.stepIndex < steps.length
-    ? { kind: "wall", segment, movingEnd: "end" }
+    ? { kind: "wall", segment, solidSegments: [segment], movingEnd: "end" }
     : { kind: "nextWall", segment };
 }

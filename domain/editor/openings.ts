@@ -45,13 +45,13 @@ export function getWall(walls: readonly RoomWall[], wallId: string): RoomWall {
   return wall;
 }
 
+function getSpanSegment(wall: RoomWall, { offsetM, widthM }: Omit<WallSpan, "wall">): Segment {
+  return { start: getPointAlong(wall, offsetM), end: getPointAlong(wall, offsetM + widthM) };
+}
+
 /** Returns the segment from jamb to jamb, in the wall's direction. */
 export function getOpeningSegment({ walls }: RoomGeometry, opening: Opening): Segment {
-  const wall = getWall(walls, opening.wallId);
-  return {
-    start: getPointAlong(wall, opening.offsetM),
-    end: getPointAlong(wall, opening.offsetM + opening.widthM),
-  };
+  return getSpanSegment(getWall(walls, opening.wallId), opening);
 }
 
 /** Returns the part of the wall between wallEnd and the nearer jamb. */
@@ -79,6 +79,11 @@ function listFreeSpans({ openings }: RoomGeometry, wall: RoomWall): WallSpan[] {
   const occupied = openings.filter(({ wallId }) => wallId === wall.id).map(getInterval);
   const free = subtractIntervals({ from: 0, to: computeLength(wall) }, occupied);
   return free.map(({ from, to }) => ({ wall, offsetM: from, widthM: to - from }));
+}
+
+/** Returns the parts of wall between its openings. */
+export function listSolidSegments(geometry: RoomGeometry, wall: RoomWall): Segment[] {
+  return listFreeSpans(geometry, wall).map((span) => getSpanSegment(wall, span));
 }
 
 /** Adds an opening of the usual size in the middle of the widest free span of walls. */

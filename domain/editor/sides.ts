@@ -8,7 +8,7 @@ import {
   getPointAlong,
   projectPoint,
 } from "@/domain/geometry/segments";
-import type { Point, RoomGeometry, RoomWall, Segment } from "@/domain/geometry/types";
+import type { RoomGeometry, RoomWall, Segment } from "@/domain/geometry/types";
 
 /**
  * What the user measures as one wall: an outline edge from corner to corner, or a wall that does

@@ -13,7 +13,7 @@ export default {
     up: "Nach oben schieben",
     down: "Nach unten schieben",
   },
-  roomHint: "Ziehen Sie einen Raum. Er rastet an Wänden und Türen ein.",
+  roomHint: "Raum ziehen: Er rastet an Wänden und Türen ein.",
   floorHint: "Etage über den Umriss von „{{name}}“ ziehen.",
   overlap: "{{first}} und {{second}} überlappen sich.",
   overlapCount: "Räume überlappen sich an {{overlapCount}} Stellen.",
