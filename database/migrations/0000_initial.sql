@@ -54,6 +54,36 @@ CREATE TABLE `floors` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `floors_building_level` ON `floors` (`building_id`,`level`);--> statement-breakpoint
+CREATE TABLE `handover_photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`handover_id` text NOT NULL,
+	`subject_id` text NOT NULL,
+	`path` text NOT NULL,
+	`taken_at` text NOT NULL,
+	FOREIGN KEY (`handover_id`) REFERENCES `handovers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `handover_photos_handover` ON `handover_photos` (`handover_id`);--> statement-breakpoint
+CREATE TABLE `handovers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`building_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`move_in_id` text,
+	`content` text NOT NULL,
+	`signatures` text NOT NULL,
+	`finished_at` text,
+	`pdf_path` text,
+	`event_id` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`move_in_id`) REFERENCES `handovers`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`event_id`) REFERENCES `timeline_events`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "handovers_finished_has_pdf" CHECK((finished_at is null) = (pdf_path is null))
+);
+--> statement-breakpoint
+CREATE INDEX `handovers_building` ON `handovers` (`building_id`);--> statement-breakpoint
+CREATE INDEX `handovers_move_in` ON `handovers` (`move_in_id`);--> statement-breakpoint
+CREATE INDEX `handovers_event` ON `handovers` (`event_id`);--> statement-breakpoint
 CREATE TABLE `inquiries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`remote_id` text,
