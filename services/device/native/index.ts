@@ -30,7 +30,7 @@ export function createDeviceServices(): DeviceServices {
     errorMonitor: createNativeErrorMonitor(),
     fileStore: createNativeFileStore(),
     haptics: createNativeHaptics(),
-    httpClient: createNativeHttpClient(environment),
+    httpClient: createNativeHttpClient(),
     imageProcessor: createNativeImageProcessor(),
     mediaPicker: createNativeMediaPicker(),
     networkMonitor: createNativeNetworkMonitor(),
