@@ -171,7 +171,7 @@ export function formatDxfDocument(space: ModelSpace, bounds: Bounds): string {
     formatSection("CLASSES", classes),
     formatSection("TABLES", formatTables(bounds)),
     formatSection("BLOCKS", blocks),
-    formatSection("ENTITIES", space.tags),
+    formatSection("ENTITIES", space.tags.getText()),
     formatSection("OBJECTS", formatObjects()),
     "0\nEOF\n",
   ].join("");

@@ -3,6 +3,7 @@
 import type { DxfLayer } from "@/domain/export/dxf/dxf-layers";
 import { formatMtextContent } from "@/domain/export/dxf/mtext";
 import { formatDecimal } from "@/domain/export/format-decimal";
+import { createTextBuffer, type TextBuffer } from "@/domain/export/text-buffer";
 import type { PlanArc, PlanText } from "@/domain/floor-plan/types";
 import type { Point, Segment } from "@/domain/geometry/types";
 
@@ -16,14 +17,14 @@ const FIRST_ENTITY_HANDLE = 0x100;
 const CAP_HEIGHT_RATIO = 0.72;
 
 export interface ModelSpace {
-  tags: string;
+  tags: TextBuffer;
   nextHandle: number;
   /** Added to the x coordinate of every following entity. */
   offsetX: number;
 }
 
 export function createModelSpace(): ModelSpace {
-  return { tags: "", nextHandle: FIRST_ENTITY_HANDLE, offsetX: 0 };
+  return { tags: createTextBuffer(), nextHandle: FIRST_ENTITY_HANDLE, offsetX: 0 };
 }
 
 export function formatHandle(handle: number): string {
@@ -32,7 +33,9 @@ export function formatHandle(handle: number): string {
 
 function addEntity(space: ModelSpace, type: string, layer: DxfLayer, tags: string): void {
   const handle = formatHandle(space.nextHandle++);
-  space.tags += `0\n${type}\n5\n${handle}\n330\n${MODEL_SPACE_HANDLE}\n100\nAcDbEntity\n8\n${layer}\n${tags}`;
+  space.tags.append(
+    `0\n${type}\n5\n${handle}\n330\n${MODEL_SPACE_HANDLE}\n100\nAcDbEntity\n8\n${layer}\n${tags}`,
+  );
 }
 
 function formatPoint(space: ModelSpace, { x, y }: Point): string {

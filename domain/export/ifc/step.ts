@@ -1,5 +1,6 @@
 // The syntax of ISO 10303-21, in which IFC files are written.
 import { formatDecimal } from "@/domain/export/format-decimal";
+import { createTextBuffer } from "@/domain/export/text-buffer";
 
 /** The name of an entity instance, such as "#12". */
 export type StepReference = string;
@@ -11,15 +12,15 @@ export interface StepWriter {
 }
 
 export function createStepWriter(): StepWriter {
-  let data = "";
+  const data = createTextBuffer();
   let instanceCount = 0;
   return {
     add: (instance) => {
       const reference = `#${++instanceCount}`;
-      data += `${reference}=${instance};\n`;
+      data.append(`${reference}=${instance};\n`);
       return reference;
     },
-    getData: () => data,
+    getData: data.getText,
   };
 }
 
