@@ -5,9 +5,8 @@ import { NoticeBanner } from "@/components/ui/notice-banner";
 
 function ToastMessage({ message, isError }: { message: string; isError: boolean }) {
   return (
-    // The margins keep the navigation bar's outer buttons within reach.
     <View
-      className="mx-[68px] max-w-md rounded-2xl"
+      className="mx-5 max-w-md rounded-2xl"
       style={{ boxShadow: "0 6px 20px rgba(0, 0, 0, 0.18)" }}
     >
       <NoticeBanner
@@ -26,6 +25,11 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && text1 ? <ToastMessage message={text1} isError /> : null,
 };
 
+/** Toasts appear below the navigation bar, so that its buttons stay within reach. */
+const NAVIGATION_BAR_HEIGHT = 64;
+
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 12} />;
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + NAVIGATION_BAR_HEIGHT} />
+  );
 }
