@@ -24,8 +24,8 @@ interface ListingDocumentContext extends ListingContext {
   floors: ListedFloor[];
 }
 
-const COVER_OPTIONS: PhotoGridOptions = { columnCount: 1, aspectRatio: 16 / 9, fit: "cover" };
-const PREVIEW_OPTIONS: PhotoGridOptions = { columnCount: 3, aspectRatio: 4 / 3, fit: "cover" };
+const COVER_OPTIONS: PhotoGridOptions = { columnCount: 1, aspectRatio: 16 / 10, fit: "cover" };
+const PREVIEW_OPTIONS: PhotoGridOptions = { columnCount: 3, aspectRatio: 5 / 4, fit: "cover" };
 const GALLERY_OPTIONS: PhotoGridOptions = { columnCount: 2, aspectRatio: 4 / 3, fit: "cover" };
 const PLAN_HEIGHT_FRACTION = 0.78;
 
@@ -36,8 +36,9 @@ export function buildListingDocument(context: ListingDocumentContext): PdfDocume
     language: formatters.language,
     footerText: describeContact(listing),
     chapters: [
-      [...buildOverviewParts(context), ...buildEnergyParts(context), ...buildContactParts(context)],
+      buildOverviewParts(context),
       ...floors.map((floor) => buildPlanChapter(context, floor)),
+      [...buildEnergyParts(context), ...buildContactParts(context)],
     ],
   };
 }

@@ -5,7 +5,7 @@ const REGULAR_WIDTHS = [
   64, 77, 65, 65, 65, 75, 69, 99, 69, 68, 63, 37, 37, 37, 48, 46, 33, 57, 62, 58, 62, 59, 38, 62,
   60, 25, 25, 55, 25, 88, 60, 60, 62, 62, 38, 53, 33, 60, 57, 82, 55, 57, 56, 43, 34, 43, 67,
 ];
-/** The wider of Bold and Black. Digits are at least as wide as their tabular form. */
+/** The wider of Bold and Black. No digit is narrower than a tabular one. */
 const HEAVY_WIDTHS = [
   24, 39, 63, 67, 67, 105, 70, 38, 39, 39, 61, 70, 38, 48, 38, 42, 72, 65, 65, 67, 71, 65, 68, 65,
   68, 68, 38, 38, 70, 70, 70, 61, 106, 80, 67, 75, 73, 62, 59, 76, 75, 30, 60, 76, 57, 96, 77, 78,

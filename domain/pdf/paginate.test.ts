@@ -80,3 +80,11 @@ test("a table cell longer than a page keeps all its text", () => {
     .join("");
   expect(markup.match(/word/g)).toHaveLength(1000);
 });
+
+test("a column without a weight is wide enough for each cell on one line", () => {
+  const columns = [{ header: "Date" }, { header: "Title", weight: 1 }];
+
+  const [[, row]] = paginateParts([createTable(columns, [["28 Sep 2026", "word ".repeat(40)]])]);
+
+  expect(row.block.content.markup).toContain(">28 Sep 2026<");
+});

@@ -13,7 +13,6 @@ const PART_RULES = `
 .spread { justify-content: space-between; }
 .align-end { align-items: flex-end; }
 .text-right { text-align: right; }
-.text-right .strong, .text-right .danger { font-variant-numeric: tabular-nums; }
 .rule { border-bottom: 0.75pt solid ${colors.border}; }
 .rule-strong { border-bottom: 1pt solid ${colors.foreground}; }
 .card { align-items: center; border: 0.75pt solid ${colors.border}; border-radius: 24pt; }
@@ -25,6 +24,7 @@ const PART_RULES = `
 .badge-warning { color: ${colors["warning-text"]}; background: ${colors["warning-fill"]}; }
 .badge-info { color: ${colors["info-text"]}; background: ${colors["info-fill"]}; }`;
 
+/** Uses no ligatures or tabular figures: PDF readers copy those glyphs as private-use characters. */
 export function renderStylesheet(pageSize: Size, fonts: PdfFont[]): string {
   const textRules = Object.entries(TEXT_STYLES).map(([name, style]) => renderTextRule(name, style));
   return `${fonts.map(renderFontFace).join("\n")}

@@ -19,7 +19,7 @@ export default {
   },
   missing: "Noch offen: {{fieldNames}}",
   incomplete: {
-    title: "Einige Angaben fehlen",
+    title: "Das Exposé ist unvollständig",
     complete: "Ergänzen",
     export: "Trotzdem exportieren",
   },

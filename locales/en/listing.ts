@@ -16,7 +16,11 @@ export default {
     contact: "Contact",
   },
   missing: "Missing: {{fieldNames}}",
-  incomplete: { title: "Some details are missing", complete: "Complete", export: "Export anyway" },
+  incomplete: {
+    title: "The exposé isn’t complete",
+    complete: "Add details",
+    export: "Export anyway",
+  },
   photoCount_one: "{{count}} photo",
   photoCount_other: "{{count}} photos",
   streetShown: "Street shown",

@@ -18,7 +18,7 @@ import type { Services } from "@/services/services";
 import { getLocalization } from "@/services/settings/localization";
 import { createProgressTracker, type TaskControl } from "@/services/tasks/progress-tracker";
 
-export interface ExportRequest extends ExportScope {
+interface ExportRequest extends ExportScope {
   format: ExportFormat;
   /** Applies to PDF, JSON and ZIP. */
   sections: readonly ExportSection[];

@@ -7,13 +7,22 @@ export interface ExportFile extends SharedFile {
 }
 
 const EXPORTS_DIRECTORY = "exports";
+/** Each export has a directory named by its id. One can start while another screen's still runs. */
+const runningExportIds = new Set<string>();
 
 export function clearExportCache(fileStore: FileStore): void {
   fileStore.remove(joinUri(fileStore.cacheDirectory, EXPORTS_DIRECTORY));
 }
 
+function removeFinishedExports(fileStore: FileStore, exportsDirectory: string): void {
+  for (const { path } of fileStore.listFiles(exportsDirectory)) {
+    const [exportId] = path.split("/");
+    if (!runningExportIds.has(exportId)) fileStore.remove(joinUri(exportsDirectory, exportId));
+  }
+}
+
 /**
- * Removes earlier exports, then lets writeFile create the file at uri. If writeFile rejects,
+ * Removes finished exports, then lets writeFile create the file at uri. If writeFile rejects,
  * everything that it wrote to outputDirectory, the parent of uri, is removed.
  */
 export async function createExportFile(
@@ -21,15 +30,19 @@ export async function createExportFile(
   { fileName, mimeType }: Omit<ExportFile, "uri">,
   writeFile: (uri: string, outputDirectory: string) => Promise<void> | void,
 ): Promise<ExportFile> {
-  clearExportCache(fileStore);
-  // A canceled export can still be finishing a native call, so each export has its own directory.
-  const outputDirectory = joinUri(fileStore.cacheDirectory, `${EXPORTS_DIRECTORY}/${createId()}`);
+  const exportsDirectory = joinUri(fileStore.cacheDirectory, EXPORTS_DIRECTORY);
+  removeFinishedExports(fileStore, exportsDirectory);
+  const exportId = createId();
+  const outputDirectory = joinUri(exportsDirectory, exportId);
   const uri = joinUri(outputDirectory, fileName);
+  runningExportIds.add(exportId);
   try {
     await writeFile(uri, outputDirectory);
   } catch (error) {
     fileStore.remove(outputDirectory);
     throw error;
+  } finally {
+    runningExportIds.delete(exportId);
   }
   return { uri, fileName, mimeType };
 }

@@ -5,6 +5,7 @@ import { DEMO_LISTING } from "@/dev/demo/listing";
 import { createTestProperty, storeTestDocument } from "@/dev/testing/test-property";
 import { createTestServices } from "@/dev/testing/test-services";
 import { isStorageFullError } from "@/services/errors";
+import { createExport } from "@/services/export/create-export";
 import { TaskCanceledError } from "@/services/tasks/progress-tracker";
 
 import { createSaleArchive } from "./sale-archive";
@@ -124,3 +125,13 @@ test.each([1, 2, 3, 4])(
     expect(listCacheFiles()).toEqual([]);
   },
 );
+
+test("an export that starts meanwhile removes no staged file", async () => {
+  const { zipDirectory } = services.archiver;
+  services.archiver.zipDirectory = async (...zipArguments) => {
+    await createExport(services, { ...request, floorId: null, format: "json", sections: [] });
+    await zipDirectory(...zipArguments);
+  };
+
+  expect(listEntryPaths(await openArchive())).toHaveLength(3);
+});

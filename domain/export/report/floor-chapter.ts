@@ -6,7 +6,9 @@ import { createTable } from "@/domain/pdf/parts/table";
 import { createHeading, createParagraph } from "@/domain/pdf/parts/text";
 import type { PdfPart } from "@/domain/pdf/types";
 
-const PLAN_HEIGHT_FRACTION = 0.56;
+const PLAN_HEIGHT_FRACTIONS = { aboveTable: 0.55, fullPage: 0.82 };
+/** A longer room table does not fit below the plan, so the plan gets the page to itself. */
+const MAX_ROOM_COUNT_BELOW_PLAN = 8;
 
 /** Returns no parts if none of the selected sections has content for the floor. */
 export function buildFloorChapter(context: ReportContext, floor: FloorData): PdfPart[] {
@@ -40,8 +42,9 @@ function prependHeading(heading: string, parts: PdfPart[]): PdfPart[] {
 function buildPlanParts(context: ReportContext, floor: FloorData): PdfPart[] {
   const { t, formatters } = context;
   if (floor.rooms.length === 0) return [];
+  const planLayout = floor.rooms.length > MAX_ROOM_COUNT_BELOW_PLAN ? "fullPage" : "aboveTable";
   return [
-    createFloorPlan(floor.rooms, PLAN_HEIGHT_FRACTION, { formatters }),
+    createFloorPlan(floor.rooms, PLAN_HEIGHT_FRACTIONS[planLayout], { formatters }),
     createRoomTable(context, floor.rooms),
     ...(floor.isEstimate ? [createParagraph(t("export.estimateRemark"), "secondary")] : []),
   ];
@@ -52,11 +55,11 @@ function createRoomTable(context: ReportContext, rooms: RoomData[]): PdfPart {
   const { t, formatters } = context;
   return createTable(
     [
-      { header: t("report.roomNumber"), weight: 26 },
-      { header: t("report.room"), weight: 160 },
-      { header: t("report.method"), weight: 135 },
-      { header: t("report.height"), weight: 48 },
-      { header: t("report.floorArea"), weight: 90, align: "right" },
+      { header: t("report.roomNumber") },
+      { header: t("report.room"), weight: 1 },
+      { header: t("report.method") },
+      { header: t("report.height") },
+      { header: t("report.floorArea"), align: "right" },
     ],
     rooms.map((room, index) => [
       String(index + 1),

@@ -1,5 +1,5 @@
 import { createChapterTitle, type ReportContext } from "@/domain/export/report/report-context";
-import type { Money } from "@/domain/money";
+import { formatOptionalAmount, type Money } from "@/domain/money";
 import { createTable, type TableCell, type TableColumn } from "@/domain/pdf/parts/table";
 import { createParagraph } from "@/domain/pdf/parts/text";
 import type { PdfPart } from "@/domain/pdf/types";
@@ -51,18 +51,15 @@ function buildRecordParts(context: ReportContext, title: string, records: Record
   if (records.length === 0) return [];
   const hasCosts = data.sections.includes("costs");
   const columns: TableColumn[] = [
-    { header: t("report.date"), weight: 88 },
-    { header: t("report.entry"), weight: hasCosts ? 200 : 300 },
-    { header: t("report.category"), weight: 98 },
+    { header: t("report.date") },
+    { header: t("report.entry"), weight: 1 },
+    { header: t("report.category") },
   ];
-  if (hasCosts) columns.push({ header: t("report.amount"), weight: 100, align: "right" });
+  if (hasCosts) columns.push({ header: t("report.amount"), align: "right" });
 
   const rows = records.map(({ date, title: text, detail, category, amountMinor, currency }) => {
     const cells: TableCell[] = [formatters.formatDate(date), { text, detail }, category];
-    const amount =
-      amountMinor === null || currency === null
-        ? ""
-        : formatters.formatAmount(amountMinor, currency);
+    const amount = formatOptionalAmount(amountMinor, currency, formatters.language) ?? "";
     if (hasCosts) cells.push({ text: amount, style: "strong" });
     return cells;
   });

@@ -1,5 +1,11 @@
 import { html, type Html } from "@/domain/pdf/html";
-import { layoutText, renderLines, sumHeights, type TextLine } from "@/domain/pdf/text-layout";
+import {
+  layoutText,
+  measureTextWidth,
+  renderLines,
+  sumHeights,
+  type TextLine,
+} from "@/domain/pdf/text-layout";
 import type { TextStyleName } from "@/domain/pdf/text-styles";
 import type { PdfBlock, PdfPart } from "@/domain/pdf/types";
 
@@ -13,8 +19,8 @@ export type TableCell =
 export interface TableColumn {
   /** The table has no header row if every column's header is empty. */
   header: string;
-  /** The column's share of the width, relative to the other columns. */
-  weight: number;
+  /** The column's relative share of the free width. Without it, the column fits its widest cell. */
+  weight?: number;
   align?: "left" | "right";
 }
 
@@ -32,12 +38,7 @@ const SLICE_LINE_COUNT = 8;
 export function createTable(columns: TableColumn[], rows: TableCell[][]): PdfPart {
   return ({ width }) => {
     if (rows.length === 0) return [];
-    const totalWeight = columns.reduce((total, column) => total + column.weight, 0);
-    const widthPerWeight = (width - COLUMN_GAP * (columns.length - 1)) / totalWeight;
-    const sizedColumns = columns.map((column) => ({
-      ...column,
-      width: column.weight * widthPerWeight,
-    }));
+    const sizedColumns = sizeColumns(columns, rows, width);
     const header = layoutHeader(sizedColumns);
     const rowBlocks = rows.flatMap((cells) => layoutRow(cells, sizedColumns));
     return [
@@ -49,6 +50,44 @@ export function createTable(columns: TableColumn[], rows: TableCell[][]): PdfPar
       })),
     ];
   };
+}
+
+function sizeColumns(
+  columns: TableColumn[],
+  rows: TableCell[][],
+  tableWidth: number,
+): SizedColumn[] {
+  const fittedWidths = columns.map(({ header, weight }, index) =>
+    weight === undefined
+      ? measureColumnWidth(
+          header,
+          rows.map((row) => row[index]),
+        )
+      : 0,
+  );
+  const freeWidth = fittedWidths.reduce(
+    (remainder, width) => remainder - width,
+    tableWidth - COLUMN_GAP * (columns.length - 1),
+  );
+  const totalWeight = columns.reduce((total, { weight = 0 }) => total + weight, 0);
+  return columns.map((column, index) => ({
+    ...column,
+    width:
+      column.weight === undefined ? fittedWidths[index] : (freeWidth * column.weight) / totalWeight,
+  }));
+}
+
+function measureColumnWidth(header: string, cells: TableCell[]): number {
+  const headerWidth = measureTextWidth(header, "label");
+  return Math.ceil(
+    cells.reduce((maxWidth, cell) => Math.max(maxWidth, measureCellWidth(cell)), headerWidth),
+  );
+}
+
+function measureCellWidth(cell: TableCell): number {
+  if (typeof cell === "string") return measureTextWidth(cell, "body");
+  if ("badge" in cell) return measureTextWidth(cell.badge, "label") + 2 * BADGE_PADDING.horizontal;
+  return measureTextWidth(cell.text, cell.style ?? "body");
 }
 
 function layoutHeader(columns: SizedColumn[]): PdfBlock {

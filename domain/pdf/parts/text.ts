@@ -43,16 +43,18 @@ export function createHeading(text: string, styleName: TextStyleName = "heading"
     }));
 }
 
-/** Text of any length. A page break never leaves its first or last line alone. */
+/** Text of any length. A page break never leaves a paragraph's first or last line alone. */
 export function createParagraph(
   text: string,
   styleName: TextStyleName = "body",
   marginTop = 10,
 ): PdfPart {
   return ({ width }) =>
-    layoutText(text.replace(/\n\s*\n/g, "\n\n"), styleName, width).map((line, index, lines) => ({
-      ...line,
-      marginTop: index === 0 ? marginTop : 0,
-      keepWithNext: lines.length > 1 && (index === 0 || index === lines.length - 2),
-    }));
+    text.split(/\n\s*\n/).flatMap((paragraph) =>
+      layoutText(paragraph, styleName, width).map((line, index, lines) => ({
+        ...line,
+        marginTop: index === 0 ? marginTop : 0,
+        keepWithNext: lines.length > 1 && (index === 0 || index === lines.length - 2),
+      })),
+    );
 }
