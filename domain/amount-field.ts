@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 import { parseAmount, type AmountParseError } from "@/domain/amount-parser";
 import type { Language } from "@/domain/languages";
-import { formatAmountDigits, getCurrencyExponent, type Money } from "@/domain/money";
+import { formatAmountDigits, type Money } from "@/domain/money";
 
 /** The state of an amount input: the text as typed, and the chosen currency. */
 export interface AmountFieldValue {

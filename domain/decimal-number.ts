@@ -18,6 +18,7 @@ export type DecimalParseResult =
 type DecimalMark = "." | ",";
 
 const DECIMAL_MARKS: Record<Language, DecimalMark> = { en: ".", de: "," };
+const GROUP_MARKS: Record<Language, string> = { en: ",", de: "." };
 const MAX_INTEGER_DIGIT_COUNT = 11;
 const NUMBER_PATTERN = /^[+-]?[.,]?\d[\d.,' ]*$/;
 /** Plain digits, groups of three, or Indian groups of two before the last three. */
@@ -102,4 +103,14 @@ export function parseDecimalNumber(
     return { isValid: false, error: "ambiguousSeparator" };
   }
   return scaleDecimalInterpretation(interpretation, fractionDigitCount);
+}
+
+/** Writes digits with the group and decimal marks of language. fractionDigits may be empty. */
+export function joinDecimalDigits(
+  integerDigits: string,
+  fractionDigits: string,
+  language: Language,
+): string {
+  const integerPart = integerDigits.replace(/\B(?=(\d{3})+$)/g, GROUP_MARKS[language]);
+  return fractionDigits ? integerPart + DECIMAL_MARKS[language] + fractionDigits : integerPart;
 }

@@ -1,3 +1,4 @@
+import { joinDecimalDigits } from "@/domain/decimal-number";
 import type { Language } from "@/domain/languages";
 
 export interface Money {
@@ -53,13 +54,13 @@ export function formatAmountDigits(
   currency: string,
   language: Language,
 ): string {
-  const [groupMark, decimalMark] = language === "de" ? [".", ","] : [",", "."];
   const exponent = getCurrencyExponent(currency);
   const digits = String(Math.abs(amountMinor)).padStart(exponent + 1, "0");
   const integerLength = digits.length - exponent;
-  const integerPart = digits.slice(0, integerLength).replace(/\B(?=(\d{3})+$)/g, groupMark);
-  const fractionPart = exponent > 0 ? decimalMark + digits.slice(integerLength) : "";
-  return `${amountMinor < 0 ? "-" : ""}${integerPart}${fractionPart}`;
+  const sign = amountMinor < 0 ? "-" : "";
+  return (
+    sign + joinDecimalDigits(digits.slice(0, integerLength), digits.slice(integerLength), language)
+  );
 }
 
 /** Formats amountMinor as "€1,234.56" or "CHF 640.00" in English and "1.234,56 €" in German. */

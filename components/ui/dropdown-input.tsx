@@ -68,6 +68,7 @@ export function DropdownInput<Value extends string>({
           "aria-label": `${label}: ${selectedLabel}`,
           "aria-expanded": isOpen,
         }}
+        scrollViewProps={{ role: "menu", "aria-label": label }}
         itemProps={{ role: "menuitem" }}
         style={{
           minHeight: 46,

@@ -23,11 +23,10 @@ export function SearchInput({ label, placeholder, value, onChange, autoFocus }: 
       <TextInput
         role="searchbox"
         aria-label={label}
-        className="min-h-12 min-w-0 flex-1 px-0 font-medium text-[16px] text-foreground outline-none"
+        className="min-h-12 min-w-0 flex-1 px-0 font-medium text-[16px] text-foreground outline-none placeholder:text-muted"
         value={value}
         onChangeText={onChange}
         placeholder={placeholder ?? label}
-        placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
         autoFocus={autoFocus}
         autoCapitalize="none"

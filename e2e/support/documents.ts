@@ -28,11 +28,17 @@ export async function openField(page: Page, label: string) {
   await page.getByRole("button", { name: `${label}: ` }).click();
 }
 
+/** Uses touch events, because a mouse drag also clicks the row. */
 export async function swipeLeft(page: Page, row: Locator) {
   await row.scrollIntoViewIfNeeded();
   const { x, y } = (await row.boundingBox())!;
-  await page.mouse.move(x + 180, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x + 20, y + 20, { steps: 10 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  for (let stepIndex = 0; stepIndex <= 8; stepIndex++) {
+    const touchPoints = [{ x: x + 180 - stepIndex * 20, y: y + 20 }];
+    await session.send("Input.dispatchTouchEvent", {
+      type: stepIndex === 0 ? "touchStart" : "touchMove",
+      touchPoints,
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
