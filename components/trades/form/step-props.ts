@@ -1,0 +1,14 @@
+import type { UseFormReturn } from "react-hook-form";
+import type { InquiryWithPhotos } from "@/database/inquiries";
+import type { InquiryFormValues } from "@/domain/trades/inquiry-form";
+
+export interface StepProps {
+  form: UseFormReturn<InquiryFormValues>;
+  /** The inquiry as the previous step saved it. */
+  draft: InquiryWithPhotos;
+  /** While a step is busy, the user cannot leave it for another. */
+  onBusyChange: (isBusy: boolean) => void;
+}
+
+/** The dropdown value that stands for null: the whole building, or any suitable company. */
+export const NO_SELECTION = "none";

@@ -1,0 +1,36 @@
+import { injectNetworkFaults } from "@/dev/network/network-faults";
+import type { HttpClient } from "@/services/device/http-client";
+import { createFakeBackend, type FakeBackend } from "./backend";
+import type { FakeEnvironment } from "./environment";
+
+export interface FakeHttpClient extends HttpClient {
+  backend: FakeBackend;
+  /** Every attempted request, failed ones included, as "METHOD path". */
+  requestLog: string[];
+}
+
+export function createFakeHttpClient({ fileStore, simulation }: FakeEnvironment): FakeHttpClient {
+  const backend = createFakeBackend(fileStore);
+  const requestLog: string[] = [];
+  const network = injectNetworkFaults(
+    {
+      isConfigured: true,
+      sendRequest: async (request) => backend.handleRequest(request),
+      uploadPhoto: async (upload) => backend.handleUpload(upload),
+    },
+    simulation,
+  );
+  return {
+    backend,
+    requestLog,
+    isConfigured: true,
+    sendRequest(request) {
+      requestLog.push(`${request.method} ${request.path}`);
+      return network.sendRequest(request);
+    },
+    uploadPhoto(upload) {
+      requestLog.push(`POST ${upload.path}`);
+      return network.uploadPhoto(upload);
+    },
+  };
+}

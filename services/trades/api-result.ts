@@ -1,0 +1,47 @@
+import type { z } from "zod";
+import type { HttpResponse } from "@/services/device/http-client";
+import type { ErrorResponse } from "@/services/trades/api-types";
+import { errorSchema } from "@/services/trades/response-schemas";
+
+export type RetryableFailure =
+  /** The server did not process the request. */
+  | { outcome: "rateLimited"; retryAfterMs: number }
+  /** No response, a 5xx or a foreign response. The server may have processed the request. */
+  | { outcome: "unreachable" };
+
+export type ApiResult<Body> =
+  | { outcome: "success"; body: Body }
+  /** The server refused the request, and would refuse it again. */
+  | { outcome: "rejected"; error: ErrorResponse }
+  | RetryableFailure;
+
+/** The server's limits are hourly. */
+const MAX_RETRY_AFTER_SECONDS = 3600;
+
+function parseBody<Body>(schema: z.ZodType<Body>, text: string): Body | null {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+/** Waits for pendingResponse and classifies it. Never rejects. */
+export async function readApiResult<Body>(
+  pendingResponse: Promise<HttpResponse>,
+  bodySchema: z.ZodType<Body>,
+): Promise<ApiResult<Body>> {
+  const response = await pendingResponse.catch(() => null);
+  if (!response || response.status >= 500) return { outcome: "unreachable" };
+
+  if (response.status < 300) {
+    const body = parseBody(bodySchema, response.text);
+    return body ? { outcome: "success", body } : { outcome: "unreachable" };
+  }
+
+  const error = parseBody(errorSchema, response.text);
+  if (!error) return { outcome: "unreachable" };
+  if (error.code !== "rate_limited") return { outcome: "rejected", error };
+  const retryAfterSeconds = Math.min(Number(response.retryAfter) || 0, MAX_RETRY_AFTER_SECONDS);
+  return { outcome: "rateLimited", retryAfterMs: retryAfterSeconds * 1000 };
+}
