@@ -1,6 +1,7 @@
 import moment from "moment";
 import "moment/locale/de";
 import type { CalendarDate, Instant } from "@/domain/dates";
+import { joinDecimalDigits } from "@/domain/decimal-number";
 import type { Language } from "@/domain/languages";
 import { formatAmount } from "@/domain/money";
 import {
@@ -48,7 +49,6 @@ const DATE_PATTERNS = {
   },
 };
 
-const SEPARATORS = { en: { group: ",", decimal: "." }, de: { group: ".", decimal: "," } };
 const BYTE_UNITS = ["kB", "MB", "GB"];
 
 function formatFeetAndInches(lengthM: number): string {
@@ -58,12 +58,10 @@ function formatFeetAndInches(lengthM: number): string {
 
 export function createFormatters({ language, unitSystem }: FormatOptions): Formatters {
   const patterns = DATE_PATTERNS[language];
-  const { group, decimal } = SEPARATORS[language];
 
   function formatNumber(value: number, fractionDigits: number): string {
-    const [integerPart, fractionPart] = value.toFixed(fractionDigits).split(".");
-    const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, group);
-    return fractionPart ? groupedPart + decimal + fractionPart : groupedPart;
+    const [integerPart, fractionPart = ""] = value.toFixed(fractionDigits).split(".");
+    return joinDecimalDigits(integerPart, fractionPart, language);
   }
 
   function createDateFormatter(pattern: string): (value: string) => string {
