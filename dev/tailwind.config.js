@@ -1,1 +1,7 @@
-module.exports = require("../tailwind.config.js");
+const config = require("../tailwind.config.js");
+
+// Tailwind's browser reset gives empty inputs gray.400, which fails the contrast check.
+const { colors } = config.theme.extend;
+colors.gray = { 400: "rgb(var(--color-muted))" };
+
+module.exports = config;
