@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test, type APIRequestContext, type Page } from "@playwright/test";
 import moment from "moment";
 import { renderPicture } from "@/dev/pictures";
@@ -48,8 +49,11 @@ async function submitInquiry(request: APIRequestContext, overrides: Partial<Inqu
   };
 }
 
-async function saveScreenshot(page: Page, name: string) {
+/** Saves a screenshot of the page and checks its accessibility. */
+async function captureState(page: Page, name: string) {
   await page.screenshot({ path: test.info().outputPath(`${name}.png`), fullPage: true });
+  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
+  expect(violations).toEqual([]);
 }
 
 test("the mail describes the job", async ({ page, request }) => {
@@ -58,7 +62,7 @@ test("the mail describes the job", async ({ page, request }) => {
   await openMail(page, description);
 
   await expect(page.getByText(description)).toBeVisible();
-  await saveScreenshot(page, "mail");
+  await captureState(page, "mail");
 });
 
 test("the dev mailbox links to the reply page", async ({ page, request }) => {
@@ -78,7 +82,7 @@ test("the reply page shows the photos", async ({ page, request }) => {
 
   await expect(page.getByAltText("Photo 1")).toHaveJSProperty("naturalWidth", 400);
   await expect(page.getByAltText("Photo 2")).toHaveJSProperty("naturalWidth", 400);
-  await saveScreenshot(page, "new");
+  await captureState(page, "new");
 });
 
 test("a company accepts, schedules, reschedules and finishes a job", async ({ page, request }) => {
@@ -88,19 +92,21 @@ test("a company accepts, schedules, reschedules and finishes a job", async ({ pa
   await page.getByRole("button", { name: "Accept" }).click();
   await enterAppointment(page, APPOINTMENT_DATE, "08:30");
   await page.getByLabel("Message to the customer").fill("Please close the main valve.");
-  await saveScreenshot(page, "accepted");
+  await captureState(page, "accepted");
   await page.getByRole("button", { name: "Schedule" }).click();
   await expect(page.getByRole("time")).toContainText("08:30");
-  await saveScreenshot(page, "scheduled");
+  await captureState(page, "scheduled");
 
   await page.getByText("Change appointment").click();
   await enterAppointment(page, APPOINTMENT_DATE, "14:00");
   await page.getByRole("button", { name: "Save appointment" }).click();
   await expect(page.getByRole("time")).toContainText("14:00");
-  await page.getByRole("button", { name: "Mark as done" }).click();
+  await page.getByText("Mark as done").click();
+  await captureState(page, "confirm-done");
+  await page.getByRole("button", { name: "Yes, the job is done" }).click();
 
   await expect(page.getByRole("status")).toHaveText("Done");
-  await saveScreenshot(page, "done");
+  await captureState(page, "done");
   expect(await readStatus()).toMatchObject({
     status: "done",
     appointment: `${APPOINTMENT_DATE}T14:00`,
@@ -132,12 +138,12 @@ test.describe("in German and dark mode on a small phone", () => {
     await page.getByLabel("Begründung").fill(" ");
     await page.getByRole("button", { name: "Anfrage ablehnen" }).click();
     await expect(page.getByRole("alert")).toHaveText("Geben Sie eine kurze Begründung ein.");
-    await saveScreenshot(page, "decline-error");
+    await captureState(page, "decline-error");
     await page.getByLabel("Begründung").fill("Bis Mai ausgebucht");
     await page.getByRole("button", { name: "Anfrage ablehnen" }).click();
 
     await expect(page.getByRole("status")).toHaveText("Abgelehnt");
-    await saveScreenshot(page, "declined");
+    await captureState(page, "declined");
     expect(await inquiry.readStatus()).toMatchObject({ companyMessage: "Bis Mai ausgebucht" });
   });
 
@@ -153,13 +159,13 @@ test.describe("in German and dark mode on a small phone", () => {
 
     await expect(page.getByRole("status")).toHaveText("Angenommen");
     await expect(page.locator("html")).toHaveJSProperty("scrollWidth", 320);
-    await saveScreenshot(page, "long-values");
+    await captureState(page, "long-values");
   });
 
   test("an unknown link explains itself", async ({ page }) => {
     await page.goto(`${SERVER_URL}/reply/unknown`);
 
     await expect(page.getByRole("heading")).toHaveText("Dieser Link ist ungültig");
-    await saveScreenshot(page, "invalid-link");
+    await captureState(page, "invalid-link");
   });
 });

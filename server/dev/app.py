@@ -2,6 +2,7 @@ from functools import partial
 from pathlib import Path
 
 from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
 from pydantic import HttpUrl
 from sqlalchemy.orm import sessionmaker
 
@@ -34,4 +35,12 @@ def create_dev_app(*, database_url: str, data_directory: Path, public_url: str) 
     )
     app = create_app(settings=settings, session_factory=session_factory, job_queue=job_queue)
     app.include_router(create_mailbox_router(mailbox))
+    # Metro serves the browser preview from another port.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|[0-9.]+):8081",
+        allow_methods=["GET", "POST"],
+        allow_headers=["X-Device-Id"],
+        expose_headers=["Retry-After"],
+    )
     return app

@@ -16,7 +16,7 @@ from raumfolio_server.mail.outbox import create_pending_mail
 
 REPLY_TOKEN_BYTES = 32
 
-# Built once: the app polls this query, and constructing it costs more than running it.
+# Built once, because every status read runs it.
 OWNED_INQUIRY_QUERY = (
     select(Inquiry)
     .filter_by(id=bindparam("remote_id"), device_id=bindparam("device_id"))

@@ -291,7 +291,8 @@ details form {
 .button::-webkit-details-marker {
   display: none;
 }
-.button.secondary {
+.button.secondary,
+[open] > .button {
   border: 2px solid var(--border);
   background: none;
   color: inherit;

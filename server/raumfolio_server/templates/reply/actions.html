@@ -66,9 +66,14 @@
 {% elif inquiry.status == "scheduled" %}
 <section class="card">
   <h2>{{ texts.reply.done_title }}</h2>
-  <form method="post">
-    <button class="button" name="status" value="done">{{ texts.reply.mark_done }}</button>
-  </form>
+  {# Asks for confirmation: a second tap on the previous page's button can land here. #}
+  <details>
+    <summary class="button">{{ texts.reply.mark_done }}</summary>
+    <form method="post">
+      <p class="muted small">{{ texts.reply.done_hint }}</p>
+      <button class="button" name="status" value="done">{{ texts.reply.confirm_done }}</button>
+    </form>
+  </details>
   <details {% if errors and "status" not in errors %}open{% endif %}>
     <summary class="button secondary">{{ texts.reply.change_appointment }}</summary>
     {{ schedule_form(texts.reply.save_appointment) }}

@@ -41,7 +41,7 @@
   <span>
     <span class="label">{{ texts.job.contact }}</span>
     <strong>{{ inquiry.contact_name }}</strong>
-    <span class="muted">{{ inquiry.contact_phone }}</span>
+    <span class="muted small">{{ inquiry.contact_phone }}</span>
   </span>
   <svg viewBox="0 0 24 24" role="img" aria-label="{{ texts.job.call }}">
     <path d="M5 4h4l2 5-2.5 1.5a11 11 0 0 0 5 5L15 13l5 2v4a2 2 0 0 1-2 2A16 16 0 0 1 3 6a2 2 0 0 1 2-2" />
