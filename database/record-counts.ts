@@ -4,12 +4,14 @@ import type { Database } from "@/database/database";
 import { buildings } from "@/database/schema/buildings";
 import { documents } from "@/database/schema/documents";
 import { floors } from "@/database/schema/floors";
+import { handovers } from "@/database/schema/handovers";
 import { notes } from "@/database/schema/notes";
 import { photos } from "@/database/schema/photos";
 import { rooms } from "@/database/schema/rooms";
 import { timelineEvents } from "@/database/schema/timeline-events";
 
-export type RecordKind = "building" | "floor" | "room" | "note" | "photo" | "document" | "event";
+export type RecordKind =
+  "building" | "floor" | "room" | "note" | "photo" | "document" | "event" | "handover";
 export type RecordCounts<Kind extends RecordKind = RecordKind> = Record<Kind, number>;
 
 export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
@@ -33,6 +35,7 @@ export function countBuildingContents(
     photo: countRows(database, photos, eq(photos.buildingId, buildingId)),
     document: countRows(database, documents, eq(documents.buildingId, buildingId)),
     event: countRows(database, timelineEvents, eq(timelineEvents.buildingId, buildingId)),
+    handover: countRows(database, handovers, eq(handovers.buildingId, buildingId)),
   };
 }
 

@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import HandoversTile from "@/components/handover/handovers-tile";
 import { ActionTile, TileGrid } from "@/components/ui/action-tile";
 import { countBuildingContents } from "@/database/record-counts";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -22,6 +23,7 @@ export default function BuildingLinks({ buildingId }: { buildingId: string }) {
         subtitle={t("buildings.eventCount", { count: counts.event })}
         onPress={() => router.dismissTo({ pathname: "/timeline", params: { buildingId } })}
       />
+      <HandoversTile buildingId={buildingId} />
       <ActionTile
         icon="share-outline"
         title={t("buildings.detail.export")}

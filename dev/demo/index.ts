@@ -2,6 +2,7 @@ import { findBuilding } from "@/database/buildings";
 import type { Services } from "@/services/services";
 import { addDemoBuildings } from "./buildings";
 import { addDemoDocuments } from "./documents";
+import { addDemoHandovers } from "./handovers";
 import { DEMO_IDS } from "./ids";
 import { addDemoInquiries } from "./inquiries";
 import { addDemoListing } from "./listing";
@@ -18,4 +19,5 @@ export async function loadDemoData(services: Services): Promise<void> {
   await addDemoEvents(services);
   addDemoListing(services);
   addDemoInquiries(services);
+  await addDemoHandovers(services);
 }

@@ -19,6 +19,8 @@ export default {
   documentCount_other: "{{count}} Dokumente",
   eventCount_one: "{{count}} Ereignis",
   eventCount_other: "{{count}} Ereignisse",
+  handoverCount_one: "{{count}} Übergabe",
+  handoverCount_other: "{{count}} Übergaben",
   search: "Suchen",
   noPlan: "Noch kein Grundriss",
   empty: {

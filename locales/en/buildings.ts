@@ -17,6 +17,8 @@ export default {
   documentCount_other: "{{count}} documents",
   eventCount_one: "{{count}} event",
   eventCount_other: "{{count}} events",
+  handoverCount_one: "{{count}} handover",
+  handoverCount_other: "{{count}} handovers",
   search: "Search",
   noPlan: "No floor plan yet",
   empty: {
