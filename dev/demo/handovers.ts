@@ -53,21 +53,19 @@ function createMoveInContent({ database }: Services): HandoverContent {
     rooms: [...inspectedRooms, createHandoverRoom("cellar", "Cellar")],
     meters: [
       {
-        ...createMeter("electricity"),
+        ...createMeter("electricity", "electricity"),
         serialNumber: "1ESY 4410",
         readingText: "46905.5",
         reading: 46_905_500,
       },
       {
-        ...createMeter("coldWater"),
-        kind: "coldWater",
+        ...createMeter("coldWater", "coldWater"),
         serialNumber: "77310",
         readingText: "412.338",
         reading: 412_338,
       },
       {
-        ...createMeter("hotWater"),
-        kind: "hotWater",
+        ...createMeter("hotWater", "hotWater"),
         serialNumber: "77311",
         readingText: "96.12",
         reading: 96_120,

@@ -1,5 +1,12 @@
 import { getToday } from "@/domain/dates";
-import type { HandoverContent, HandoverRoom, KeySet, Meter } from "@/domain/handover/types";
+import type {
+  HandoverContent,
+  HandoverRoom,
+  HandoverPhoto,
+  KeySet,
+  Meter,
+  MeterKind,
+} from "@/domain/handover/types";
 
 export type ContentUpdate = (content: HandoverContent) => HandoverContent;
 
@@ -60,10 +67,10 @@ export function createHandoverRoom(
   return { id, name, planRoomId, isInspected: false, defects: [], moveIn: null };
 }
 
-export function createMeter(id: string): Meter {
+export function createMeter(id: string, kind: MeterKind): Meter {
   return {
     id,
-    kind: "electricity",
+    kind,
     serialNumber: "",
     readingText: "",
     reading: null,
@@ -140,4 +147,11 @@ export function removeDefect(defectId: string): ContentUpdate {
 /** Returns the ids of the items that can have photos: defects by room, then meters. */
 export function listPhotoSubjectIds({ rooms, meters }: HandoverContent): string[] {
   return [...rooms.flatMap((room) => room.defects), ...meters].map(({ id }) => id);
+}
+
+export function filterPhotos<Photo extends HandoverPhoto>(
+  photos: Photo[],
+  subjectId: string,
+): Photo[] {
+  return photos.filter((photo) => photo.subjectId === subjectId);
 }

@@ -7,8 +7,8 @@ import {
   createMeterTable,
   createRoomTable,
 } from "@/domain/handover/protocol-tables";
-import { getHandoverStatus } from "@/domain/handover/signatures";
-import { getMeterName, getProtocolTitle } from "@/domain/handover/texts";
+import { filterPhotos, listPhotoSubjectIds } from "@/domain/handover/content";
+import { describeLock, getPhotoSubjectName, getProtocolTitle } from "@/domain/handover/texts";
 import {
   PARTIES,
   type HandoverContent,
@@ -31,22 +31,6 @@ interface ProtocolData extends HandoverRecord {
 }
 
 const PHOTO_GRID_OPTIONS: PhotoGridOptions = { columnCount: 2, aspectRatio: 4 / 3, fit: "contain" };
-
-/** Orders photos by defect and then by meter, and names the room or meter that each one shows. */
-function arrangePhotos(
-  t: TFunction,
-  { content, photos }: ProtocolData,
-): (EmbeddedPhoto & { subjectName: string })[] {
-  const subjects = [
-    ...content.rooms.flatMap((room) => room.defects.map(({ id }) => ({ id, name: room.name }))),
-    ...content.meters.map((meter) => ({ id: meter.id, name: getMeterName(t, meter) })),
-  ];
-  return subjects.flatMap(({ id, name }) =>
-    photos
-      .filter((photo) => photo.subjectId === id)
-      .map((photo) => ({ ...photo, subjectName: name })),
-  );
-}
 
 function createPartyTable(
   t: TFunction,
@@ -77,25 +61,28 @@ export function buildProtocolDocument(
 ): PdfDocument {
   const { language, formatDate, formatDateTime } = formatters;
   const { kind, content, finishedAt } = handover;
-  const photos = arrangePhotos(t, handover);
+  const photos = listPhotoSubjectIds(content).flatMap((subjectId) =>
+    filterPhotos(handover.photos, subjectId),
+  );
   const tableContext = { t, language, content, photos };
-  const photoTiles = photos.map(({ dataUri, subjectName, takenAt }, index) => ({
+  const photoTiles = photos.map(({ dataUri, subjectId, takenAt }, index) => ({
     dataUri,
-    caption: joinLabels(t("handover.photos.numbered", { number: index + 1 }), subjectName),
+    caption: joinLabels(
+      t("handover.photos.numbered", { number: index + 1 }),
+      getPhotoSubjectName(t, content, subjectId),
+    ),
     detail: formatDateTime(takenAt),
   }));
   const agreementParts = content.agreements.trim()
     ? [createHeading(t("handover.steps.agreements")), createParagraph(content.agreements)]
     : [];
-  const footerKey =
-    getHandoverStatus(handover) === "signed" ? "handover.signedAndLocked" : "handover.locked";
 
   return {
     title: getProtocolTitle(t, handover),
     language,
     footerText: joinLabels(
       getProtocolTitle(t, handover),
-      t(footerKey, { time: formatDateTime(finishedAt) }),
+      describeLock(t, handover, formatDateTime(finishedAt)),
     ),
     chapters: [
       [

@@ -2,10 +2,12 @@
 import type { TFunction } from "i18next";
 import { computeConsumption, countFindings, getRoomCondition } from "@/domain/handover/findings";
 import { formatReading } from "@/domain/handover/meter-reading";
+import { getHandoverStatus } from "@/domain/handover/signatures";
 import type {
   HandoverContent,
   HandoverRecord,
   HandoverRoom,
+  KeySet,
   Meter,
   MeterKind,
 } from "@/domain/handover/types";
@@ -66,4 +68,39 @@ export function describeConsumption(t: TFunction, meter: Meter, language: Langua
   return consumption < 0
     ? t("handover.meters.belowMoveIn")
     : formatReading(consumption, meter.kind, language);
+}
+
+export function describeMoveInReading(
+  t: TFunction,
+  { kind, moveIn }: Meter,
+  language: Language,
+): string {
+  return moveIn
+    ? t("handover.atMoveIn", { value: describeReading(t, moveIn.reading, kind, language) })
+    : "";
+}
+
+export function describeMoveInCount(t: TFunction, { moveIn }: KeySet): string {
+  return moveIn
+    ? t("handover.atMoveIn", { value: moveIn.count ?? t("handover.keys.notCounted") })
+    : "";
+}
+
+/** Returns the name of the meter subjectId, or of the room that has the defect subjectId. */
+export function getPhotoSubjectName(
+  t: TFunction,
+  { rooms, meters }: HandoverContent,
+  subjectId: string,
+): string | undefined {
+  const meter = meters.find(({ id }) => id === subjectId);
+  return meter
+    ? getMeterName(t, meter)
+    : rooms.find(({ defects }) => defects.some(({ id }) => id === subjectId))?.name;
+}
+
+export function describeLock(t: TFunction, handover: HandoverRecord, time: string): string {
+  return t(
+    getHandoverStatus(handover) === "signed" ? "handover.signedAndLocked" : "handover.locked",
+    { time },
+  );
 }

@@ -50,7 +50,8 @@ export function validateContent(
     },
     rooms: Object.fromEntries(
       content.rooms.flatMap((room) => [
-        [room.id, findSchemaError(nameSchema, room.name)],
+        // A name from the floor plan cannot be edited here.
+        [room.id, room.planRoomId ? undefined : findSchemaError(nameSchema, room.name)],
         ...room.defects.map((defect) => [
           defect.id,
           findSchemaError(defectSchema, defect.description),

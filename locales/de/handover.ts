@@ -62,6 +62,7 @@ export default {
   },
   form: {
     review: "Zur Übersicht",
+    skipToReview: "Direkt zur Übersicht",
     autosave:
       "Jede Änderung wird sofort gespeichert. Sie können jederzeit schließen und später weitermachen.",
     notSaved: "Dieser Text ist noch nicht gespeichert. Ändern Sie ihn, um es erneut zu versuchen.",
@@ -120,15 +121,13 @@ export default {
     other: "Sonstiger Zähler",
   },
   meters: {
-    emptyTitle: "Noch keine Zähler",
-    emptyMessage: "Notieren Sie Nummer und Stand jedes Zählers und fotografieren Sie ihn.",
+    hint: "Notieren Sie Nummer und Stand jedes Zählers und fotografieren Sie ihn.",
     add: "Zähler hinzufügen",
-    numbered: "Zähler {{number}}",
-    kind: "Art",
     serialNumber: "Zählernummer",
     reading: "Zählerstand",
     notRead: "Nicht abgelesen",
     consumption: "Verbrauch",
+    consumptionValue: "Verbrauch: {{value}}",
     belowMoveIn: "Unter Einzugsstand",
     belowMoveInHint:
       "Das ist weniger als beim Einzug. Prüfen Sie den Stand. Wurde der Zähler getauscht, fügen Sie den neuen hinzu.",
@@ -144,11 +143,10 @@ export default {
     ambiguous: "Wählen Sie unten, welchen Wert Sie meinen.",
   },
   keys: {
-    emptyTitle: "Noch keine Schlüssel",
-    emptyMessage: "Fügen Sie jede Schlüsselart hinzu und zählen Sie, wie viele übergeben werden.",
+    hint: "Zählen Sie, wie viele Schlüssel jeder Art übergeben werden.",
     add: "Schlüssel hinzufügen",
-    addNamed: "Schlüssel hinzufügen: {{name}}",
-    other: "Andere",
+    missing_one: "{{count}} fehlt",
+    missing_other: "{{count}} fehlen",
     numbered: "Schlüssel {{number}}",
     name: "Schlüssel für",
     count: "Anzahl",
@@ -162,6 +160,7 @@ export default {
       letterBox: "Briefkasten",
       cellar: "Keller",
       garage: "Garage",
+      other: "Andere",
     },
   },
   agreements: {
@@ -174,7 +173,8 @@ export default {
     deleteTitle: "Dieses Foto löschen?",
   },
   review: {
-    editSection: "Bearbeiten: {{section}}",
+    hint: "Lesen Sie das Protokoll gemeinsam. Danach unterschreiben beide.",
+    readyToFinish: "Letzter Schritt: Schließen Sie die Übergabe ab, um das PDF zu erstellen.",
     nothingRecorded: "Nichts erfasst",
     incomplete: "Vervollständigen Sie „{{step}}“ vor dem Unterschreiben.",
     continue: "Weiter bearbeiten",
@@ -185,15 +185,15 @@ export default {
   },
   signing: {
     title: "Unterschriften",
-    sign: "Unterschreiben",
     signAs: { landlord: "Als Vermieter unterschreiben", tenant: "Als Mieter unterschreiben" },
-    pending: "Protokoll oben lesen, dann zum Unterschreiben tippen",
+    pending: "Noch nicht unterschrieben",
+    tapToSign: "Zum Unterschreiben tippen",
     statement:
       "Die Unterschrift bestätigt, dass dieses Protokoll die Feststellungen und Absprachen wiedergibt.",
     pad: "Unterschriftsfeld",
     padHint: "Mit dem Finger unterschreiben",
     image: "Unterschrift von {{name}}",
-    clear: "Leeren",
+    clear: "Unterschrift löschen",
     confirm: "Unterschrift bestätigen",
     decline: "Verweigerung vermerken",
     declineTitle: "{{name}} verweigert die Unterschrift?",

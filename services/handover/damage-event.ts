@@ -5,6 +5,7 @@ import { findRoom } from "@/database/rooms";
 import type { Room } from "@/database/schema/rooms";
 import type { TimelineEvent } from "@/database/schema/timeline-events";
 import { createTimelineEvent, findTimelineEvent } from "@/database/timeline-events";
+import { filterPhotos } from "@/domain/handover/content";
 import type { Defect, HandoverRoom } from "@/domain/handover/types";
 import type { Services } from "@/services/services";
 import { getLocalization } from "@/services/settings/localization";
@@ -36,17 +37,15 @@ export function findOrCreateDamageEvent(
     roomName: room.name.trim(),
   });
   const planRoom = findPlanRoom(services, room);
-  const copies = handover.photos
-    .filter((photo) => photo.subjectId === defect.id)
-    .map(({ path, takenAt }) => {
-      const id = createId();
-      return {
-        id,
-        takenAt,
-        path: buildFilePath(buildingId, "photos", `${id}.jpg`),
-        sourceUri: getFileUri(services, path),
-      };
-    });
+  const copies = filterPhotos(handover.photos, defect.id).map(({ path, takenAt }) => {
+    const id = createId();
+    return {
+      id,
+      takenAt,
+      path: buildFilePath(buildingId, "photos", `${id}.jpg`),
+      sourceUri: getFileUri(services, path),
+    };
+  });
 
   return storeFiles(services, copies, (transaction) => {
     for (const { id, path, takenAt } of copies) {

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import PhotoThumbnails, { type PhotoSubjectProps } from "@/components/handover/photo-thumbnails";
+import { AddTile } from "@/components/ui/add-tile";
+import { useAction } from "@/hooks/use-action";
+import { useImagePicker } from "@/hooks/use-image-picker";
+import { useServices } from "@/hooks/use-services";
+import { addHandoverPhotos } from "@/services/handover/handover-photos";
+
+export default function PhotoField({ handover, subjectId }: PhotoSubjectProps) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const selectImages = useImagePicker();
+  const [addPhotos, isAdding] = useAction(async () =>
+    addHandoverPhotos(services, { handoverId: handover.id, subjectId }, await selectImages()),
+  );
+  return (
+    <PhotoThumbnails handover={handover} subjectId={subjectId}>
+      <AddTile
+        icon="camera-outline"
+        title={t("photos.photo")}
+        label={t("photos.add")}
+        isBusy={isAdding}
+        onPress={addPhotos}
+      />
+    </PhotoThumbnails>
+  );
+}
