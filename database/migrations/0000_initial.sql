@@ -180,6 +180,37 @@ CREATE TABLE `listings` (
 	CONSTRAINT "listings_price_has_currency" CHECK(price_minor is null or currency is not null)
 );
 --> statement-breakpoint
+CREATE TABLE `dismissed_expiries` (
+	`document_id` text PRIMARY KEY NOT NULL,
+	`valid_until` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `maintenance_tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`building_id` text NOT NULL,
+	`title` text NOT NULL,
+	`notes` text,
+	`due_date` text NOT NULL,
+	`anchor_day` integer NOT NULL,
+	`repeat_months` integer,
+	`reminder_lead_days` integer,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`building_id`) REFERENCES `buildings`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "maintenance_tasks_anchor_day" CHECK(anchor_day between 1 and 31),
+	CONSTRAINT "maintenance_tasks_repeat_months" CHECK(repeat_months > 0),
+	CONSTRAINT "maintenance_tasks_reminder_lead_days" CHECK(reminder_lead_days >= 0)
+);
+--> statement-breakpoint
+CREATE INDEX `maintenance_tasks_building_due_date` ON `maintenance_tasks` (`building_id`,`due_date`);--> statement-breakpoint
+CREATE TABLE `task_completions` (
+	`event_id` text PRIMARY KEY NOT NULL,
+	`task_id` text NOT NULL,
+	FOREIGN KEY (`event_id`) REFERENCES `timeline_events`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`task_id`) REFERENCES `maintenance_tasks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `task_completions_task` ON `task_completions` (`task_id`);--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`floor_id` text NOT NULL,
