@@ -15,6 +15,14 @@ const HALL_OUTLINE = [
   { x: 4.12, y: 3.8 },
 ];
 const STAIRS = buildObject("stairs", 7.88, 2.98, "west");
+const NORTH_DOORS: FloorLayout["openings"] = [
+  { kind: "door", x: 5.46, y: 4.56, widthM: 0.86, swing: { hinge: "end", side: "right" } },
+  { kind: "door", x: 6.3, y: 5.26, widthM: 0.86, swing: { hinge: "end", side: "right" } },
+];
+const SOUTH_DOORS: FloorLayout["openings"] = [
+  { kind: "door", x: 4.06, y: 3.16, widthM: 0.86, swing: { hinge: "start", side: "right" } },
+  { kind: "door", x: 4.75, y: 2.46, widthM: 0.76, swing: { hinge: "start", side: "right" } },
+];
 
 export const BASEMENT_LAYOUT: FloorLayout = {
   heightM: 2.3,
@@ -39,11 +47,7 @@ export const BASEMENT_LAYOUT: FloorLayout = {
       objects: [STAIRS],
     },
   ],
-  openings: [
-    { kind: "door", x: 5.46, y: 4.56, widthM: 0.86, swing: { hinge: "end", side: "right" } },
-    { kind: "door", x: 6.3, y: 5.26, widthM: 0.86, swing: { hinge: "end", side: "right" } },
-    { kind: "window", x: 2.7, y: 8.52, widthM: 1 },
-  ],
+  openings: [...NORTH_DOORS, { kind: "window", x: 2.7, y: 8.52, widthM: 1 }],
 };
 
 export const GROUND_LAYOUT: FloorLayout = {
@@ -107,10 +111,8 @@ export const GROUND_LAYOUT: FloorLayout = {
   ],
   openings: [
     { kind: "door", x: 9.12, y: 4.45, widthM: 1, swing: { hinge: "end", side: "left" } },
-    { kind: "door", x: 5.46, y: 4.56, widthM: 0.86, swing: { hinge: "end", side: "right" } },
-    { kind: "door", x: 6.3, y: 5.26, widthM: 0.86, swing: { hinge: "end", side: "right" } },
-    { kind: "door", x: 4.06, y: 3.16, widthM: 0.86, swing: { hinge: "start", side: "right" } },
-    { kind: "door", x: 4.75, y: 2.46, widthM: 0.76, swing: { hinge: "start", side: "right" } },
+    ...NORTH_DOORS,
+    ...SOUTH_DOORS,
     { kind: "window", x: 2.7, y: 8.52, widthM: 3.2 },
     { kind: "window", x: 0, y: 6.2, widthM: 1.8 },
     { kind: "window", x: 7.3, y: 8.52, widthM: 1.6 },
@@ -160,10 +162,8 @@ export const UPPER_LAYOUT: FloorLayout = {
     { name: "Landing", roomType: "hallway", captureMethod: "drawn", outline: HALL_OUTLINE },
   ],
   openings: [
-    { kind: "door", x: 5.46, y: 4.56, widthM: 0.86, swing: { hinge: "end", side: "right" } },
-    { kind: "door", x: 6.3, y: 5.26, widthM: 0.86, swing: { hinge: "end", side: "right" } },
-    { kind: "door", x: 4.06, y: 3.16, widthM: 0.86, swing: { hinge: "start", side: "right" } },
-    { kind: "door", x: 4.75, y: 2.46, widthM: 0.76, swing: { hinge: "start", side: "right" } },
+    ...NORTH_DOORS,
+    ...SOUTH_DOORS,
     { kind: "window", x: 1.7, y: 8.52, widthM: 1.8 },
     { kind: "window", x: 0, y: 6.2, widthM: 1.8 },
     { kind: "window", x: 7.3, y: 8.52, widthM: 1.6 },

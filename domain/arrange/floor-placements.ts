@@ -11,7 +11,7 @@ import { listEdges } from "@/domain/geometry/polygons";
 import type { Placement } from "@/domain/geometry/types";
 import type { RoomRecord } from "@/domain/rooms";
 
-export interface StackedFloor {
+interface StackedFloor {
   level: number;
   /** Maps floor coordinates to building coordinates. null selects automatic alignment. */
   placement: Placement | null;

@@ -25,7 +25,7 @@ export class EditError extends Error {
   }
 }
 
-export type EditResult<T> = { value: T; error: null } | { value: null; error: EditErrorReason };
+type EditResult<T> = { value: T; error: null } | { value: null; error: EditErrorReason };
 
 /** Returns the value of edit, or the reason of the EditError that it throws. */
 export function attemptEdit<T>(edit: () => T): EditResult<T> {
