@@ -1,1 +1,105 @@
-export default {};
+export default {
+  title: "Upkeep",
+  add: "Add task",
+  showAll: "Show all",
+  moreDue_one: "{{count}} more due",
+  moreDue_other: "{{count}} more due",
+  channelName: "Upkeep reminders",
+  schedulingFailed: "Reminders couldn’t be set. Your tasks are saved.",
+  statuses: { overdue: "Overdue", upcoming: "Next 30 days", later: "Later" },
+  counts: {
+    overdue: "{{count}} overdue",
+    upcoming: "{{count}} due soon",
+    later: "{{count}} planned",
+  },
+  hint: "Tasks and reminders",
+  due: {
+    task: {
+      pastDate: "Overdue since {{date}}",
+      pastDays_one: "{{count}} day overdue",
+      pastDays_other: "{{count}} days overdue",
+      today: "Due today",
+      futureDays_one: "Due tomorrow",
+      futureDays_other: "Due in {{count}} days",
+      futureDate: "Due {{date}}",
+    },
+    document: {
+      pastDate: "Expired {{date}}",
+      pastDays_one: "Expired yesterday",
+      pastDays_other: "Expired {{count}} days ago",
+      today: "Expires today",
+      futureDays_one: "Expires tomorrow",
+      futureDays_other: "Expires in {{count}} days",
+      futureDate: "Valid until {{date}}",
+    },
+  },
+  repeat: {
+    never: "Once",
+    months_one: "Monthly",
+    months_other: "Every {{count}} months",
+    years_one: "Yearly",
+    years_other: "Every {{count}} years",
+  },
+  reminder: {
+    none: "No reminder",
+    sameDay: "On the day",
+    daysBefore_one: "{{count}} day before",
+    daysBefore_other: "{{count}} days before",
+  },
+  suggestions: {
+    title: "Suggestions",
+    heatingService: "Heating service",
+    smokeAlarms: "Test smoke alarms",
+    gutters: "Clean gutters",
+    waterFilter: "Rinse water filter",
+  },
+  empty: {
+    title: "No tasks yet",
+    message: "Plan recurring jobs once and get reminded in time.",
+  },
+  summary: {
+    planTitle: "Plan your upkeep",
+    planMessage: "Heating service, smoke alarms, gutters",
+    nothingDue: "Nothing due in the next 30 days",
+  },
+  form: {
+    newHeading: "New task",
+    editHeading: "Edit task",
+    dueDate: "Due date",
+    repeat: "Repeat",
+    reminder: "Reminder",
+    notes: "Notes (optional)",
+  },
+  detail: {
+    notes: "Notes",
+    history: "History",
+    askCompany: "Ask a company",
+    askCompanyHint: "Start an inquiry for this task",
+  },
+  completion: {
+    action: "Mark as done",
+    save: "Save as done",
+    actionFor: "Mark as done: {{title}}",
+    date: "Done on",
+    futureDate: "Choose today or an earlier day.",
+    repeats: "This goes on the timeline. Next due: {{date}}",
+    ends: "This goes on the timeline, and the task leaves your list.",
+    savedWithNextDate: "Done. Next due: {{date}}",
+    saved: "Done and added to the timeline",
+  },
+  expiry: {
+    message:
+      "Was it renewed? Enter the new date. Otherwise you can take it off this list; the document stays.",
+    changeDate: "Change date",
+    dismiss: "Take off the list",
+  },
+  delete: {
+    message: "Its reminders are cancelled. What you have already done stays on the timeline.",
+  },
+  permission: {
+    message:
+      "Notifications are off, so you won’t be reminded. Due dates still show on the timeline.",
+    requestable: "Allow notifications",
+    blocked: "Open settings",
+  },
+};
