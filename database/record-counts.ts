@@ -5,13 +5,14 @@ import { buildings } from "@/database/schema/buildings";
 import { documents } from "@/database/schema/documents";
 import { floors } from "@/database/schema/floors";
 import { handovers } from "@/database/schema/handovers";
+import { maintenanceTasks } from "@/database/schema/maintenance-tasks";
 import { notes } from "@/database/schema/notes";
 import { photos } from "@/database/schema/photos";
 import { rooms } from "@/database/schema/rooms";
 import { timelineEvents } from "@/database/schema/timeline-events";
 
 export type RecordKind =
-  "building" | "floor" | "room" | "note" | "photo" | "document" | "event" | "handover";
+  "building" | "floor" | "room" | "note" | "photo" | "document" | "event" | "handover" | "task";
 export type RecordCounts<Kind extends RecordKind = RecordKind> = Record<Kind, number>;
 
 export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
@@ -36,6 +37,7 @@ export function countBuildingContents(
     document: countRows(database, documents, eq(documents.buildingId, buildingId)),
     event: countRows(database, timelineEvents, eq(timelineEvents.buildingId, buildingId)),
     handover: countRows(database, handovers, eq(handovers.buildingId, buildingId)),
+    task: countRows(database, maintenanceTasks, eq(maintenanceTasks.buildingId, buildingId)),
   };
 }
 

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import HandoversTile from "@/components/handover/handovers-tile";
 import { ActionTile, TileGrid } from "@/components/ui/action-tile";
+import UpkeepTile from "@/components/upkeep/upkeep-tile";
 import { countBuildingContents } from "@/database/record-counts";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
@@ -24,6 +25,7 @@ export default function BuildingLinks({ buildingId }: { buildingId: string }) {
         onPress={() => router.dismissTo({ pathname: "/timeline", params: { buildingId } })}
       />
       <HandoversTile buildingId={buildingId} />
+      <UpkeepTile buildingId={buildingId} />
       <ActionTile
         icon="share-outline"
         title={t("buildings.detail.export")}

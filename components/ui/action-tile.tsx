@@ -37,7 +37,7 @@ export function TileGrid({ children }: PropsWithChildren) {
     <View className="-m-1.5 flex-row flex-wrap">
       {Children.map(
         children,
-        (child) => child && <View className={`p-1.5 ${widthClass}`}>{child}</View>,
+        (child) => child && <View className={`grow p-1.5 ${widthClass}`}>{child}</View>,
       )}
     </View>
   );

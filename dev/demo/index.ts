@@ -8,6 +8,7 @@ import { addDemoInquiries } from "./inquiries";
 import { addDemoListing } from "./listing";
 import { addDemoNotesAndPhotos } from "./notes-and-photos";
 import { addDemoEvents } from "./timeline";
+import { addDemoUpkeep } from "./upkeep";
 
 /** Adds the demo portfolio, unless one of its buildings is already there. */
 export async function loadDemoData(services: Services): Promise<void> {
@@ -19,5 +20,6 @@ export async function loadDemoData(services: Services): Promise<void> {
   await addDemoEvents(services);
   addDemoListing(services);
   addDemoInquiries(services);
+  addDemoUpkeep(services);
   await addDemoHandovers(services);
 }

@@ -14,6 +14,7 @@ import { createFakeHttpClient } from "./http-client";
 import { createFakeImageProcessor } from "./image-processor";
 import { createFakeMediaPicker } from "./media-picker";
 import { createFakeNetworkMonitor } from "./network-monitor";
+import { createFakeNotificationScheduler } from "./notification-scheduler";
 import { createFakePdfRenderer } from "./pdf-renderer";
 import { createFakeRoomScanner } from "./room-scanner";
 import { createFakeSettingsStore } from "./settings-store";
@@ -48,6 +49,7 @@ export function createFakeDevice(sqlJs: SqlJsStatic, environment: FakeEnvironmen
     imageProcessor: createFakeImageProcessor(environment),
     mediaPicker: createFakeMediaPicker(environment),
     networkMonitor: createFakeNetworkMonitor(environment),
+    notificationScheduler: createFakeNotificationScheduler(environment),
     pdfRenderer: createFakePdfRenderer(environment),
     roomScanner: createFakeRoomScanner(environment),
     settingsStore: createFakeSettingsStore(),

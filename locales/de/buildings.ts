@@ -21,6 +21,8 @@ export default {
   eventCount_other: "{{count}} Ereignisse",
   handoverCount_one: "{{count}} Übergabe",
   handoverCount_other: "{{count}} Übergaben",
+  taskCount_one: "{{count}} Wartungsaufgabe",
+  taskCount_other: "{{count}} Wartungsaufgaben",
   search: "Suchen",
   noPlan: "Noch kein Grundriss",
   empty: {

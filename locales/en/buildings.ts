@@ -19,6 +19,8 @@ export default {
   eventCount_other: "{{count}} events",
   handoverCount_one: "{{count}} handover",
   handoverCount_other: "{{count}} handovers",
+  taskCount_one: "{{count}} upkeep task",
+  taskCount_other: "{{count}} upkeep tasks",
   search: "Search",
   noPlan: "No floor plan yet",
   empty: {

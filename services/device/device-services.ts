@@ -12,6 +12,7 @@ import type { HttpClient } from "@/services/device/http-client";
 import type { ImageProcessor } from "@/services/device/image-processor";
 import type { MediaPicker } from "@/services/device/media-picker";
 import type { NetworkMonitor } from "@/services/device/network-monitor";
+import type { NotificationScheduler } from "@/services/device/notification-scheduler";
 import type { PdfRenderer } from "@/services/device/pdf-renderer";
 import type { RoomScanner } from "@/services/device/room-scanner";
 import type { SettingsStore } from "@/services/device/settings-store";
@@ -33,6 +34,7 @@ export interface DeviceServices {
   imageProcessor: ImageProcessor;
   mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
+  notificationScheduler: NotificationScheduler;
   pdfRenderer: PdfRenderer;
   roomScanner: RoomScanner;
   settingsStore: SettingsStore;

@@ -14,6 +14,7 @@ import { createNativeHttpClient } from "./http-client";
 import { createNativeImageProcessor } from "./image-processor";
 import { createNativeMediaPicker } from "./media-picker";
 import { createNativeNetworkMonitor } from "./network-monitor";
+import { createNativeNotificationScheduler } from "./notification-scheduler";
 import { createNativePdfRenderer } from "./pdf-renderer";
 import { createNativeRoomScanner } from "./room-scanner";
 import { createNativeShareSheet } from "./share-sheet";
@@ -34,6 +35,7 @@ export function createDeviceServices(): DeviceServices {
     imageProcessor: createNativeImageProcessor(),
     mediaPicker: createNativeMediaPicker(),
     networkMonitor: createNativeNetworkMonitor(),
+    notificationScheduler: createNativeNotificationScheduler(),
     pdfRenderer: createNativePdfRenderer(),
     roomScanner: createNativeRoomScanner(),
     settingsStore: AsyncStorage,
