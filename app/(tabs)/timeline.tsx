@@ -8,6 +8,7 @@ import YearHeading from "@/components/timeline/year-heading";
 import { FilterChips } from "@/components/ui/choice-chips";
 import type { IconAction } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
+import UpkeepSummary from "@/components/upkeep/upkeep-summary";
 import { listBuildings } from "@/database/buildings";
 import { EVENT_CATEGORIES, type EventCategory } from "@/domain/timeline-events";
 import { insertYearHeadings } from "@/domain/year-sections";
@@ -25,7 +26,7 @@ export default function TimelineScreen() {
   const [category, setCategory] = useState<EventCategory>();
   const [areCategoriesShown, setAreCategoriesShown] = useState(false);
   const { limit, loadMore } = usePageLimit(TIMELINE_PAGE_SIZE);
-  const { events, eventCount, yearTotals } = useDatabaseQuery(
+  const { events, eventCount, yearTotals, handovers } = useDatabaseQuery(
     loadTimelinePage,
     { buildingId, category },
     limit,
@@ -77,6 +78,7 @@ export default function TimelineScreen() {
               onChange={setCategory}
             />
           )}
+          {buildings.length > 0 && !category && <UpkeepSummary buildingId={buildingId} />}
         </View>
       }
       data={insertYearHeadings(events)}
@@ -90,7 +92,11 @@ export default function TimelineScreen() {
             totals={yearTotals.filter(({ year }) => year === item.year)}
           />
         ) : (
-          <EventRow event={item.entry} isLastOfYear={item.isLastOfYear} />
+          <EventRow
+            event={item.entry}
+            handover={handovers.find(({ eventId }) => eventId === item.entry.id)}
+            isLastOfYear={item.isLastOfYear}
+          />
         )
       }
       emptyMessage={

@@ -14,11 +14,13 @@ import { updateDocument } from "@/database/documents";
 import { listFloors } from "@/database/floors";
 import type { StoredDocument } from "@/database/schema/documents";
 import { createAmountFieldValue } from "@/domain/amount-field";
+import { getToday } from "@/domain/dates";
 import { createDocumentSchema, DOCUMENT_CATEGORIES, type DocumentInput } from "@/domain/documents";
 import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useRequestReminderPermission } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
 
@@ -30,6 +32,7 @@ export default function DocumentForm({ document }: { document: StoredDocument })
   const { database, haptics } = useServices();
   const { language } = useFormatters();
   const settings = useSettings();
+  const requestReminderPermission = useRequestReminderPermission();
   const building = useDatabaseQuery(findBuilding, document.buildingId);
   const floors = useDatabaseQuery(listFloors, document.buildingId);
   const { title, category, date, validUntil, floorId } = document;
@@ -44,9 +47,10 @@ export default function DocumentForm({ document }: { document: StoredDocument })
   });
   const { leaveScreen, isLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
 
-  const [saveDocument, isSaving] = useAction((input: DocumentInput) => {
+  const [saveDocument, isSaving] = useAction(async (input: DocumentInput) => {
     updateDocument(database, document.id, input);
     haptics.playEffect("save");
+    if (input.validUntil && input.validUntil > getToday()) await requestReminderPermission();
     leaveScreen();
   });
 

@@ -1,11 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import PhotoPicker from "@/components/photos/photo-picker";
-import { Icon } from "@/components/ui/icon";
+import { RemovableThumbnail } from "@/components/ui/removable-thumbnail";
 import { SelectionField } from "@/components/ui/selection-field";
 import { toggleSelectedId, type SelectionProps } from "@/components/ui/selection-panel";
-import { StoredImage } from "@/components/ui/stored-image";
-import { TapTarget } from "@/components/ui/tap-target";
 import { listPhotos } from "@/database/photos";
 import { useAction } from "@/hooks/use-action";
 import { useAddPhotos } from "@/hooks/use-add-photos";
@@ -44,16 +42,12 @@ export default function PhotoSelectionField(props: SelectionProps) {
       {photos.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {photos.map((photo) => (
-            <TapTarget
+            <RemovableThumbnail
               key={photo.id}
-              aria-label={t("inputs.remove", { label: getPhotoLabel(photo) })}
-              onPress={() => onChange(toggleSelectedId(selectedIds, photo.id))}
-            >
-              <StoredImage path={photo.path} className="h-20 w-20 rounded-2xl" />
-              <View className="absolute right-1 top-1 h-6 w-6 items-center justify-center rounded-full bg-primary">
-                <Icon name="close" size={16} color="background" />
-              </View>
-            </TapTarget>
+              path={photo.path}
+              label={getPhotoLabel(photo)}
+              onRemove={() => onChange(toggleSelectedId(selectedIds, photo.id))}
+            />
           ))}
         </View>
       )}

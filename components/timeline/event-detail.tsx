@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import DocumentRow from "@/components/documents/document-row";
+import { HandoverEventSection } from "@/components/handover/handover-event-links";
 import { AppText } from "@/components/ui/app-text";
 import { FigureCard } from "@/components/ui/labeled-value";
 import { ScreenContainer } from "@/components/ui/screen-container";
@@ -81,6 +82,15 @@ export default function EventDetail({ event }: { event: EventSummary }) {
         { icon: "trash-outline", label: t("common.delete"), onPress: confirmDeletion },
         { icon: "create-outline", label: t("common.edit"), onPress: openForm },
       ]}
+      footer={
+        event.category === "damage" && (
+          <PillButton
+            icon="construct-outline"
+            label={t("inquiries.requestRepair")}
+            onPress={() => router.navigate(`/inquiries/new?eventId=${event.id}`)}
+          />
+        )
+      }
     >
       <FigureCard
         figures={
@@ -92,6 +102,7 @@ export default function EventDetail({ event }: { event: EventSummary }) {
           {event.description}
         </AppText>
       )}
+      <HandoverEventSection eventId={event.id} />
       <LinkedPhotos photoIds={event.linkedPhotoIds} />
       {documents.length > 0 && <SectionHeader title={t("documents.title")} />}
       {documents.map((document) => (

@@ -1,11 +1,13 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import HandoverStatusBadge from "@/components/handover/handover-status-badge";
 import { EVENT_ICONS } from "@/components/timeline/event-icons";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { StoredImage } from "@/components/ui/stored-image";
 import { TapTarget } from "@/components/ui/tap-target";
+import type { HandoverRow } from "@/database/schema/handovers";
 import type { EventSummary } from "@/database/timeline-events";
 import { joinLabels } from "@/domain/labels";
 import { formatOptionalAmount } from "@/domain/money";
@@ -35,14 +37,15 @@ function EventAttachments({ event: { photoPaths, linkedDocIds } }: { event: Even
   );
 }
 
-/** An event on the timeline's rail. The rail ends at the last event of a year. */
-export default function EventRow({
-  event,
-  isLastOfYear,
-}: {
+interface EventRowProps {
   event: EventSummary;
+  /** The handover that added the event. */
+  handover?: HandoverRow;
   isLastOfYear: boolean;
-}) {
+}
+
+/** An event on the timeline. The connecting line ends at the last event of a year. */
+export default function EventRow({ event, handover, isLastOfYear }: EventRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDayMonth, language } = useFormatters();
@@ -67,10 +70,11 @@ export default function EventRow({
         <AppText variant="label">
           {joinLabels(formatDayMonth(event.date), t(`timeline.categories.${event.category}`))}
         </AppText>
-        <View className="flex-row flex-wrap gap-x-3">
+        <View className="flex-row flex-wrap items-center gap-x-3">
           <AppText variant="rowTitle" numberOfLines={2} className="grow basis-36">
             {event.title}
           </AppText>
+          {handover && <HandoverStatusBadge handover={handover} />}
           {cost ? (
             <AppText variant="rowTitle" isTabular>
               {cost}

@@ -63,13 +63,14 @@ export function DropdownInput<Value extends string>({
         ArrowDownIconComponent={ExpandIcon}
         ArrowUpIconComponent={CollapseIcon}
         TickIconComponent={SelectedIcon}
+        // These go to TouchableOpacity, which forwards accessibilityRole but not role.
         props={{
-          role: "button",
+          accessibilityRole: "button",
           "aria-label": `${label}: ${selectedLabel}`,
           "aria-expanded": isOpen,
         }}
         scrollViewProps={{ role: "menu", "aria-label": label }}
-        itemProps={{ role: "menuitem" }}
+        itemProps={{ accessibilityRole: "menuitem" }}
         style={{
           minHeight: 46,
           paddingHorizontal: 0,

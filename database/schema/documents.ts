@@ -10,7 +10,9 @@ export const documents = sqliteTable(
   "documents",
   {
     id: defineIdColumn(),
-    buildingId: text("building_id").notNull().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     floorId: text("floor_id").references(() => floors.id, { onDelete: "set null" }),
     category: text("category", { enum: DOCUMENT_CATEGORIES }).notNull(),
     title: text("title").notNull(),
@@ -26,6 +28,9 @@ export const documents = sqliteTable(
   (table) => [
     index("documents_building_date").on(table.buildingId, table.date, table.createdAt),
     index("documents_floor").on(table.floorId),
+    index("documents_expiring")
+      .on(table.buildingId, table.validUntil)
+      .where(sql`valid_until is not null`),
     check("documents_amount_has_currency", sql`amount_minor is null or currency is not null`),
   ],
 );

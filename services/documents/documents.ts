@@ -17,6 +17,8 @@ import {
   storeFiles,
 } from "@/services/storage/stored-files";
 
+type DocumentFile = Pick<StoredDocument, "title" | "mimeType" | "filePath">;
+
 interface DocumentDetails extends Partial<DocumentInput> {
   buildingId: string;
   title: string;
@@ -81,7 +83,7 @@ export function deleteDocument(services: Services, documentId: string): void {
 /** Stored files are named by id, so other apps get a copy that is named after the title. */
 export function createNamedCopy(
   services: Services,
-  { title, mimeType, filePath }: StoredDocument,
+  { title, mimeType, filePath }: DocumentFile,
 ): Promise<ExportFile> {
   const fileName = createFileName([title], FILE_EXTENSIONS[mimeType]);
   return createExportFile(services.fileStore, { fileName, mimeType }, (uri) =>
@@ -89,7 +91,7 @@ export function createNamedCopy(
   );
 }
 
-export async function previewDocument(services: Services, document: StoredDocument): Promise<void> {
+export async function previewDocument(services: Services, document: DocumentFile): Promise<void> {
   const { uri, mimeType } = await createNamedCopy(services, document);
   const result = await services.documentPreviewer.openDocument(uri, mimeType);
   if (result === "noViewer") throw new UserFacingError("documents.errors.noViewer");

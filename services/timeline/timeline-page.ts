@@ -1,4 +1,6 @@
 import type { Database } from "@/database/database";
+import { listEventHandovers } from "@/database/event-handovers";
+import type { HandoverRow } from "@/database/schema/handovers";
 import {
   countTimelineEvents,
   listTimelineEvents,
@@ -17,6 +19,8 @@ export interface TimelinePage {
   eventCount: number;
   /** Complete totals of the years on the page. */
   yearTotals: YearTotal[];
+  /** The handovers that added an event on the page. */
+  handovers: HandoverRow[];
 }
 
 export function loadTimelinePage(
@@ -25,9 +29,11 @@ export function loadTimelinePage(
   limit: number,
 ): TimelinePage {
   const events = listTimelineEvents(database, filter, limit);
+  const eventIds = events.map(({ id }) => id);
   const oldestEvent = events.at(-1);
   return {
     events,
+    handovers: listEventHandovers(database, eventIds),
     eventCount: countTimelineEvents(database, filter),
     yearTotals: oldestEvent ? sumEventCostsByYear(database, filter, getYear(oldestEvent.date)) : [],
   };
