@@ -42,6 +42,7 @@ CREATE TABLE `documents` (
 --> statement-breakpoint
 CREATE INDEX `documents_building_date` ON `documents` (`building_id`,`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `documents_floor` ON `documents` (`floor_id`);--> statement-breakpoint
+CREATE INDEX `documents_expiring` ON `documents` (`building_id`,`valid_until`) WHERE valid_until is not null;--> statement-breakpoint
 CREATE TABLE `floors` (
 	`id` text PRIMARY KEY NOT NULL,
 	`building_id` text NOT NULL,
