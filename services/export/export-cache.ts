@@ -1,5 +1,5 @@
 import { createId } from "@/database/ids";
-import { joinUri, type FileStore } from "@/services/device/file-store";
+import { discardFile, joinUri, type FileStore } from "@/services/device/file-store";
 import type { SharedFile } from "@/services/device/share-sheet";
 
 export interface ExportFile extends SharedFile {
@@ -11,13 +11,14 @@ const EXPORTS_DIRECTORY = "exports";
 const runningExportIds = new Set<string>();
 
 export function clearExportCache(fileStore: FileStore): void {
-  fileStore.remove(joinUri(fileStore.cacheDirectory, EXPORTS_DIRECTORY));
+  discardFile(fileStore, joinUri(fileStore.cacheDirectory, EXPORTS_DIRECTORY));
 }
 
 function removeFinishedExports(fileStore: FileStore, exportsDirectory: string): void {
   for (const { path } of fileStore.listFiles(exportsDirectory)) {
     const [exportId] = path.split("/");
-    if (!runningExportIds.has(exportId)) fileStore.remove(joinUri(exportsDirectory, exportId));
+    if (!runningExportIds.has(exportId))
+      discardFile(fileStore, joinUri(exportsDirectory, exportId));
   }
 }
 
@@ -39,7 +40,7 @@ export async function createExportFile(
   try {
     await writeFile(uri, outputDirectory);
   } catch (error) {
-    fileStore.remove(outputDirectory);
+    discardFile(fileStore, outputDirectory);
     throw error;
   } finally {
     runningExportIds.delete(exportId);

@@ -127,10 +127,10 @@ test.each([1, 2, 3, 4])(
 );
 
 test("an export that starts meanwhile removes no staged file", async () => {
-  const { zipDirectory } = services.archiver;
-  services.archiver.zipDirectory = async (...zipArguments) => {
+  const { zipDirectories } = services.archiver;
+  services.archiver.zipDirectories = async (...zipArguments) => {
     await createExport(services, { ...request, floorId: null, format: "json", sections: [] });
-    await zipDirectory(...zipArguments);
+    await zipDirectories(...zipArguments);
   };
 
   expect(listEntryPaths(await openArchive())).toHaveLength(3);

@@ -8,7 +8,7 @@ import { EXPORT_MIME_TYPES } from "@/domain/export/export-options";
 import { createFileName } from "@/domain/file-names";
 import type { Listing } from "@/domain/listing/listing";
 import { assignEntryPaths, buildArchiveIndex } from "@/domain/listing/sale-archive";
-import { joinUri } from "@/services/device/file-store";
+import { joinUri, sumFileSizes } from "@/services/device/file-store";
 import { createExportFile, type ExportFile } from "@/services/export/export-cache";
 import { writeFormatFile } from "@/services/export/format-writers";
 import { writeListingFile } from "@/services/listing/listing-pdf";
@@ -66,14 +66,17 @@ export async function createSaleArchive(
       await stageContent(services, content, stagingDirectory, tracker);
       await tracker.startStep(t("export.steps.zip"));
       // The archiver reports a full disk as a generic failure.
-      const stagedFiles = fileStore.listFiles(stagingDirectory);
-      assertFreeSpace(
-        fileStore,
-        stagedFiles.reduce((total, file) => total + file.sizeBytes, 0),
-      );
-      await archiver.zipDirectory(stagingDirectory, uri, tracker.reportStepFraction);
-      fileStore.remove(stagingDirectory);
-      await tracker.advanceStep(1);
+      assertFreeSpace(fileStore, sumFileSizes(fileStore.listFiles(stagingDirectory)));
+      try {
+        await archiver.zipDirectories([stagingDirectory], uri, {
+          onProgress: tracker.reportStepFraction,
+          signal: control?.signal,
+        });
+      } finally {
+        fileStore.remove(stagingDirectory);
+        // After an abort, this replaces the archiver's own error with TaskCanceledError.
+        await tracker.advanceStep(1);
+      }
     },
   );
 }
