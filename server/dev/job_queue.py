@@ -1,8 +1,7 @@
-import logging
 import threading
 from collections.abc import Callable
 
-logger = logging.getLogger(__name__)
+from raumfolio_server.logs import log_job_error
 
 
 class InProcessJobQueue:
@@ -21,7 +20,5 @@ class InProcessJobQueue:
         while True:
             self._has_job.wait(timeout=self._poll_interval_seconds)
             self._has_job.clear()
-            try:
+            with log_job_error("send_due_mails"):
                 self._send_due_mails()
-            except Exception:
-                logger.exception("send_due_mails failed; retrying at the next poll.")

@@ -3,6 +3,8 @@
 import logging
 import time
 import traceback
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 from sqlalchemy.exc import OperationalError
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -15,13 +17,24 @@ logger = logging.getLogger("raumfolio_server")
 def configure_logging() -> None:
     logging.basicConfig(format="%(asctime)s %(levelname)s %(message)s")
     logger.setLevel(logging.INFO)
-    # Uvicorn's access log prints the raw path, which contains the reply token.
+    # A raw path can contain a reply token. Uvicorn prints it in the access log, and in the
+    # error log for a WebSocket handshake.
     logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(lambda record: "WebSocket" not in str(record.msg))
 
 
 def format_redacted_error(error: BaseException) -> str:
     """Return the type and stack of error. Database and SMTP messages can quote user data."""
     return f"{type(error).__name__}\n{''.join(traceback.format_tb(error.__traceback__))}"
+
+
+@contextmanager
+def log_job_error(job_name: str) -> Iterator[None]:
+    """Log and suppress the error of a periodic job. Celery would log its message."""
+    try:
+        yield
+    except Exception as error:
+        logger.error("Job %s failed: %s", job_name, format_redacted_error(error))
 
 
 class RequestLogMiddleware:

@@ -7,6 +7,7 @@ from sqlalchemy.orm import sessionmaker
 from raumfolio_server.database import create_database_engine
 from raumfolio_server.jobs import retention
 from raumfolio_server.jobs.celery_queue import SEND_DUE_MAILS_TASK
+from raumfolio_server.logs import log_job_error
 from raumfolio_server.mail import delivery
 from raumfolio_server.mail.smtp import SmtpMailSender
 from raumfolio_server.settings import BrokerSettings, Settings, SmtpSettings
@@ -24,12 +25,14 @@ app.conf.update(
 
 @app.task(name=SEND_DUE_MAILS_TASK)
 def send_due_mails() -> None:
-    delivery.send_due_mails(session_factory, mail_sender=mail_sender, settings=settings)
+    with log_job_error(send_due_mails.name):
+        delivery.send_due_mails(session_factory, mail_sender=mail_sender, settings=settings)
 
 
 @app.task(name="delete_expired_data")
 def delete_expired_data() -> None:
-    retention.delete_expired_data(session_factory, photo_directory=settings.photo_directory)
+    with log_job_error(delete_expired_data.name):
+        retention.delete_expired_data(session_factory, photo_directory=settings.photo_directory)
 
 
 app.conf.beat_schedule = {

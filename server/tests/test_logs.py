@@ -14,6 +14,12 @@ from tests.helpers import (
 )
 
 PRIVATE_VALUES = [DEVICE_ID, "Marlene", "123-456", "Seestraße", "@example.com"]
+WEBSOCKET_HANDSHAKE_HEADERS = {
+    "Connection": "Upgrade",
+    "Upgrade": "websocket",
+    "Sec-WebSocket-Version": "13",
+    "Sec-WebSocket-Key": "dGhlIHNhbXBsZSBub25jZQ==",
+}
 
 
 def find_private_values(log_text, reply_path):
@@ -46,6 +52,7 @@ def test_output_of_the_production_server_has_no_private_values(
         reply_path = get_reply_path(session_factory, submit_inquiry(client))
         for suffix in ["", "/", "/unknown", "/photos/1"]:
             client.get(reply_path + suffix)
+        client.get(reply_path, headers=WEBSOCKET_HANDSHAKE_HEADERS)
         client.get("/health")
 
     log_text = log_path.read_text()

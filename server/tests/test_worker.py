@@ -115,6 +115,19 @@ def test_mail_survives_an_smtp_outage(
     assert wait_for_mail_count() == 2
 
 
+def test_job_error_is_logged_without_its_message(client, worker, session_factory, tmp_path):
+    submit_inquiry(client, photoCount=1)
+    # SQLAlchemy quotes an unknown enum value in its LookupError.
+    with session_factory.begin() as session:
+        session.execute(text("UPDATE inquiries SET urgency = contact_name"))
+        session.execute(text("UPDATE pending_mails SET due_at = '2020-01-01'"))
+    log_path = tmp_path / "worker.log"
+
+    wait_until(lambda: "LookupError" in log_path.read_text())
+
+    assert "Marlene" not in log_path.read_text()
+
+
 def test_worker_runs_the_retention_job(client, worker, redis_url, session_factory):
     for error_type in ["OldError", "NewError"]:
         client.post("/crash", json=build_crash_body(errorType=error_type))
