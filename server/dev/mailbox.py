@@ -32,8 +32,12 @@ class Mailbox:
 
     def send_message(self, message: MailMessage) -> None:
         entry = MailboxEntry(
-            **vars(message),
+            # Not message.id: a mail that is sent twice must appear twice.
             id=uuid4(),
+            recipient=message.recipient,
+            subject=message.subject,
+            text_body=message.text_body,
+            html_body=message.html_body,
             received_at=get_current_time(),
             reply_path=re.findall(r"/reply/\w+", message.text_body)[-1],
         )

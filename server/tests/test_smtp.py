@@ -1,3 +1,6 @@
+from datetime import timedelta
+from uuid import uuid4
+
 import pytest
 from aiosmtplib import SMTPDataError
 
@@ -7,7 +10,11 @@ from raumfolio_server.mail.smtp import SmtpMailSender
 from raumfolio_server.settings import SmtpSettings
 
 MESSAGE = MailMessage(
-    recipient="buero@example.com", subject="Sanitär", text_body="Grüße", html_body="<p>Grüße</p>"
+    id=uuid4(),
+    recipient="buero@example.com",
+    subject="Sanitär",
+    text_body="Grüße",
+    html_body="<p>Grüße</p>",
 )
 
 
@@ -54,3 +61,22 @@ def test_failed_quit_after_acceptance_counts_as_sent(mail_sender, smtp_server):
     mail_sender.send_message(MESSAGE)
 
     assert len(smtp_server.messages) == 1
+
+
+def test_multipart_containers_declare_no_transfer_encoding(mail_sender, smtp_server):
+    mail_sender.send_message(MESSAGE)
+
+    [received] = smtp_server.messages
+    containers = [part for part in received.walk() if part.is_multipart()]
+    assert {part["Content-Transfer-Encoding"] for part in containers} == {None}
+
+
+def test_retry_keeps_the_message_id(mail_sender, smtp_server, remote_id, clock, deliver_mails):
+    smtp_server.data_reply = "451 Try again later"
+    deliver_mails(mail_sender)
+
+    clock.shift(timedelta(seconds=30))
+    deliver_mails(mail_sender)
+
+    message_ids = [message["Message-ID"] for message in smtp_server.messages]
+    assert message_ids == [f"<{remote_id}@example.com>"] * 2

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from typing import Protocol
 from urllib.parse import urljoin
+from uuid import UUID
 
 from raumfolio_server.companies.models import Company
 from raumfolio_server.inquiries.models import Inquiry
@@ -10,6 +11,8 @@ from raumfolio_server.replies.service import get_reply_path
 
 @dataclass(frozen=True)
 class MailMessage:
+    # The same for every attempt, so that the recipient's mail system can discard a duplicate.
+    id: UUID
     recipient: str
     subject: str
     text_body: str
@@ -29,6 +32,7 @@ def build_inquiry_message(inquiry: Inquiry, *, company: Company, public_url: str
     )
     context = {"inquiry": inquiry, "reply_url": urljoin(public_url, get_reply_path(inquiry))}
     return MailMessage(
+        id=inquiry.id,
         recipient=company.email,
         subject=subject,
         text_body=render_template("mail/inquiry.txt", company.language, **context),

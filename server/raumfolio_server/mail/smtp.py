@@ -37,23 +37,32 @@ class SmtpMailSender:
     def send_message(self, message: MailMessage) -> None:
         asyncio.run(self._submit_message(message))
 
-    async def _submit_message(self, message: MailMessage) -> None:
-        mime_message = await FastMail(self._config).get_message(
-            MessageSchema(
-                recipients=[NameEmail(name="", email=message.recipient)],
-                subject=message.subject,
-                body=message.text_body,
-                subtype=MessageType.plain,
-                alternative_body=message.html_body,
-                multipart_subtype=MultipartSubtypeEnum.alternative,
-            )
+    async def _build_mime_message(self, message: MailMessage) -> Message:
+        schema = MessageSchema(
+            recipients=[NameEmail(name="", email=message.recipient)],
+            subject=message.subject,
+            body=message.text_body,
+            subtype=MessageType.plain,
+            alternative_body=message.html_body,
+            multipart_subtype=MultipartSubtypeEnum.alternative,
         )
+        mime_message = cast(Message, await FastMail(self._config).get_message(schema))
+        sender_domain = self._config.MAIL_FROM.rpartition("@")[2]
+        mime_message.replace_header("Message-ID", f"<{message.id}@{sender_domain}>")
+        # fastapi-mail declares its multipart containers as base64, which RFC 2045 forbids.
+        for part in mime_message.walk():
+            if part.is_multipart():
+                del part["Content-Transfer-Encoding"]
+        return mime_message
+
+    async def _submit_message(self, message: MailMessage) -> None:
+        mime_message = await self._build_mime_message(message)
         # FastMail.send_message also raises if only QUIT fails, and a retry would then
         # deliver the mail again.
         is_accepted = False
         try:
             async with Connection(self._config) as connection:
-                await connection.session.send_message(cast(Message, mime_message))
+                await connection.session.send_message(mime_message)
                 is_accepted = True
         except SMTPException:
             if not is_accepted:
