@@ -35,11 +35,23 @@ def import_csv(run_cli, tmp_path):
     ],
 )
 def test_spreadsheet_variants_import_the_same_company(import_csv, session_factory, text):
-    assert import_csv(text).output == "1 created, 0 updated.\n"
+    assert import_csv(text).stdout == "1 created, 0 updated.\n"
 
     [company] = list_rows(session_factory, Company)
     assert (company.name, company.email) == ("Müller", "info@example.com")
     assert (company.trades, company.postal_code_prefixes) == (["plumbing", "heating"], ["01", "80"])
+
+
+def test_unknown_column_is_reported(import_csv):
+    result = import_csv(f"{HEADER},Telefon\n{ROW},089 123456")
+
+    assert result.stderr == "Ignored the unknown column 'Telefon'.\n"
+
+
+def test_unclosed_quote_does_not_drop_the_following_rows(import_csv):
+    result = import_csv(f'{HEADER},notes\n{ROW},"reliable\nFunke,a@example.com,other,Berlin,10,')
+
+    assert "Row 2: invalid CSV" in result.stderr
 
 
 def test_windows_encoding_error_names_the_option(import_csv):

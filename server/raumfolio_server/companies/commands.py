@@ -14,7 +14,11 @@ def companies_group() -> None:
 
 @companies_group.command("import")
 @click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
-@click.option("--encoding", default="utf-8-sig", help="Encoding of FILE. Default: UTF-8.")
+@click.option(
+    "--encoding",
+    default="utf-8-sig",
+    help="Encoding of FILE. Default: UTF-8. Excel's plain CSV on Windows is cp1252.",
+)
 def import_companies(file: Path, encoding: str) -> None:
     """Create and update companies from a CSV file: all rows or none."""
     try:
@@ -28,6 +32,8 @@ def import_companies(file: Path, encoding: str) -> None:
         ) from error
     with open_session() as session:
         result = csv_import.import_companies(session, csv_text=csv_text)
+    for header in result.ignored_headers:
+        click.echo(f"Ignored the unknown column {header!r}.", err=True)
     click.echo(f"{result.created_count} created, {result.updated_count} updated.")
 
 

@@ -15,6 +15,7 @@ from raumfolio_server.companies.service import list_all_companies
 class ImportResult:
     created_count: int
     updated_count: int
+    ignored_headers: list[str]
 
 
 def import_companies(session: Session, *, csv_text: str) -> ImportResult:
@@ -36,7 +37,8 @@ def import_companies(session: Session, *, csv_text: str) -> ImportResult:
         else:
             for column in table.columns - {"id"}:
                 setattr(company, column, getattr(row, column))
-    return ImportResult(created_count, len(table.rows_by_number) - created_count)
+    updated_count = len(table.rows_by_number) - created_count
+    return ImportResult(created_count, updated_count, table.ignored_headers)
 
 
 def _validate_identities(table: CompanyTable, companies_by_email: dict[str, Company]) -> None:

@@ -25,6 +25,7 @@ class CompanyImportError(DomainError):
 @dataclass(frozen=True)
 class CompanyTable:
     columns: set[str]
+    ignored_headers: list[str]
     rows_by_number: dict[int, CompanyRow]
 
 
@@ -54,7 +55,8 @@ def parse_company_csv(text: str) -> CompanyTable:
             messages.extend(_format_cell_error(row_number, detail) for detail in error.errors())
     if messages:
         raise CompanyImportError(messages)
-    return CompanyTable({name for name in columns if name}, rows_by_number)
+    ignored_headers = [cell for cell in header if cell and not _get_column_name(cell)]
+    return CompanyTable({name for name in columns if name}, ignored_headers, rows_by_number)
 
 
 def _get_column_name(header_cell: str) -> str | None:
@@ -80,9 +82,14 @@ def _find_delimiter(text: str) -> str:
 def _read_records(text: str) -> dict[int, list[str]]:
     """Return the non-blank records by spreadsheet row number, without trailing empty cells."""
     reader = csv.reader(
-        io.StringIO(text, newline=""), delimiter=_find_delimiter(text), skipinitialspace=True
+        io.StringIO(text, newline=""),
+        delimiter=_find_delimiter(text),
+        skipinitialspace=True,
+        # Otherwise an unclosed quote silently merges the following rows into one cell.
+        strict=True,
     )
     records = {}
+    row_number = 0
     try:
         for row_number, raw_cells in enumerate(reader, start=1):
             cells = [" ".join(unicodedata.normalize("NFC", cell).split()) for cell in raw_cells]
@@ -91,7 +98,8 @@ def _read_records(text: str) -> dict[int, list[str]]:
             if cells:
                 records[row_number] = cells
     except csv.Error as error:
-        raise CompanyImportError([f"Line {reader.line_num}: invalid CSV ({error})."]) from error
+        message = f"Row {row_number + 1}: invalid CSV ({error}). Check the quotation marks."
+        raise CompanyImportError([message]) from error
     return records
 
 
