@@ -9,7 +9,7 @@ from tempfile import TemporaryDirectory
 import click
 import uvicorn
 from sqlalchemy import make_url
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.app import create_dev_app
 from dev.databases import DevDatabaseSettings, create_temporary_database, prepare_database
@@ -34,6 +34,8 @@ def run_dev_server(host: str, port: int, temporary: bool) -> None:
                 data_directory = Path(stack.enter_context(TemporaryDirectory()))
             else:
                 prepare_database(database_url)
+        except ArgumentError:
+            sys.exit("The trade server did not start: DATABASE_URL is not a postgresql:// URL.")
         except DBAPIError as error:
             sys.exit(
                 "The trade server did not start: start PostgreSQL or set DATABASE_URL "
