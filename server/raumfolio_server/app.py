@@ -13,6 +13,8 @@ from raumfolio_server.inquiries.router import router as inquiries_router
 from raumfolio_server.jobs.queue import JobQueue
 from raumfolio_server.logs import RequestLogMiddleware
 from raumfolio_server.photos.router import router as photos_router
+from raumfolio_server.rate_limits.middleware import RequestRateLimitMiddleware
+from raumfolio_server.replies.middleware import ReplyErrorPageMiddleware
 from raumfolio_server.replies.router import router as replies_router
 from raumfolio_server.settings import Settings
 
@@ -36,7 +38,9 @@ def build_api() -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestRateLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(ReplyErrorPageMiddleware)
     app.include_router(health_router)
     app.include_router(companies_router)
     app.include_router(inquiries_router)

@@ -7,6 +7,7 @@ from fastapi import Depends, Header, Path, Request
 from sqlalchemy.orm import Session, sessionmaker
 
 from raumfolio_server.jobs.queue import JobQueue
+from raumfolio_server.rate_limits.addresses import normalize_client_address
 from raumfolio_server.settings import Settings
 
 
@@ -23,7 +24,7 @@ async def get_job_queue(request: Request) -> JobQueue:
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    return normalize_client_address(request.client.host) if request.client else "unknown"
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]

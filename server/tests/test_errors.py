@@ -78,10 +78,31 @@ def test_health_is_ok_with_a_database(client):
     assert client.get("/health").json() == {"status": "ok"}
 
 
-def test_unreachable_database_is_a_503(app, client, tmp_path):
+@pytest.fixture
+def unreachable_database(app, tmp_path):
     settings = DatabaseSettings(database_url=f"postgresql:///missing?host={tmp_path}")
     app.state.session_factory = sessionmaker(create_database_engine(settings))
 
+
+def test_unreachable_database_is_a_503(client, unreachable_database):
     response = client.get("/health")
 
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+def test_reply_page_reports_an_outage_as_html(client, unreachable_database):
+    response = client.get("/reply/token", headers={"Accept-Language": "de-DE"})
+
+    assert response.status_code == 503
+    assert "<h1>Das hat nicht geklappt</h1>" in response.text
+
+
+def test_reply_link_without_a_token_shows_the_invalid_link_page(client):
+    assert "<h1>This link does not work</h1>" in client.get("/reply/").text
+
+
+def test_rate_limited_reply_page_keeps_retry_after(client, settings, clock):
+    settings.requests_per_minute_per_address = 1
+    client.get("/reply/token")
+
+    assert client.get("/reply/token").headers["Retry-After"] == "60"

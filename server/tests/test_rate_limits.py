@@ -84,3 +84,54 @@ def test_crash_reports_are_limited_per_address(client, settings):
     client.post("/crash", json=build_crash_body())
 
     assert client.post("/crash", json=build_crash_body()).status_code == 429
+
+
+@pytest.mark.parametrize(
+    "setting_name", ["requests_per_minute_per_device", "requests_per_minute_per_address"]
+)
+def test_reads_are_limited_until_the_next_minute(client, settings, clock, setting_name):
+    setattr(settings, setting_name, 1)
+    client.get("/companies")
+    clock.shift(timedelta(seconds=15))
+
+    response = client.get("/companies")
+
+    assert (response.status_code, response.headers["Retry-After"]) == (429, "45")
+
+
+def test_read_limit_resets_in_the_next_minute(client, settings, clock):
+    settings.requests_per_minute_per_device = 1
+    client.get("/companies")
+
+    clock.shift(timedelta(minutes=1))
+
+    assert client.get("/companies").status_code == 200
+
+
+def test_limited_device_does_not_exhaust_a_shared_address(client, settings):
+    settings.requests_per_minute_per_device = 1
+    settings.requests_per_minute_per_address = 2
+    for _ in range(3):
+        client.get("/companies")
+
+    assert client.get("/companies", headers={"X-Device-Id": str(uuid4())}).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("first_host", "second_host", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 200),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 200),
+    ],
+    ids=["same-network", "other-network", "ipv4-mapped"],
+)
+def test_ipv6_clients_are_limited_by_network(
+    app, settings, first_host, second_host, expected_status
+):
+    settings.requests_per_minute_per_address = 1
+    TestClient(app, client=(first_host, 50000)).get("/companies")
+
+    response = TestClient(app, client=(second_host, 50000)).get("/companies")
+
+    assert response.status_code == expected_status

@@ -245,3 +245,9 @@ def test_link_expires_thirty_days_after_closing(
 
     assert client.get(reply_path).status_code == expected_status_code
     assert client.get(photo_path).status_code == expected_status_code
+
+
+def test_schedule_form_shows_the_preferred_dates(client, reply_path):
+    response = client.post(reply_path, data={"status": "accepted"})
+
+    assert "Preferred dates: Tue 19 Jan 2027" in response.text

@@ -1,4 +1,4 @@
-"""Fixed-window rate limits. The counters are in PostgreSQL, so all instances share them."""
+"""Hourly limits on writes. The counters are in PostgreSQL, so all instances share them."""
 
 import hashlib
 import math
@@ -14,15 +14,18 @@ from raumfolio_server.errors import RateLimitError
 from raumfolio_server.rate_limits.models import RateLimitCounter
 
 
+def hash_key(key: str) -> str:
+    return hashlib.sha256(key.encode()).hexdigest()
+
+
 def enforce_hourly_limits(session: Session, limits_by_key: Mapping[str, int]) -> None:
     """Count one request for each key, and raise RateLimitError if a count exceeds its limit."""
     now = get_current_time()
     window_end = now.replace(minute=0, second=0, microsecond=0) + timedelta(hours=1)
     for key, limit in limits_by_key.items():
-        key_hash = hashlib.sha256(key.encode()).hexdigest()
         request_count = session.scalars(
             insert(RateLimitCounter)
-            .values(key_hash=key_hash, window_end=window_end, request_count=1)
+            .values(key_hash=hash_key(key), window_end=window_end, request_count=1)
             .on_conflict_do_update(
                 index_elements=["key_hash", "window_end"],
                 set_={"request_count": RateLimitCounter.request_count + 1},

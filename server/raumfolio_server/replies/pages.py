@@ -39,6 +39,8 @@ def render_reply_page(
     return HTMLResponse(html, status_code, PRIVATE_HEADERS)
 
 
-def render_invalid_link_page(accept_language: str) -> HTMLResponse:
+def render_error_page(status_code: int, accept_language: str) -> HTMLResponse:
     language = Language.GERMAN if accept_language.startswith("de") else Language.ENGLISH
-    return HTMLResponse(render_template("reply/invalid-link.html", language), 404, PRIVATE_HEADERS)
+    text_key = "invalid_link" if status_code == 404 else "request_failed"
+    html = render_template("reply/error.html", language, text_key=text_key)
+    return HTMLResponse(html, status_code, PRIVATE_HEADERS)

@@ -30,6 +30,11 @@
 {% macro schedule_form(button_label) %}
 <form method="post">
   <p class="muted small">{{ texts.reply.schedule_hint }}</p>
+  {% if inquiry.preferred_dates %}
+  <p class="small">
+    {{ texts.job.preferred_dates }}: {{ inquiry.preferred_dates | map("format_date", language) | join("; ") }}
+  </p>
+  {% endif %}
   <div class="field-row">
     {% call(attributes) field("scheduled", "date", texts.reply.date, required=true) %}
     <input {{ attributes }} type="date" value="{{ form.date }}" min="{{ date_range[0] }}" max="{{ date_range[1] }}" />
