@@ -9,5 +9,15 @@ export interface DevControls {
 }
 
 export function createDevControls(device: DeviceServices, simulation: Simulation): DevControls {
-  return { simulation, loadDemoData: async () => loadDemoData(await openServices(device)) };
+  return {
+    simulation,
+    async loadDemoData() {
+      const services = await openServices(device);
+      try {
+        await loadDemoData(services);
+      } finally {
+        services.connection.close();
+      }
+    },
+  };
 }
