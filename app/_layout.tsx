@@ -4,6 +4,7 @@ import { useFonts } from "expo-font";
 import type { ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
+import RecoveryScreen from "@/components/backup/recovery-screen";
 import AppNavigator from "@/components/shell/app-navigator";
 import AppProviders from "@/components/shell/app-providers";
 import FailureScreen from "@/components/shell/failure-screen";
@@ -18,7 +19,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useRenderErrorReport(error);
   return (
     <AppProviders>
-      <FailureScreen phase="render" onRetry={retry} />
+      <FailureScreen onRetry={retry} />
     </AppProviders>
   );
 }
@@ -41,7 +42,7 @@ export default function AppLayout() {
         </ServicesContext>
       ) : (
         <AppProviders>
-          <FailureScreen phase="startup" onRetry={restart} />
+          <RecoveryScreen error={startup.error} />
         </AppProviders>
       )}
     </RestartContext>

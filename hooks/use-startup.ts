@@ -7,17 +7,29 @@ type StartupState =
   | { status: "ready"; services: Services }
   | { status: "failed"; error: unknown };
 
+/** restart unmounts every screen and background task, closes the database and opens the data again. */
 export function useStartup(): [state: StartupState, restart: () => void] {
   const device = useDeviceServices();
   const [state, setState] = useState<StartupState>({ status: "opening" });
+  const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
-    if (state.status !== "opening") return;
-    openServices(device).then(
-      (services) => setState({ status: "ready", services }),
-      (error: unknown) => setState({ status: "failed", error }),
+    const startup = openServices(device).then<StartupState, StartupState>(
+      (services) => ({ status: "ready", services }),
+      (error: unknown) => ({ status: "failed", error }),
     );
-  }, [device, state.status]);
+    void startup.then(setState);
+    return () => {
+      void startup.then((result) => {
+        if (result.status === "ready") result.services.connection.close();
+      });
+    };
+  }, [device, restartCount]);
 
-  return [state, () => setState({ status: "opening" })];
+  function restartApp(): void {
+    setState({ status: "opening" });
+    setRestartCount((previousCount) => previousCount + 1);
+  }
+
+  return [state, restartApp];
 }

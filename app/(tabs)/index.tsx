@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import BackupReminder from "@/components/backup/backup-reminder";
 import BuildingCard from "@/components/buildings/building-card";
 import PlanIllustration from "@/components/buildings/plan-illustration";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
@@ -38,6 +39,11 @@ export default function BuildingsScreen() {
             message={t("buildings.empty.message")}
           >
             <PillButton {...addAction} />
+            <PillButton
+              variant="text"
+              label={t("backup.restore.action")}
+              onPress={() => router.navigate("/restore")}
+            />
           </EmptyListMessage>
         </View>
       </ScreenContainer>
@@ -51,6 +57,7 @@ export default function BuildingsScreen() {
         { icon: "search", label: t("buildings.search"), onPress: () => router.navigate("/search") },
       ]}
       floatingAction={addAction}
+      listHeader={<BackupReminder />}
       data={buildings}
       keyExtractor={(building) => building.id}
       renderItem={({ item }) => <BuildingCard building={item} />}

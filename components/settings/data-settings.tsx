@@ -1,5 +1,4 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ListRow, SwitchRow } from "@/components/ui/list-row";
@@ -11,6 +10,8 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useRestart, useServices } from "@/hooks/use-services";
 import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
+import { useValueOnFocus } from "@/hooks/use-value-on-focus";
+import { describeLastBackup } from "@/services/backup/backup-status";
 import { deleteAllData } from "@/services/storage/delete-all-data";
 import { measureUsedBytes } from "@/services/storage/stored-files";
 
@@ -22,8 +23,9 @@ export default function DataSettings() {
   const updateSettings = useUpdateSettings();
   const confirm = useConfirm();
   const restart = useRestart();
-  const [usedBytes, setUsedBytes] = useState(0);
-  useFocusEffect(useCallback(() => setUsedBytes(measureUsedBytes(services)), [services]));
+  const router = useRouter();
+  const usedBytes = useValueOnFocus(measureUsedBytes, 0);
+  const lastBackupLabel = useValueOnFocus(describeLastBackup, "");
 
   const [confirmAndDeleteAll] = useAction(async () => {
     const remark = countInquiries(services.database) > 0 && t("inquiries.deletionRemark");
@@ -33,13 +35,20 @@ export default function DataSettings() {
       confirmLabel: t("settings.deleteAll.confirm"),
     });
     if (!isConfirmed) return;
-    await deleteAllData(services);
+    deleteAllData(services);
     restart();
   });
 
   return (
     <View>
       <SectionHeader title={t("settings.yourData")} />
+      <ListRow
+        icon="archive-outline"
+        title={t("backup.settingsRow")}
+        subtitle={lastBackupLabel}
+        hasChevron
+        onPress={() => router.navigate("/backup")}
+      />
       <SwitchRow
         icon="bug-outline"
         title={t("settings.crashReports.title")}

@@ -3,22 +3,41 @@ import type { Archiver } from "@/services/device/archiver";
 import { joinUri } from "@/services/device/file-store";
 import type { FakeEnvironment } from "./environment";
 
+function assertNotAborted(signal?: AbortSignal): void {
+  if (signal?.aborted) throw new Error("Operation cancelled");
+}
+
 export function createFakeArchiver({ fileStore }: FakeEnvironment): Archiver {
   return {
-    async zipDirectory(directoryUri, archiveUri, onProgress) {
+    async zipDirectories(directoryUris, archiveUri, { onProgress, signal } = {}) {
       const archive = new JSZip();
-      for (const { path } of fileStore.listFiles(directoryUri)) {
-        archive.file(path, fileStore.readBytesSync(joinUri(directoryUri, path)));
+      for (const directoryUri of directoryUris) {
+        for (const { path } of fileStore.listFiles(directoryUri)) {
+          archive.file(path, fileStore.readBytesSync(joinUri(directoryUri, path)));
+        }
       }
       const bytes = await archive.generateAsync({ type: "uint8array" }, ({ percent }) =>
         onProgress?.(percent / 100),
       );
       fileStore.write(archiveUri, bytes);
+      assertNotAborted(signal);
     },
-    async unzipArchive(archiveUri, directoryUri, onProgress) {
+    async listEntries(archiveUri) {
       const archive = await JSZip.loadAsync(fileStore.readBytesSync(archiveUri));
+      return Promise.all(
+        Object.values(archive.files).map(async (entry) => ({
+          path: entry.unsafeOriginalName ?? entry.name,
+          sizeBytes: (await entry.async("uint8array")).length,
+        })),
+      );
+    },
+    async unzipArchive(archiveUri, directoryUri, { onProgress, signal } = {}) {
+      const archive = await JSZip.loadAsync(fileStore.readBytesSync(archiveUri), {
+        checkCRC32: true,
+      });
       const entries = Object.values(archive.files).filter((entry) => !entry.dir);
       for (const [index, entry] of entries.entries()) {
+        assertNotAborted(signal);
         if (entry.unsafeOriginalName?.split("/").includes("..")) {
           throw new Error(
             `Found Zip Path Traversal Vulnerability with ${entry.unsafeOriginalName}`,

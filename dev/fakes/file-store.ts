@@ -1,6 +1,6 @@
 import { Buffer } from "buffer";
 import SparkMD5 from "spark-md5";
-import { toFilePath, type FileStore } from "@/services/device/file-store";
+import { toFilePath, type FileEntry, type FileStore } from "@/services/device/file-store";
 import type { Simulation } from "./environment";
 
 export interface FakeFileStore extends FileStore {
@@ -35,13 +35,20 @@ export function createFakeFileStore(
   /** Like a real disk, a full one leaves a partial file behind. */
   function write(uri: string, content: string | Uint8Array): void {
     const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
-    const { isStorageFull } = simulation.getState();
+    const isStorageFull = simulation.getState().isStorageFull && bytes.length > 0;
     setFile(uri, isStorageFull ? bytes.slice(0, bytes.length / 2) : bytes);
     if (isStorageFull) throw new Error(`ENOSPC (No space left on device), uri=${uri}`);
   }
 
   function getDirectoryPrefix(uri: string): string {
     return toFilePath(uri).replace(/\/?$/, "/");
+  }
+
+  function listFiles(directoryUri: string): FileEntry[] {
+    const prefix = getDirectoryPrefix(directoryUri);
+    return [...files]
+      .filter(([path]) => path.startsWith(prefix))
+      .map(([path, bytes]) => ({ path: path.slice(prefix.length), sizeBytes: bytes.length }));
   }
 
   function remove(uri: string): void {
@@ -74,11 +81,10 @@ export function createFakeFileStore(
       setFile(targetUri, readBytesSync(sourceUri));
       remove(sourceUri);
     },
-    listFiles(directoryUri) {
-      const prefix = getDirectoryPrefix(directoryUri);
-      return [...files]
-        .filter(([path]) => path.startsWith(prefix))
-        .map(([path, bytes]) => ({ path: path.slice(prefix.length), sizeBytes: bytes.length }));
+    listFiles,
+    listDirectories(directoryUri) {
+      const nestedFiles = listFiles(directoryUri).filter(({ path }) => path.includes("/"));
+      return [...new Set(nestedFiles.map(({ path }) => path.split("/")[0]))];
     },
     getFreeBytes: () => (simulation.getState().isStorageFull ? 0 : FREE_BYTES),
     computeChecksum: (uri) => SparkMD5.ArrayBuffer.hash(new Uint8Array(readBytesSync(uri)).buffer),

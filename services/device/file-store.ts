@@ -27,6 +27,8 @@ export interface FileStore {
   remove(uri: string): void;
   /** Lists files recursively. A missing directory has none. */
   listFiles(directoryUri: string): FileEntry[];
+  /** Returns the names of the direct subdirectories. A missing directory has none. */
+  listDirectories(directoryUri: string): string[];
   getFreeBytes(): number;
   /** Returns the MD5 digest in hexadecimal, without loading the file into JavaScript memory. */
   computeChecksum(uri: string): string;
@@ -43,4 +45,17 @@ export function joinUri(directoryUri: string, relativePath: string): string {
 /** Converts a file URI to the decoded path that some native libraries require. */
 export function toFilePath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ""));
+}
+
+export function sumFileSizes(files: FileEntry[]): number {
+  return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+}
+
+/** Removes a file or directory that nothing refers to. A failure does not fail the caller. */
+export function discardFile(fileStore: FileStore, uri: string): void {
+  try {
+    fileStore.remove(uri);
+  } catch {
+    // The next start-up cleans the data directories, and the system cleans the cache.
+  }
 }

@@ -1,4 +1,5 @@
 import type { Database } from "@/database/database";
+import { discardFile } from "@/services/device/file-store";
 import type { JpegFile, JpegOptions } from "@/services/device/image-processor";
 import type { PickedFile } from "@/services/device/media-picker";
 import { isStorageFullError, UserFacingError } from "@/services/errors";
@@ -33,6 +34,6 @@ export async function storeImage<Result>(
   try {
     return storeFiles(services, [{ path, sourceUri: uri }], writeRows);
   } finally {
-    services.fileStore.remove(uri);
+    discardFile(services.fileStore, uri);
   }
 }

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createId } from "@/database/ids";
 import { CURRENCY_CODES } from "@/domain/money";
-import { settingsSchema, type Settings } from "@/domain/settings";
+import { parseSettings, type Settings } from "@/domain/settings";
 import type { DeviceInfo } from "@/services/device/device-info";
 import type { DeviceServices } from "@/services/device/device-services";
+import { readItem, replaceItem } from "@/services/device/settings-store";
 import type { Services } from "@/services/services";
 
 const SETTINGS_KEY = "settings";
@@ -16,31 +17,37 @@ export function createDefaultSettings(deviceInfo: DeviceInfo): Settings {
     language: "system",
     crashReports: false,
     deviceId: createId(),
+    lastBackup: null,
+    backupReminderDismissedAt: null,
   };
 }
 
-/** Reads the settings. The first call stores the defaults, which fixes the deviceId. */
-export async function loadSettings({
-  settingsStore,
-  deviceInfo,
-}: DeviceServices): Promise<StoreApi<Settings>> {
-  const defaults = createDefaultSettings(deviceInfo);
-  const storedJson = await settingsStore.getItem(SETTINGS_KEY);
-  if (storedJson === null) await settingsStore.setItem(SETTINGS_KEY, JSON.stringify(defaults));
-  return createStore(() =>
-    settingsSchema.parse({ ...defaults, ...JSON.parse(storedJson ?? "{}") }),
-  );
+/** Never rejects: fallback replaces whatever is missing, invalid or unreadable. */
+export async function loadSettings(
+  { settingsStore, deviceInfo }: DeviceServices,
+  fallback: Settings = createDefaultSettings(deviceInfo),
+): Promise<StoreApi<Settings>> {
+  const storedJson = await readItem(settingsStore, SETTINGS_KEY);
+  return createStore(() => parseSettings(storedJson, fallback));
+}
+
+export function storeSettings(
+  { settingsStore }: DeviceServices,
+  settings: Settings,
+): Promise<void> {
+  return replaceItem(settingsStore, SETTINGS_KEY, JSON.stringify(settings));
 }
 
 /** Applies changes at once, and reverts them if they cannot be stored. */
 export async function updateSettings(
-  { settings, settingsStore }: Services,
+  services: Services,
   changes: Partial<Settings>,
 ): Promise<void> {
+  const { settings } = services;
   const previousSettings = settings.getState();
   settings.setState(changes);
   try {
-    await settingsStore.setItem(SETTINGS_KEY, JSON.stringify(settings.getState()));
+    await storeSettings(services, settings.getState());
   } catch (error) {
     settings.setState(previousSettings);
     throw error;

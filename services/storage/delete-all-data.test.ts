@@ -4,14 +4,14 @@ import { createTestServices } from "@/dev/testing/test-services";
 import { joinUri } from "@/services/device/file-store";
 import { openServices } from "@/services/services";
 import { updateSettings } from "@/services/settings/settings";
-import { deleteAllData } from "@/services/storage/delete-all-data";
+import { completePendingDeletion, deleteAllData } from "@/services/storage/delete-all-data";
 import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
 
 test("deleteAllData removes every row", async () => {
   const services = await createTestServices();
   createTestRoom(services.database);
 
-  await deleteAllData(services);
+  deleteAllData(services);
 
   expect(listBuildings((await openServices(services)).database)).toEqual([]);
 });
@@ -27,9 +27,11 @@ test("deleteAllData removes stored and cached files", async () => {
     "%PDF",
   );
 
-  await deleteAllData(services);
+  deleteAllData(services);
 
-  expect([...services.fileStore.files.keys()]).toEqual([]);
+  const { fileStore } = await openServices(services);
+  expect(fileStore.listFiles(services.dataDirectory)).toEqual([]);
+  expect(fileStore.listFiles(fileStore.cacheDirectory)).toEqual([]);
 });
 
 test("deleteAllData resets the settings and creates a new deviceId", async () => {
@@ -37,9 +39,19 @@ test("deleteAllData resets the settings and creates a new deviceId", async () =>
   const { deviceId } = services.settings.getState();
   await updateSettings(services, { crashReports: true, currency: "CHF" });
 
-  await deleteAllData(services);
+  deleteAllData(services);
 
   const settings = (await openServices(services)).settings.getState();
   expect(settings).toMatchObject({ crashReports: false, currency: "EUR" });
   expect(settings.deviceId).not.toBe(deviceId);
+});
+
+test("deleteAllData works while the storage is full", async () => {
+  const services = await createTestServices();
+  services.simulation.setState({ isStorageFull: true });
+
+  deleteAllData(services);
+  completePendingDeletion(services.fileStore);
+
+  expect([...services.fileStore.files.keys()]).toEqual([]);
 });

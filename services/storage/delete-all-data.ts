@@ -1,16 +1,27 @@
-import { joinUri } from "@/services/device/file-store";
-import type { Services } from "@/services/services";
-import { createDefaultSettings, updateSettings } from "@/services/settings/settings";
-import { activateEmptyDataDirectory } from "@/services/storage/data-directory";
+import type { DeviceServices } from "@/services/device/device-services";
+import { discardFile, joinUri, type FileStore } from "@/services/device/file-store";
+import { getDataRoot } from "@/services/storage/data-directory";
 
-/** Removes every row, file and setting. services is closed afterwards: restart the app. */
-export async function deleteAllData(services: Services): Promise<void> {
-  const { fileStore } = services;
-  await updateSettings(services, createDefaultSettings(services.deviceInfo));
-  await activateEmptyDataDirectory(services);
-  services.connection.close();
-  fileStore.remove(services.dataDirectory);
-  for (const { path } of fileStore.listFiles(fileStore.cacheDirectory)) {
-    fileStore.remove(joinUri(fileStore.cacheDirectory, path));
+function getMarkerUri(fileStore: FileStore): string {
+  return joinUri(fileStore.documentDirectory, "deletion-pending");
+}
+
+/** Marks all data as deleted with one empty file. Restart the app afterwards: start-up removes it. */
+export function deleteAllData({ fileStore }: DeviceServices): void {
+  try {
+    fileStore.write(getMarkerUri(fileStore), "");
+  } catch (error) {
+    discardFile(fileStore, getMarkerUri(fileStore));
+    throw error;
   }
+}
+
+/** Removes the marker last, so that the next start-up continues an interrupted deletion. */
+export function completePendingDeletion(fileStore: FileStore): void {
+  if (!fileStore.exists(getMarkerUri(fileStore))) return;
+  fileStore.remove(getDataRoot(fileStore));
+  for (const { path } of fileStore.listFiles(fileStore.cacheDirectory)) {
+    discardFile(fileStore, joinUri(fileStore.cacheDirectory, path));
+  }
+  fileStore.remove(getMarkerUri(fileStore));
 }

@@ -1,6 +1,12 @@
 import type { Database } from "@/database/database";
 import { listReferencedPaths } from "@/database/file-references";
-import { joinUri, type FileStore } from "@/services/device/file-store";
+import {
+  discardFile,
+  joinUri,
+  sumFileSizes,
+  type FileEntry,
+  type FileStore,
+} from "@/services/device/file-store";
 import { UserFacingError } from "@/services/errors";
 import type { Services } from "@/services/services";
 
@@ -25,13 +31,7 @@ export function assertFreeSpace(fileStore: FileStore, requiredBytes: number): vo
 }
 
 function removeFiles(services: Services, paths: string[]): void {
-  for (const path of paths) {
-    try {
-      services.fileStore.remove(getFileUri(services, path));
-    } catch {
-      // No row refers to the file, so the next start-up removes it.
-    }
-  }
+  for (const path of paths) discardFile(services.fileStore, getFileUri(services, path));
 }
 
 /**
@@ -73,7 +73,23 @@ export function deleteWithFiles(
   removeFiles(services, unreferencedPaths);
 }
 
+/** Returns the files on disk, with paths relative to dataDirectory. */
+export function listStoredFiles(fileStore: FileStore, dataDirectory: string): FileEntry[] {
+  return fileStore
+    .listFiles(joinUri(dataDirectory, FILES_DIRECTORY))
+    .map((file) => ({ ...file, path: `${FILES_DIRECTORY}/${file.path}` }));
+}
+
+/** Removes the files that an interrupted write or deletion left without a row. */
+export function removeUnreferencedFiles(services: Services): void {
+  const referencedPaths = listReferencedPaths(services.database);
+  const unreferencedPaths = listStoredFiles(services.fileStore, services.dataDirectory)
+    .map(({ path }) => path)
+    .filter((path) => !referencedPaths.has(path));
+  removeFiles(services, unreferencedPaths);
+}
+
 /** Returns the size of the database and all stored files. */
 export function measureUsedBytes({ fileStore, dataDirectory }: Services): number {
-  return fileStore.listFiles(dataDirectory).reduce((sum, file) => sum + file.sizeBytes, 0);
+  return sumFileSizes(fileStore.listFiles(dataDirectory));
 }

@@ -1,7 +1,9 @@
-import { subscribe, unzip, zip } from "react-native-zip-archive";
+import { cancel, listContents, subscribe, unzip, zip } from "react-native-zip-archive";
 import { createNativeArchiver } from "./archiver";
 
 jest.mock("react-native-zip-archive", () => ({
+  cancel: jest.fn(),
+  listContents: jest.fn(),
   NO_COMPRESSION: 0,
   zip: jest.fn(),
   unzip: jest.fn(),
@@ -15,12 +17,12 @@ beforeEach(() => {
 });
 
 test("URIs reach the library as decoded paths", async () => {
-  await createNativeArchiver().zipDirectory(
-    "file:///cache/pack",
+  await createNativeArchiver().zipDirectories(
+    ["file:///cache/pack"],
     "file:///cache/K%C3%BCche%201.zip",
   );
 
-  expect(zip).toHaveBeenCalledWith("/cache/pack", "/cache/Küche 1.zip", 0);
+  expect(zip).toHaveBeenCalledWith(["/cache/pack"], "/cache/Küche 1.zip", 0);
 });
 
 test("progress events reach the listener", async () => {
@@ -29,7 +31,7 @@ test("progress events reach the listener", async () => {
     subscribe.mock.calls[0][0]({ progress: 0.5, filePath: "/a.zip" }),
   );
 
-  await createNativeArchiver().zipDirectory("file:///a", "file:///a.zip", onProgress);
+  await createNativeArchiver().zipDirectories(["file:///a"], "file:///a.zip", { onProgress });
 
   expect(onProgress).toHaveBeenCalledWith(0.5);
 });
@@ -39,4 +41,36 @@ test("a failure ends the progress subscription", async () => {
 
   await expect(createNativeArchiver().unzipArchive("file:///a.zip", "file:///a")).rejects.toThrow();
   expect(removeSubscription).toHaveBeenCalled();
+});
+
+test("entries are listed with their unpacked size", async () => {
+  listContents.mockResolvedValue([
+    { path: "../a.pdf", size: 900, compressedSize: 40, isDirectory: false, isEncrypted: false },
+  ]);
+
+  expect(await createNativeArchiver().listEntries("file:///a.zip")).toEqual([
+    { path: "../a.pdf", sizeBytes: 900 },
+  ]);
+});
+
+test("an abort cancels the running operation", async () => {
+  const controller = new AbortController();
+  unzip.mockImplementation(async () => controller.abort());
+
+  await createNativeArchiver().unzipArchive("file:///a.zip", "file:///a", {
+    signal: controller.signal,
+  });
+
+  expect(cancel).toHaveBeenCalledTimes(1);
+});
+
+test("an abort after the operation does not cancel the next one", async () => {
+  const controller = new AbortController();
+  await createNativeArchiver().unzipArchive("file:///a.zip", "file:///a", {
+    signal: controller.signal,
+  });
+
+  controller.abort();
+
+  expect(cancel).not.toHaveBeenCalled();
 });

@@ -98,3 +98,10 @@ test("remove accepts a missing file", () => {
 test("a missing directory has no files", () => {
   expect(fileStore.listFiles(getUri("missing"))).toEqual([]);
 });
+
+test("listDirectories returns only the direct subdirectories", () => {
+  fileStore.write(getUri("first/nested/a.txt"), "a");
+  fileStore.write(getUri("b.txt"), "b");
+
+  expect(fileStore.listDirectories(rootUri)).toEqual(["first"]);
+});

@@ -49,6 +49,11 @@ export function createNativeFileStore(): FileStore {
       const directory = new Directory(directoryUri);
       return directory.exists ? listDirectory(directory, "") : [];
     },
+    listDirectories(directoryUri) {
+      const directory = new Directory(directoryUri);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.filter((entry) => entry instanceof Directory).map(({ name }) => name);
+    },
     getFreeBytes: () => Paths.availableDiskSpace,
     computeChecksum(uri) {
       const { md5 } = new File(uri);
