@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useStore } from "zustand";
+import { subscribeToForeground } from "@/hooks/foreground";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import { getInquiryQueue } from "@/services/trades/inquiry-queue";
@@ -11,11 +11,9 @@ export function useInquiryQueue(): void {
   const { showError } = useToast();
   useEffect(() => {
     const stopQueue = queue.start(showError);
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") void queue.flush();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(queue.flush);
     return () => {
-      subscription.remove();
+      unsubscribeFromForeground();
       stopQueue();
     };
   }, [queue, showError]);

@@ -37,6 +37,11 @@ export default function FloorMenu({ floor, hasRooms, onImport, ...panelProps }: 
         },
         ...(hasRooms ? [shareItem] : []),
         {
+          title: t("inquiries.requestRepair"),
+          icon: "construct-outline",
+          onPress: () => router.navigate(`/inquiries/new?floorId=${floor.id}`),
+        },
+        {
           title: t("floors.rename"),
           icon: "pencil-outline",
           onPress: () => router.navigate(`/floors/${floor.id}/rename`),

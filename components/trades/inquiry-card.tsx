@@ -70,7 +70,7 @@ export default function InquiryCard({ inquiry }: { inquiry: InquirySummary }) {
           <AppText variant="rowTitle" numberOfLines={2}>
             {joinLabels(t(`trades.categories.${tradeCategory}`), inquiry.buildingName)}
           </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {inquiry.description || inquiry.siteAddress}
           </AppText>
         </View>

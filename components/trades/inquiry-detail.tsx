@@ -36,7 +36,7 @@ export default function InquiryDetail({ inquiry }: { inquiry: InquiryWithPhotos 
       onRefresh={onRefresh}
       isRefreshing={isRefreshing}
     >
-      {inquiry.remoteId && <RefreshNotice failure={failure} />}
+      <RefreshNotice failure={failure} />
       <InquiryOutcome inquiry={inquiry} />
       <SectionHeader title={t("inquiries.detail.status")} />
       <StatusHistory inquiry={inquiry} />

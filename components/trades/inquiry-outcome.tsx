@@ -5,6 +5,7 @@ import HeadlineCard from "@/components/trades/headline-card";
 import { useDeliveryState } from "@/components/trades/use-delivery-state";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { LabeledValue } from "@/components/ui/labeled-value";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import type { InquiryWithPhotos } from "@/database/inquiries";
 import type { Inquiry } from "@/database/schema/inquiries";
@@ -70,6 +71,14 @@ export default function InquiryOutcome({ inquiry }: { inquiry: InquiryWithPhotos
   return (
     <View className="gap-3">
       <InquiryHeadline inquiry={inquiry} />
+      {inquiry.status === "queued" && (
+        <Card className="px-5 py-4">
+          <LabeledValue
+            label={t("inquiries.review.recipient")}
+            value={inquiry.companyName ?? t("inquiries.anyCompany")}
+          />
+        </Card>
+      )}
       {inquiry.companyMessage && (
         <Card className="gap-1 px-5 py-4">
           <AppText variant="label">{t("inquiries.detail.companyMessage")}</AppText>

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
-import { AppState } from "react-native";
+import { subscribeToForeground } from "@/hooks/foreground";
 import { useAction } from "@/hooks/use-action";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
@@ -38,12 +38,10 @@ export function useServerRefresh(refreshData: RefreshFunction): ServerRefresh {
     useCallback(() => {
       void runRefresh();
       const unsubscribeFromNetwork = networkMonitor.subscribeToReconnect(runRefresh);
-      const subscription = AppState.addEventListener("change", (appState) => {
-        if (appState === "active") void runRefresh();
-      });
+      const unsubscribeFromForeground = subscribeToForeground(runRefresh);
       return () => {
         unsubscribeFromNetwork();
-        subscription.remove();
+        unsubscribeFromForeground();
       };
     }, [networkMonitor, runRefresh]),
   );

@@ -32,8 +32,8 @@ export interface FakeBackend {
   companies: CompanyResponse[];
   inquiries: ReceivedInquiry[];
   crashReports: CrashReportRequest[];
-  handleRequest(request: HttpRequest): HttpResponse;
-  handleUpload(upload: PhotoUpload): HttpResponse;
+  serveRequest(request: HttpRequest): HttpResponse;
+  serveUpload(upload: PhotoUpload): HttpResponse;
   /** Answers as the company. Throws for a transition that the server forbids. */
   advanceStatus(inquiry: ReceivedInquiry, status: ServerStatus, answer?: CompanyAnswer): void;
 }
@@ -117,7 +117,7 @@ export function createFakeBackend(fileStore: FakeFileStore): FakeBackend {
     return createJsonResponse<InquiryCreatedResponse>(201, { remoteId, status: "sent" });
   }
 
-  function handleRequest(request: HttpRequest): HttpResponse {
+  function serveRequest(request: HttpRequest): HttpResponse {
     const [route, category] = request.path.split("?category=");
     if (route === "/companies")
       return createJsonResponse(200, listCompanies(category as TradeCategory));
@@ -133,7 +133,7 @@ export function createFakeBackend(fileStore: FakeFileStore): FakeBackend {
     return inquiry ? createJsonResponse(200, inquiry.state) : createErrorResponse("not_found");
   }
 
-  function handleUpload(upload: PhotoUpload): HttpResponse {
+  function serveUpload(upload: PhotoUpload): HttpResponse {
     const { photoKey, uri } = upload;
     const photos = findOwnedInquiry(upload)?.photos;
     if (!photos) return createErrorResponse("not_found");
@@ -147,8 +147,8 @@ export function createFakeBackend(fileStore: FakeFileStore): FakeBackend {
     companies: Object.values(SAMPLE_COMPANIES),
     inquiries: [],
     crashReports: [],
-    handleRequest,
-    handleUpload,
+    serveRequest,
+    serveUpload,
     advanceStatus,
   };
   return backend;

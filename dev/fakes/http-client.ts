@@ -15,8 +15,8 @@ export function createFakeHttpClient({ fileStore, simulation }: FakeEnvironment)
   const network = injectNetworkFaults(
     {
       isConfigured: true,
-      sendRequest: async (request) => backend.handleRequest(request),
-      uploadPhoto: async (upload) => backend.handleUpload(upload),
+      sendRequest: async (request) => backend.serveRequest(request),
+      uploadPhoto: async (upload) => backend.serveUpload(upload),
     },
     simulation,
   );

@@ -10,6 +10,10 @@ export type InquiryStatus = (typeof INQUIRY_STATUSES)[number];
 export const OPEN_STATUSES = ["scheduled", "accepted", "sent"] as const;
 export const UNFINISHED_STATUSES = [...OPEN_STATUSES, "queued", "draft"] as const;
 
+export function isOpenStatus(status: InquiryStatus): boolean {
+  return OPEN_STATUSES.some((openStatus) => openStatus === status);
+}
+
 export const URGENCIES = ["low", "normal", "urgent"] as const;
 export type Urgency = (typeof URGENCIES)[number];
 

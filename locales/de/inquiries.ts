@@ -11,7 +11,7 @@ export default {
     "Auch Anfragen werden von diesem Gerät entfernt. Bereits gesendete bleiben beim Betrieb.",
   statuses: {
     draft: "Entwurf",
-    queued: "Wartet",
+    queued: "Im Ausgang",
     sent: "Gesendet",
     accepted: "Angenommen",
     scheduled: "Termin steht",

@@ -47,7 +47,7 @@ export default {
     site: "Where is the job?",
     job: "What needs doing?",
     details: "Photos and dates",
-    contact: "Company and contact",
+    contact: "Company and you",
     review: "Check and send",
   },
   form: {
@@ -107,7 +107,7 @@ export default {
       declined: "Can’t take the job",
     },
     noCompany: "No company found",
-    noCompanyHint: "None of this trade serves {{postalCode}}.",
+    noCompanyHint: "No listed company of this trade serves postal code {{postalCode}}.",
     missingOnServer: "The server no longer has this inquiry. This is its last known status.",
     askAnother: "Ask another company",
     addToTimeline: "Add to timeline",

@@ -1,6 +1,6 @@
 import { createId } from "@/database/ids";
 import { updateInquiry, type InquiryWithPhotos } from "@/database/inquiries";
-import { createPhoto } from "@/database/photos";
+import { createPhoto, listPhotos } from "@/database/photos";
 import type { Inquiry } from "@/database/schema/inquiries";
 import { createTimelineEvent } from "@/database/timeline-events";
 import { toCalendarDate, type CalendarDate } from "@/domain/dates";
@@ -23,9 +23,12 @@ function getCompletionDate({ appointment, statusHistory }: Inquiry): CalendarDat
 export function addInquiryToTimeline(services: Services, inquiry: InquiryWithPhotos): string {
   const { t } = getLocalization(services);
   const { buildingId, floorId } = inquiry;
-  const existingPhotoIds = inquiry.photos.flatMap(({ sourcePhotoId }) => sourcePhotoId ?? []);
+  const sourcePhotoIds = inquiry.photos.flatMap(({ sourcePhotoId }) => sourcePhotoId ?? []);
+  const existingPhotoIds = listPhotos(services.database, { buildingId, ids: sourcePhotoIds }).map(
+    ({ id }) => id,
+  );
   const copies = inquiry.photos
-    .filter(({ sourcePhotoId }) => sourcePhotoId === null)
+    .filter(({ sourcePhotoId }) => !sourcePhotoId || !existingPhotoIds.includes(sourcePhotoId))
     .map((photo) => {
       const id = createId();
       return {

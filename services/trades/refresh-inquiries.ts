@@ -2,6 +2,7 @@ import isEqual from "fast-deep-equal";
 import type { Database } from "@/database/database";
 import { findInquiry, listOpenInquiryIds, updateInquiry } from "@/database/inquiries";
 import { getCurrentInstant } from "@/domain/dates";
+import { isOpenStatus } from "@/domain/trades/inquiries";
 import type { Services } from "@/services/services";
 import type { InquiryStatusResponse } from "@/services/trades/api-types";
 import { isOnline, type RefreshOutcome } from "@/services/trades/connectivity";
@@ -32,17 +33,21 @@ export function applyServerStatus(
   updateInquiry(database, inquiryId, { ...changes, updatedAt: getCurrentInstant() });
 }
 
-/** Fetches the status of one inquiry. One that is not sent yet has none to fetch. */
+/** Fetches the status of one inquiry, if the server can still change it. */
 export async function refreshInquiry(
   services: Services,
   inquiryId: string,
 ): Promise<RefreshOutcome> {
   const { database, httpClient, settings } = services;
+  const inquiry = findInquiry(database, inquiryId);
+  if (!inquiry?.remoteId || !isOpenStatus(inquiry.status)) return "success";
   if (!(await isOnline(services))) return "offline";
-  const remoteId = findInquiry(database, inquiryId)?.remoteId;
-  if (!remoteId) return "success";
 
-  const result = await fetchInquiryStatus(httpClient, settings.getState().deviceId, remoteId);
+  const result = await fetchInquiryStatus(
+    httpClient,
+    settings.getState().deviceId,
+    inquiry.remoteId,
+  );
   if (result.outcome === "success") {
     applyServerStatus(database, inquiryId, result.body);
     return "success";

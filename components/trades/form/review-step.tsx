@@ -28,7 +28,6 @@ export default function ReviewStep({ draft }: Pick<StepProps, "draft">) {
       <View className="-mt-5">
         <SectionHeader title={t("inquiries.review.recipient")} />
         <HeadlineCard
-          tone="primary"
           icon="storefront-outline"
           title={draft.companyName ?? t("inquiries.anyCompany")}
           subtitle={draft.companyId ? undefined : t("inquiries.form.anyCompanyHint")}

@@ -1,0 +1,15 @@
+import { act } from "expo-router/testing-library";
+import { AppState } from "react-native";
+import { flushUpdates } from "./render-app";
+
+/** Calls the listeners that are still subscribed to React Native's mocked AppState. */
+export async function returnToForeground() {
+  const { calls, results } = AppState.addEventListener.mock;
+  const activeCalls = calls.filter(
+    (_call, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  act(() => {
+    for (const [, listener] of activeCalls) listener("active");
+  });
+  await flushUpdates();
+}
