@@ -1,8 +1,10 @@
+import type { TFunction } from "i18next";
 import { listDueItems } from "@/database/due-items";
 import { toCalendarDate } from "@/domain/dates";
 import { joinLabels } from "@/domain/labels";
 import { describeDueDate, type DueItem } from "@/domain/upkeep/due-items";
 import { parseReminderId, planReminders } from "@/domain/upkeep/reminders";
+import type { DeviceServices } from "@/services/device/device-services";
 import type { NotificationScheduler } from "@/services/device/notification-scheduler";
 import type { Services } from "@/services/services";
 import { getLocalization } from "@/services/settings/localization";
@@ -43,11 +45,18 @@ export async function reconcileReminders(services: Services): Promise<void> {
   await run;
 }
 
-/** Shows the system prompt, unless the permission is already granted or blocked. */
-export async function requestReminderPermission(services: Services): Promise<void> {
-  const { notificationScheduler } = services;
+/** Shows the system prompt, unless the permission is granted or blocked. Needs no open database. */
+export async function promptForReminderPermission(
+  { notificationScheduler }: DeviceServices,
+  t: TFunction,
+): Promise<void> {
   if ((await notificationScheduler.getPermission()) !== "requestable") return;
-  await notificationScheduler.configureChannel(getLocalization(services).t("upkeep.channelName"));
+  await notificationScheduler.configureChannel(t("upkeep.channelName"));
   await notificationScheduler.requestPermission();
+}
+
+/** Prompts if necessary, and schedules the reminders that a grant has made possible. */
+export async function requestReminderPermission(services: Services): Promise<void> {
+  await promptForReminderPermission(services, getLocalization(services).t);
   await reconcileReminders(services);
 }
