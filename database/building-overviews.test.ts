@@ -22,3 +22,16 @@ test.each([
     ]);
   },
 );
+
+test("a card has the areas of the rooms on all floors of its own building", async () => {
+  const { database } = await createTestServices();
+  const ground = createTestFloor(database);
+  const basement = createTestFloor(database, { buildingId: ground.buildingId, level: -1 });
+  createTestRoom(database, { floorId: ground.id, areaM2: 10 });
+  createTestRoom(database, { floorId: basement.id, areaM2: 20 });
+  createTestRoom(database, { floorId: createTestFloor(database).id, areaM2: 30 });
+
+  const [{ roomAreas }] = listBuildingOverviews(database, 2);
+
+  expect(roomAreas.map((room) => room.areaM2).sort()).toEqual([10, 20]);
+});

@@ -5,12 +5,15 @@ import { listFloors, type FloorSummary } from "@/database/floors";
 import { countFloorContents, type RecordCounts } from "@/database/record-counts";
 import { floors } from "@/database/schema/floors";
 import { rooms, type Room } from "@/database/schema/rooms";
+import type { RoomArea } from "@/domain/units";
 
 export const BUILDINGS_PAGE_SIZE = 6;
 
 export interface BuildingOverview extends BuildingSummary {
   /** The rooms of the floor whose plan represents the building. */
   coverRooms: Room[];
+  /** The areas of the rooms on all floors. */
+  roomAreas: RoomArea[];
 }
 
 export interface FloorOverview extends FloorSummary {
@@ -24,6 +27,18 @@ function listRoomsOnFloors(database: Database, floorIds: string[]): Room[] {
     .from(rooms)
     .where(inArray(rooms.floorId, floorIds))
     .orderBy(sql`rowid`)
+    .all();
+}
+
+function listRoomAreas(
+  database: Database,
+  buildingIds: string[],
+): (RoomArea & { buildingId: string })[] {
+  return database
+    .select({ buildingId: floors.buildingId, areaM2: rooms.areaM2, isEstimate: rooms.isEstimate })
+    .from(floors)
+    .innerJoin(rooms, eq(rooms.floorId, floors.id))
+    .where(inArray(floors.buildingId, buildingIds))
     .all();
 }
 
@@ -43,14 +58,14 @@ function findCoverFloorIds(database: Database, buildingIds: string[]): Map<strin
 
 export function listBuildingOverviews(database: Database, limit: number): BuildingOverview[] {
   const summaries = listBuildingSummaries(database, limit);
-  const coverFloorIds = findCoverFloorIds(
-    database,
-    summaries.map(({ id }) => id),
-  );
+  const buildingIds = summaries.map(({ id }) => id);
+  const roomAreas = listRoomAreas(database, buildingIds);
+  const coverFloorIds = findCoverFloorIds(database, buildingIds);
   const coverRooms = listRoomsOnFloors(database, [...coverFloorIds.values()]);
   return summaries.map((summary) => ({
     ...summary,
     coverRooms: coverRooms.filter((room) => room.floorId === coverFloorIds.get(summary.id)),
+    roomAreas: roomAreas.filter((room) => room.buildingId === summary.id),
   }));
 }
 

@@ -1,12 +1,10 @@
-import { countDistinct, eq, getTableColumns, inArray, sql } from "drizzle-orm";
-import { areaTotalColumns, type AreaTotals } from "@/database/area-totals";
+import { count, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import type { Database } from "@/database/database";
 import { buildings, type Building, type NewBuilding } from "@/database/schema/buildings";
 import { floors } from "@/database/schema/floors";
-import { rooms } from "@/database/schema/rooms";
 import type { BuildingInput } from "@/domain/buildings";
 
-export interface BuildingSummary extends Building, AreaTotals {
+export interface BuildingSummary extends Building {
   floorCount: number;
 }
 
@@ -36,7 +34,7 @@ export function listBuildings(database: Database): Building[] {
     .all();
 }
 
-/** Returns the first `limit` buildings. The limit applies before the joins. */
+/** Returns the first `limit` buildings. The limit applies before the join. */
 export function listBuildingSummaries(database: Database, limit: number): BuildingSummary[] {
   const pageIds = database
     .select({ id: buildings.id })
@@ -44,14 +42,9 @@ export function listBuildingSummaries(database: Database, limit: number): Buildi
     .orderBy(...CREATION_ORDER)
     .limit(limit);
   return database
-    .select({
-      ...getTableColumns(buildings),
-      ...areaTotalColumns,
-      floorCount: countDistinct(floors.id),
-    })
+    .select({ ...getTableColumns(buildings), floorCount: count(floors.id) })
     .from(buildings)
     .leftJoin(floors, eq(floors.buildingId, buildings.id))
-    .leftJoin(rooms, eq(rooms.floorId, floors.id))
     .where(inArray(buildings.id, pageIds))
     .groupBy(buildings.id)
     .orderBy(...CREATION_ORDER)

@@ -24,6 +24,22 @@ test("a total is the sum of the rounded areas", () => {
   expect(sumAreas([1.004, 1.004, 1.004])).toBe(3);
 });
 
+test("a total in square feet is the sum of the rooms as they are shown", () => {
+  const room = { areaM2: 12, isEstimate: false };
+
+  expect(imperial.formatArea(room.areaM2)).toBe("129.17 ft²");
+  expect(imperial.formatTotalArea([room, room, room])).toBe("387.51 ft²");
+});
+
+test("one estimated room makes the total an estimate", () => {
+  const rooms = [
+    { areaM2: 12, isEstimate: false },
+    { areaM2: 8, isEstimate: true },
+  ];
+
+  expect(english.formatTotalArea(rooms)).toBe("≈ 20.00 m²");
+});
+
 test("dates use the month names of the language", () => {
   expect([english.formatDate("2009-10-03"), german.formatDate("2009-10-03")]).toEqual([
     "3 Oct 2009",

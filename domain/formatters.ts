@@ -6,9 +6,12 @@ import type { Language } from "@/domain/languages";
 import { formatAmount } from "@/domain/money";
 import {
   AREA_UNITS,
+  convertArea,
   INCHES_PER_FOOT,
   METERS_PER_INCH,
-  SQUARE_FEET_PER_SQUARE_METER,
+  roundArea,
+  sumAreas,
+  type RoomArea,
   type UnitSystem,
 } from "@/domain/units";
 
@@ -20,6 +23,8 @@ interface FormatOptions {
 export interface Formatters extends FormatOptions {
   formatNumber(value: number, fractionDigits: number): string;
   formatArea(areaM2: number, isEstimate?: boolean): string;
+  /** Sums the figures that formatArea shows for rooms. One estimate makes the total an estimate. */
+  formatTotalArea(rooms: readonly RoomArea[]): string;
   formatLength(lengthM: number): string;
   formatAmount(amountMinor: number, currency: string): string;
   formatByteSize(byteCount: number): string;
@@ -64,6 +69,11 @@ export function createFormatters({ language, unitSystem }: FormatOptions): Forma
     return joinDecimalDigits(integerPart, fractionPart, language);
   }
 
+  function formatConvertedArea(area: number, isEstimate: boolean): string {
+    const text = `${formatNumber(area, area === 0 ? 0 : 2)} ${AREA_UNITS[unitSystem]}`;
+    return isEstimate ? `≈ ${text}` : text;
+  }
+
   function createDateFormatter(pattern: string): (value: string) => string {
     return (value) => moment(value).locale(language).format(pattern);
   }
@@ -72,11 +82,13 @@ export function createFormatters({ language, unitSystem }: FormatOptions): Forma
     language,
     unitSystem,
     formatNumber,
-    formatArea(areaM2, isEstimate = false) {
-      const area = unitSystem === "metric" ? areaM2 : areaM2 * SQUARE_FEET_PER_SQUARE_METER;
-      const text = `${formatNumber(area, area === 0 ? 0 : 2)} ${AREA_UNITS[unitSystem]}`;
-      return isEstimate ? `≈ ${text}` : text;
-    },
+    formatArea: (areaM2, isEstimate = false) =>
+      formatConvertedArea(roundArea(convertArea(areaM2, unitSystem)), isEstimate),
+    formatTotalArea: (rooms) =>
+      formatConvertedArea(
+        sumAreas(rooms.map((room) => convertArea(room.areaM2, unitSystem))),
+        rooms.some((room) => room.isEstimate),
+      ),
     formatLength: (lengthM) =>
       unitSystem === "metric" ? `${formatNumber(lengthM, 2)} m` : formatFeetAndInches(lengthM),
     formatAmount: (amountMinor, currency) => formatAmount(amountMinor, currency, language),

@@ -8,12 +8,21 @@ export const METERS_PER_FOOT = 0.3048;
 
 export const AREA_UNITS: Record<UnitSystem, string> = { metric: "m²", imperial: "ft²" };
 
-/** Rounds areaM2 to 0.01 m². */
-export function roundArea(areaM2: number): number {
-  return Math.round(areaM2 * 100) / 100;
+export interface RoomArea {
+  areaM2: number;
+  isEstimate: boolean;
+}
+
+/** Rounds area to two decimal places. */
+export function roundArea(area: number): number {
+  return Math.round(area * 100) / 100;
+}
+
+export function convertArea(areaM2: number, unitSystem: UnitSystem): number {
+  return unitSystem === "metric" ? areaM2 : areaM2 * SQUARE_FEET_PER_SQUARE_METER;
 }
 
 /** Sums the rounded areas, so that a total equals the sum of the figures shown beside it. */
-export function sumAreas(areasM2: readonly number[]): number {
-  return roundArea(areasM2.reduce((sum, areaM2) => sum + roundArea(areaM2), 0));
+export function sumAreas(areas: readonly number[]): number {
+  return roundArea(areas.reduce((sum, area) => sum + roundArea(area), 0));
 }

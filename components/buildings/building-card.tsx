@@ -36,7 +36,7 @@ function CoverPlan({ building }: { building: BuildingOverview }) {
 export default function BuildingCard({ building }: { building: BuildingOverview }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatArea } = useFormatters();
+  const { formatTotalArea } = useFormatters();
   const deleteBuilding = useDeleteBuilding();
   return (
     <View className="pb-[18px]">
@@ -54,7 +54,7 @@ export default function BuildingCard({ building }: { building: BuildingOverview 
                   {building.name}
                 </AppText>
                 <AppText variant="heading" isTabular>
-                  {formatArea(building.areaM2, building.isEstimate)}
+                  {formatTotalArea(building.roomAreas)}
                 </AppText>
               </View>
               <View className="flex-row items-center gap-1">

@@ -20,7 +20,7 @@ import { addFloor } from "@/services/buildings/floors";
 function FloorRow({ floor }: { floor: FloorOverview }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatArea } = useFormatters();
+  const { formatTotalArea } = useFormatters();
   const getCountLabels = useCountLabels();
   const { photo, note } = floor.counts;
   const [attachmentLabel] = getCountLabels({ photo, note });
@@ -28,7 +28,7 @@ function FloorRow({ floor }: { floor: FloorOverview }) {
     <ListRow
       title={floor.label}
       subtitle={joinLabels(t("buildings.roomCount", { count: floor.roomCount }), attachmentLabel)}
-      value={formatArea(floor.areaM2, floor.isEstimate)}
+      value={formatTotalArea(floor.rooms)}
       hasChevron
       onPress={() => router.navigate(`/floors/${floor.id}`)}
       leading={

@@ -5,7 +5,6 @@ import { listRooms } from "@/database/rooms";
 import type { Floor } from "@/database/schema/floors";
 import { createFileName } from "@/domain/file-names";
 import { joinLabels } from "@/domain/labels";
-import { sumAreas } from "@/domain/units";
 import { useAction } from "@/hooks/use-action";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useServices } from "@/hooks/use-services";
@@ -22,10 +21,9 @@ export function useSharePlanImage(): (floor: Floor) => Promise<void> {
   const [sharePlanImage] = useAction(async (floor: Floor) => {
     const rooms = listRooms(database, floor.id);
     const isEstimate = rooms.some((room) => room.isEstimate);
-    const area = formatters.formatArea(sumAreas(rooms.map((room) => room.areaM2)), isEstimate);
     const caption = joinLabels(
       floor.label,
-      `${t("report.floorArea")} ${area}`,
+      `${t("report.floorArea")} ${formatters.formatTotalArea(rooms)}`,
       isEstimate && t("export.estimateRemark"),
     );
     const png = renderPlanPng(rooms, { caption, formatters, fonts: await pdfRenderer.readFonts() });

@@ -32,7 +32,7 @@ export interface ExportTexts {
 }
 
 export interface WriterOptions {
-  formatters: Pick<Formatters, "formatArea" | "formatLength">;
+  formatters: Pick<Formatters, "formatArea" | "formatTotalArea" | "formatLength">;
   texts: ExportTexts;
   exportedAt: Date;
   /**

@@ -20,7 +20,6 @@ import type {
 } from "@/domain/floor-plan/types";
 import { computeBounds, getBoundsCenter, getBoundsSize } from "@/domain/geometry/bounds";
 import type { Point } from "@/domain/geometry/types";
-import { sumAreas } from "@/domain/units";
 
 export const DXF_LAYER_BY_PLAN_LAYER: Record<
   (PlanPolygon | PlanLine | PlanText)["layer"],
@@ -77,11 +76,7 @@ function listTitleLines(
   { formatters, texts }: WriterOptions,
 ): TitleLine[] {
   const isEstimate = floor.rooms.some((room) => room.isEstimate);
-  const areaM2 = sumAreas(floor.rooms.map((room) => room.areaM2));
-  const captions = [
-    buildingName,
-    `${texts.floorArea}: ${formatters.formatArea(areaM2, isEstimate)}`,
-  ];
+  const captions = [buildingName, `${texts.floorArea}: ${formatters.formatTotalArea(floor.rooms)}`];
   if (isEstimate) captions.push(texts.estimateRemark);
   if (floor.rooms.length > 0) captions.push(texts.assumedThicknessRemark);
   return [

@@ -6,7 +6,6 @@ import { createFloorPlan } from "@/domain/pdf/parts/floor-plan";
 import { createTable } from "@/domain/pdf/parts/table";
 import { createParagraph, createTitle } from "@/domain/pdf/parts/text";
 import type { PdfPart } from "@/domain/pdf/types";
-import { sumAreas } from "@/domain/units";
 
 /** The plan shrinks by one table row per floor, so that the cover stays one page. */
 const PLAN_HEIGHT_FRACTION = 0.6;
@@ -45,10 +44,8 @@ function buildCoverPlan(floors: FloorData[]): PdfPart[] {
 function listKeyFigures({ data, t, formatters }: ReportContext): Figure[] {
   const { floors, yearBuilt } = data.building;
   const rooms = floors.flatMap((floor) => floor.rooms);
-  const areaM2 = sumAreas(rooms.map((room) => room.areaM2));
-  const isEstimate = rooms.some((room) => room.isEstimate);
   return [
-    { label: t("report.floorArea"), value: formatters.formatArea(areaM2, isEstimate) },
+    { label: t("report.floorArea"), value: formatters.formatTotalArea(rooms) },
     ...(data.scope === "building"
       ? [{ label: t("report.floors"), value: String(floors.length) }]
       : []),
@@ -67,7 +64,7 @@ function createFloorTable({ data, t, formatters }: ReportContext): PdfPart {
     data.building.floors.map((floor) => [
       floor.label,
       String(floor.rooms.length),
-      { text: formatters.formatArea(floor.areaM2, floor.isEstimate), style: "strong" },
+      { text: formatters.formatTotalArea(floor.rooms), style: "strong" },
     ]),
   );
 }

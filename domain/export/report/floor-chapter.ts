@@ -27,7 +27,7 @@ export function buildFloorChapter(context: ReportContext, floor: FloorData): Pdf
   if (parts.length === 0) return [];
   const figure = {
     label: t("report.floorArea"),
-    value: formatters.formatArea(floor.areaM2, floor.isEstimate),
+    value: formatters.formatTotalArea(floor.rooms),
   };
   return [
     createChapterTitle(context, floor.label, floor.rooms.length > 0 ? figure : undefined),

@@ -11,7 +11,6 @@ import { ScreenContainer } from "@/components/ui/screen-container";
 import { listFloorOverviews } from "@/database/building-overviews";
 import { findBuilding } from "@/database/buildings";
 import { joinLabels } from "@/domain/labels";
-import { sumAreas } from "@/domain/units";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useDeleteBuilding } from "@/hooks/use-deletion";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -20,7 +19,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 export default function BuildingDetailScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatArea } = useFormatters();
+  const { formatTotalArea } = useFormatters();
   const { buildingId } = useLocalSearchParams<{ buildingId: string }>();
   const building = useDatabaseQuery(findBuilding, buildingId);
   const floors = useDatabaseQuery(listFloorOverviews, buildingId);
@@ -29,13 +28,7 @@ export default function BuildingDetailScreen() {
 
   const rooms = floors.flatMap((floor) => floor.rooms);
   const figures: Figure[] = [
-    {
-      label: t("buildings.detail.floorArea"),
-      value: formatArea(
-        sumAreas(rooms.map((room) => room.areaM2)),
-        rooms.some((room) => room.isEstimate),
-      ),
-    },
+    { label: t("buildings.detail.floorArea"), value: formatTotalArea(rooms) },
     { label: t("buildings.detail.rooms"), value: String(rooms.length) },
   ];
   if (building.yearBuilt !== null)

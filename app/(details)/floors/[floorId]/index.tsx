@@ -16,7 +16,6 @@ import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SectionHeader } from "@/components/ui/section-header";
 import { findFloor } from "@/database/floors";
 import { listRooms } from "@/database/rooms";
-import { sumAreas } from "@/domain/units";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useImportScan } from "@/hooks/use-import-scan";
@@ -26,7 +25,7 @@ export default function FloorDetailScreen() {
   const { floorId } = useLocalSearchParams<{ floorId: string }>();
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatArea } = useFormatters();
+  const { formatTotalArea } = useFormatters();
   const canScan = useServices().roomScanner.isSupported();
   const floor = useDatabaseQuery(findFloor, floorId);
   const rooms = useDatabaseQuery(listRooms, floorId);
@@ -35,10 +34,6 @@ export default function FloorDetailScreen() {
   if (!floor) return <MissingRecordScreen />;
 
   const hasRooms = rooms.length > 0;
-  const totalArea = formatArea(
-    sumAreas(rooms.map((room) => room.areaM2)),
-    rooms.some((room) => room.isEstimate),
-  );
   const openRoom = (roomId: string): void => router.navigate(`/rooms/${roomId}`);
 
   const listHeader = (
@@ -78,7 +73,7 @@ export default function FloorDetailScreen() {
           <LabeledValue
             className="ml-auto items-end"
             label={t("buildings.detail.floorArea")}
-            value={totalArea}
+            value={formatTotalArea(rooms)}
           />
         }
         actions={[
