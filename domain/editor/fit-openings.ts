@@ -3,11 +3,12 @@ import { LENGTH_EPSILON_M } from "@/domain/editor/limits";
 import { doOpeningsOverlap, getWall } from "@/domain/editor/openings";
 import { clamp } from "@/domain/geometry/intervals";
 import { computeLength, projectPoint } from "@/domain/geometry/segments";
-import type { Opening, RoomGeometry, RoomWall } from "@/domain/geometry/types";
+import type { Opening, RoomGeometry, RoomWall, Segment } from "@/domain/geometry/types";
 
-function isCollapsed(previousWall: RoomWall, wall: RoomWall): boolean {
-  const startOffset = projectPoint(previousWall, wall.start).offset;
-  return projectPoint(previousWall, wall.end).offset - startOffset < LENGTH_EPSILON_M;
+/** True if movedSegment has no length left in the direction of segment. */
+export function isCollapsed(segment: Segment, movedSegment: Segment): boolean {
+  const startOffset = projectPoint(segment, movedSegment.start).offset;
+  return projectPoint(segment, movedSegment.end).offset - startOffset < LENGTH_EPSILON_M;
 }
 
 /** Keeps opening where it is if it fits into wall, else moves it and at last shrinks it. */

@@ -1,11 +1,11 @@
-import { LENGTH_EPSILON_M } from "@/domain/editor/limits";
+import { JOINT_TOLERANCE_M, computeSlideDistance } from "@/domain/editor/moving-sides";
 import { CONTACT_TOLERANCE_M, type RoomSide, areNearlyParallel } from "@/domain/editor/sides";
-import { type Interval, clamp } from "@/domain/geometry/intervals";
+import { findNearest } from "@/domain/geometry/nearest";
 import { computeFurnitureFootprint } from "@/domain/geometry/placements";
 import {
   addPoints,
-  computeCrossProduct,
-  getLeftNormal,
+  computeDistance,
+  computeDotProduct,
   movePoint,
   subtractPoints,
 } from "@/domain/geometry/points";
@@ -13,55 +13,100 @@ import {
   computeDirection,
   computeDistanceToSegment,
   computeLength,
-  getPointAlong,
+  doSegmentsIntersect,
   projectPoint,
 } from "@/domain/geometry/segments";
 import type { Furniture, Point, RoomWall, Segment } from "@/domain/geometry/types";
 
-/** A side in its previous position, and how far it moved to its left. */
-interface SideShift {
-  side: Segment;
-  distanceM: number;
+/** A side before and after a resize. */
+export interface SideMove {
+  side: RoomSide;
+  movedSide: Segment;
+  /** Moves the side's line. It is zero for a side that only grows or shrinks. */
+  translation: Point;
+}
+
+interface WallEnd {
+  point: Point;
+  wall: RoomWall;
+  /** The move of the side to which wall belongs. */
+  move: SideMove;
 }
 
 /** A scanned wall may end this far from the outline corner at which it meets the next wall. */
 const CORNER_TOLERANCE_M = 0.25;
-const JOINT_TOLERANCE_M = 0.03;
 
-/** True if wall continues segment in a straight line, or lies on it. */
-function isInLineWith(wall: Segment, segment: Segment): boolean {
+/** True if the side moves and either touches point or passes over it. */
+function isReachedByMove(point: Point, { side, translation }: SideMove): boolean {
+  const relativePath = { start: point, end: subtractPoints(point, translation) };
   return (
-    areNearlyParallel(wall, segment) &&
-    [wall.start, wall.end].some((end) => computeDistanceToSegment(end, segment) < JOINT_TOLERANCE_M)
+    computeLength(relativePath) > 0 &&
+    (computeDistanceToSegment(point, side) <= CONTACT_TOLERANCE_M ||
+      doSegmentsIntersect(relativePath, side))
   );
 }
 
-/** Returns the range of offsets along side that segments span. */
-function projectSegments(side: Segment, segments: readonly Segment[]): Interval {
-  const offsets = segments
-    .flatMap(({ start, end }) => [start, end])
-    .map((point) => projectPoint(side, point).offset);
-  return { from: Math.min(...offsets), to: Math.max(...offsets) };
+/** Every new end comes from here and lies on the wall's moved line, so that no wall turns. */
+function slideEnd({ point, wall, move }: WallEnd, distanceM: number): Point {
+  return movePoint(addPoints(point, move.translation), computeDirection(wall), distanceM);
 }
 
-/** Returns side, lengthened to cover its own walls and the innerWalls in line with it. */
-function extendAlongWalls(side: RoomSide, innerWalls: readonly Segment[]): Segment {
-  const wallsInLine = innerWalls.filter((wall) => isInLineWith(wall, side));
-  const { from, to } = projectSegments(side, [side, ...side.walls, ...wallsInLine]);
-  return { start: getPointAlong(side, from), end: getPointAlong(side, to) };
+/** Slides wallEnd so that it keeps its distance from line, which moves by translation. */
+function followLine(wallEnd: WallEnd, line: Segment, translation: Point): Point {
+  const relativeTranslation = subtractPoints(translation, wallEnd.move.translation);
+  return slideEnd(wallEnd, computeSlideDistance(wallEnd.wall, line, relativeTranslation));
 }
 
-/** Returns the shifts of those sides that left their line. movedSides matches sides by index. */
-export function listShifts(
-  sides: readonly RoomSide[],
-  movedSides: readonly Segment[],
-): SideShift[] {
-  const innerWalls = sides.filter((side) => side.edgeIndex === null);
-  return sides.flatMap((side, index) => {
-    const distanceM = projectPoint(side, movedSides[index].start).leftDistance;
-    if (Math.abs(distanceM) < LENGTH_EPSILON_M) return [];
-    return { side: extendAlongWalls(side, innerWalls), distanceM };
-  });
+/** Where several walls meet, prefers the one that wallEnd still touches afterwards. */
+function followJoinedWall(wallEnd: WallEnd, crossingMoves: readonly SideMove[]): Point | null {
+  const { point } = wallEnd;
+  const options = crossingMoves.flatMap(({ side, movedSide, translation }) =>
+    side.walls
+      .filter((wall) => computeDistanceToSegment(point, wall) < JOINT_TOLERANCE_M)
+      .map((wall) => {
+        const movedPoint = followLine(wallEnd, wall, translation);
+        const gapM =
+          computeDistanceToSegment(movedPoint, movedSide) - computeDistanceToSegment(point, side);
+        return { movedPoint, gapM };
+      }),
+  );
+  return (options.find(({ gapM }) => gapM < JOINT_TOLERANCE_M) ?? options[0])?.movedPoint ?? null;
+}
+
+function followOutlineCorner(wallEnd: WallEnd): Point | null {
+  const { side, movedSide, translation } = wallEnd.move;
+  const sideEnd = findNearest(
+    ["start", "end"] as const,
+    (candidate) => computeDistance(wallEnd.point, side[candidate]),
+    CORNER_TOLERANCE_M,
+  );
+  if (side.edgeIndex === null || !sideEnd) return null;
+  const slide = subtractPoints(movedSide[sideEnd], addPoints(side[sideEnd], translation));
+  return slideEnd(wallEnd, computeDotProduct(slide, computeDirection(wallEnd.wall)));
+}
+
+function followReachingSide(wallEnd: WallEnd, crossingMoves: readonly SideMove[]): Point | null {
+  const move = crossingMoves.find((candidate) => isReachedByMove(wallEnd.point, candidate));
+  return move ? followLine(wallEnd, move.side, move.translation) : null;
+}
+
+function moveWallEnd(wallEnd: WallEnd, moves: readonly SideMove[]): Point {
+  const crossingMoves = moves.filter(({ side }) => !areNearlyParallel(side, wallEnd.wall));
+  return (
+    followJoinedWall(wallEnd, crossingMoves) ??
+    followOutlineCorner(wallEnd) ??
+    followReachingSide(wallEnd, crossingMoves) ??
+    slideEnd(wallEnd, 0)
+  );
+}
+
+/** Returns the walls of move's side, each with its direction and its joints to other walls. */
+export function moveWalls(move: SideMove, moves: readonly SideMove[]): RoomWall[] {
+  return move.side.walls.map((wall) => ({
+    ...wall,
+    start: moveWallEnd({ point: wall.start, wall, move }, moves),
+    end: moveWallEnd({ point: wall.end, wall, move }, moves),
+  }));
 }
 
 function isBesideSide(point: Point, side: Segment): boolean {
@@ -69,78 +114,13 @@ function isBesideSide(point: Point, side: Segment): boolean {
   return offset >= -CONTACT_TOLERANCE_M && offset <= computeLength(side) + CONTACT_TOLERANCE_M;
 }
 
-/** True if point touches the side or lies in the strip that the side passes over. */
-function isReachedByShift(point: Point, { side, distanceM }: SideShift): boolean {
-  const { leftDistance } = projectPoint(side, point);
-  return (
-    isBesideSide(point, side) &&
-    leftDistance >= Math.min(distanceM, -CONTACT_TOLERANCE_M) &&
-    leftDistance <= Math.max(distanceM, CONTACT_TOLERANCE_M)
+/** Moves an item that stands against a moving side, or in its way, with that side. */
+export function moveFurniture(item: Furniture, moves: readonly SideMove[]): Furniture {
+  const corners = computeFurnitureFootprint(item);
+  const move = moves.find(
+    (candidate) =>
+      isBesideSide(item.center, candidate.side) &&
+      corners.some((corner) => isReachedByMove(corner, candidate)),
   );
-}
-
-function applyShift(point: Point, { side, distanceM }: SideShift): Point {
-  return movePoint(point, getLeftNormal(computeDirection(side)), distanceM);
-}
-
-/** Slides point, an end of wall, along the wall if it has to keep up with the shifted side. */
-function slideWallEnd(point: Point, wall: Segment, shift: SideShift): Point {
-  const { side } = shift;
-  if (areNearlyParallel(wall, side) || !isReachedByShift(point, shift)) return point;
-  const direction = computeDirection(wall);
-  const sine = computeCrossProduct(computeDirection(side), direction);
-  const movedPoint = movePoint(point, direction, shift.distanceM / sine);
-  return isBesideSide(movedPoint, side) ? movedPoint : point;
-}
-
-/** Moves the walls of an outline edge onto movedEdge. Ends at a corner stay at that corner. */
-export function moveWallsWithEdge(
-  side: RoomSide,
-  movedEdge: Segment,
-  shifts: readonly SideShift[],
-): RoomWall[] {
-  const lengthM = computeLength(side);
-  const { from, to } = projectSegments(side, side.walls);
-
-  function moveWallEnd(point: Point): Point {
-    const { offset, leftDistance } = projectPoint(side, point);
-    if (offset === from && Math.abs(offset) <= CORNER_TOLERANCE_M) {
-      return addPoints(point, subtractPoints(movedEdge.start, side.start));
-    }
-    if (offset === to && Math.abs(offset - lengthM) <= CORNER_TOLERANCE_M) {
-      return addPoints(point, subtractPoints(movedEdge.end, side.end));
-    }
-    const movedOffset = projectPoint(movedEdge, point).offset;
-    if (offset < 0 || offset > lengthM) {
-      const protrudingEnd = getPointAlong(movedEdge, movedOffset, leftDistance);
-      return shifts.reduce((end, shift) => slideWallEnd(end, side, shift), protrudingEnd);
-    }
-    return getPointAlong(movedEdge, clamp(movedOffset, 0, computeLength(movedEdge)), leftDistance);
-  }
-
-  return side.walls.map((wall) => ({
-    ...wall,
-    start: moveWallEnd(wall.start),
-    end: moveWallEnd(wall.end),
-  }));
-}
-
-/** A wall in line with the shifted side moves with it. A wall that ends there keeps ending there. */
-export function moveInnerWallWithShift(wall: RoomWall, shift: SideShift): RoomWall {
-  const { side } = shift;
-  if (isInLineWith(wall, side)) {
-    return { ...wall, start: applyShift(wall.start, shift), end: applyShift(wall.end, shift) };
-  }
-  const isStartNearer =
-    computeDistanceToSegment(wall.start, side) < computeDistanceToSegment(wall.end, side);
-  const wallEnd = isStartNearer ? "start" : "end";
-  return { ...wall, [wallEnd]: slideWallEnd(wall[wallEnd], wall, shift) };
-}
-
-/** Moves an item that stands against a shifted side, or in its way, with that side. */
-export function moveFurnitureWithShift(item: Furniture, shift: SideShift): Furniture {
-  const isReached =
-    isBesideSide(item.center, shift.side) &&
-    computeFurnitureFootprint(item).some((corner) => isReachedByShift(corner, shift));
-  return isReached ? { ...item, center: applyShift(item.center, shift) } : item;
+  return move ? { ...item, center: addPoints(item.center, move.translation) } : item;
 }

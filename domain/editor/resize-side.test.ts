@@ -158,6 +158,52 @@ describe("a scan whose walls differ from its outline", () => {
 
     expect(formatCorners(outline)).toEqual(["0,0", "0,3", "4.5,0", "4.5,3"]);
   });
+
+  test("an outer wall that ends at a partition follows that partition", () => {
+    let room = addWall(createRoom({ wallIndexes: [1, 2, 3] }), "partial", [2, 0], [4, 0]);
+    room = addWall(room, "partition", [2, 3], [2, 0]);
+    room = addWall(room, "crosswall", [2, 1], [4, 1]);
+
+    const { walls } = resizeSide(room, getSideAt(room, 3, 1), 2.5, "start");
+
+    expect(formatEnds(getWall(walls, "partial"))).toEqual(["1.5,0", "4,0"]);
+  });
+
+  test("two edges that a partition joins in a straight line move together", () => {
+    const outline = toPoints([
+      [1, 0],
+      [2, 0],
+      [2, 3],
+      [3, 3],
+      [3, 5],
+      [0, 5],
+      [0, 3],
+      [1, 3],
+    ]);
+    const room = addWall(createRoom({ outline }), "partition", [1, 3], [2, 3]);
+
+    const resizedRoom = resizeSide(room, getSideAt(room, 2, 1), 3.5, "end");
+
+    expect(formatEnds(getSideAt(resizedRoom, 0.5, 3.5))).toEqual(["0,3.5", "1,3.5"]);
+  });
+
+  test("a partition that is too short to absorb the change moves as a whole", () => {
+    const room = addWall(createRoom(), "partition", [3.7, 1], [4, 1]);
+
+    expect(formatEnds(getWall(resizeBottomWall(room, 3.5).walls, "partition"))).toEqual([
+      "3.2,1",
+      "3.5,1",
+    ]);
+  });
+
+  test("a wall at a slight angle to its edge keeps that angle", () => {
+    const room = addWall(createRoom({ wallIndexes: [1, 2, 3] }), "skewed", [0, 0], [4, 0.08]);
+
+    expect(formatEnds(getWall(resizeBottomWall(room, 5).walls, "skewed"))).toEqual([
+      "0,0",
+      "5,0.1",
+    ]);
+  });
 });
 
 test("only the furniture against the moved wall moves", () => {

@@ -1,95 +1,40 @@
 import { EditError } from "@/domain/editor/edit-error";
-import { replaceWalls } from "@/domain/editor/fit-openings";
+import { isCollapsed, replaceWalls } from "@/domain/editor/fit-openings";
+import { type SideMove, moveFurniture, moveWalls } from "@/domain/editor/follow-sides";
 import {
-  listShifts,
-  moveFurnitureWithShift,
-  moveInnerWallWithShift,
-  moveWallsWithEdge,
-} from "@/domain/editor/follow-sides";
-import { propagateEdgeMove } from "@/domain/editor/move-edge";
+  type SideResize,
+  collectMovingSides,
+  computeSlideDistance,
+} from "@/domain/editor/moving-sides";
 import { validateOutline, validateWallLength } from "@/domain/editor/outline";
 import { translateSegment } from "@/domain/editor/segment-transforms";
-import {
-  CONTACT_TOLERANCE_M,
-  type RoomSide,
-  type SegmentEnd,
-  areNearlyParallel,
-  listSides,
-} from "@/domain/editor/sides";
-import { findNearest } from "@/domain/geometry/nearest";
-import { addPoints } from "@/domain/geometry/points";
-import { computeSignedArea, listEdges } from "@/domain/geometry/polygons";
-import {
-  computeDirection,
-  computeDistanceToSegment,
-  computeLength,
-} from "@/domain/geometry/segments";
-import type { Point, RoomGeometry, Segment } from "@/domain/geometry/types";
+import { type RoomSide, type SegmentEnd, listSides } from "@/domain/editor/sides";
+import { addPoints, movePoint } from "@/domain/geometry/points";
+import { listEdges } from "@/domain/geometry/polygons";
+import { computeDirection, computeLength } from "@/domain/geometry/segments";
+import type { Point, RoomGeometry, RoomWall } from "@/domain/geometry/types";
 
-/** The direct effect of a resize. Walls, openings and furniture follow from it. */
-interface SideMoves {
-  outline: Point[];
-  /** New positions of sides that do not follow the outline, by id. */
-  innerSides: Map<string, Segment>;
-}
+const ZERO_VECTOR: Point = { x: 0, y: 0 };
 
-function replaceCorners(outline: readonly Point[], corners: Map<number, Point>): Point[] {
-  return outline.map((corner, index) => corners.get(index) ?? corner);
-}
-
-function moveOutlineEdgeEnd(
-  outline: Point[],
-  edgeIndex: number,
-  movingEnd: SegmentEnd,
-  displacement: Point,
-): SideMoves {
-  const indexStep = movingEnd === "end" ? 1 : outline.length - 1;
-  const adjoiningIndex = (edgeIndex + indexStep) % outline.length;
-  const cornerIndex = movingEnd === "end" ? adjoiningIndex : edgeIndex;
-  const corners = propagateEdgeMove(outline, adjoiningIndex, displacement, movingEnd);
-  corners.set(cornerIndex, addPoints(outline[cornerIndex], displacement));
-  return { outline: replaceCorners(outline, corners), innerSides: new Map() };
-}
-
-function moveInnerSideEnd(
-  geometry: RoomGeometry,
-  side: RoomSide,
-  movingEnd: SegmentEnd,
-  displacement: Point,
-): SideMoves {
-  const { outline } = geometry;
-  const resizedSide = { ...side, [movingEnd]: addPoints(side[movingEnd], displacement) };
-  const innerSides = new Map<string, Segment>([[side.id, resizedSide]]);
-  const adjoiningSide = findNearest(
-    listSides(geometry).filter((other) => !areNearlyParallel(other, side)),
-    (other) => computeDistanceToSegment(side[movingEnd], other),
-    CONTACT_TOLERANCE_M,
-  );
-  if (!adjoiningSide) return { outline, innerSides };
-  if (adjoiningSide.edgeIndex === null) {
-    innerSides.set(adjoiningSide.id, translateSegment(adjoiningSide, displacement));
-    return { outline, innerSides };
-  }
-  const corners = new Map([
-    ...propagateEdgeMove(outline, adjoiningSide.edgeIndex, displacement, "start"),
-    ...propagateEdgeMove(outline, adjoiningSide.edgeIndex, displacement, "end"),
-  ]);
-  return { outline: replaceCorners(outline, corners), innerSides };
-}
-
-function applySideMoves(geometry: RoomGeometry, { outline, innerSides }: SideMoves): RoomGeometry {
-  const sides = listSides(geometry);
-  const edges = listEdges(outline);
-  const movedSides = sides.map((side, index) => edges[index] ?? innerSides.get(side.id) ?? side);
-  const shifts = listShifts(sides, movedSides);
-  const walls = sides.flatMap((side, index) => {
-    const { start, end } = movedSides[index];
-    if (side.edgeIndex !== null) return moveWallsWithEdge(side, { start, end }, shifts);
-    if (innerSides.has(side.id)) return { ...side.walls[0], start, end };
-    return shifts.reduce(moveInnerWallWithShift, side.walls[0]);
+/** Returns the new start of each edge. A corner of one moving edge slides along its other edge. */
+function moveCorners(
+  edges: readonly RoomSide[],
+  movingSides: ReadonlySet<RoomSide>,
+  { side, displacement }: SideResize,
+): Point[] {
+  return edges.map((edge, index) => {
+    const previousEdge = edges[(index + edges.length - 1) % edges.length];
+    const movingEdge = [previousEdge, edge].find((candidate) => movingSides.has(candidate));
+    const fixedEdge = [previousEdge, edge].find((candidate) => !movingSides.has(candidate));
+    if (!movingEdge) return edge.start;
+    if (!fixedEdge || fixedEdge.id === side.id) return addPoints(edge.start, displacement);
+    const slideM = computeSlideDistance(fixedEdge, movingEdge, displacement);
+    return movePoint(edge.start, computeDirection(fixedEdge), slideM);
   });
-  const furniture = geometry.furniture.map((item) => shifts.reduce(moveFurnitureWithShift, item));
-  return { ...replaceWalls(geometry, walls), outline, furniture };
+}
+
+function resizeInnerWall({ side, movingEnd, displacement }: SideResize): RoomWall {
+  return { ...side.walls[0], [movingEnd]: addPoints(side[movingEnd], displacement) };
 }
 
 /**
@@ -104,15 +49,28 @@ export function resizeSide(
 ): RoomGeometry {
   validateWallLength(lengthM);
   const distanceM = (lengthM - computeLength(side)) * (movingEnd === "end" ? 1 : -1);
-  const direction = computeDirection(side);
-  const displacement = { x: direction.x * distanceM, y: direction.y * distanceM };
-  const moves =
-    side.edgeIndex === null
-      ? moveInnerSideEnd(geometry, side, movingEnd, displacement)
-      : moveOutlineEdgeEnd(geometry.outline, side.edgeIndex, movingEnd, displacement);
-  if (computeSignedArea(moves.outline) < 0) {
-    throw new EditError("outlineCrossing", `lengthM=${lengthM} reverses the outline`);
+  const displacement = movePoint(ZERO_VECTOR, computeDirection(side), distanceM);
+  const resize = { side, movingEnd, displacement };
+  const sides = listSides(geometry);
+  const movingSides = collectMovingSides(sides, resize);
+
+  const outline = moveCorners(sides.slice(0, geometry.outline.length), movingSides, resize);
+  const movedEdges = listEdges(outline);
+  if (movedEdges.some((edge, index) => isCollapsed(sides[index], edge))) {
+    throw new EditError("outlineCrossing", `lengthM=${lengthM} reverses an edge of the outline`);
   }
-  validateOutline(moves.outline);
-  return applySideMoves(geometry, moves);
+  validateOutline(outline);
+
+  const moves = sides.map((other, index): SideMove => {
+    const translation = movingSides.has(other) ? displacement : ZERO_VECTOR;
+    const movedSide = movedEdges[index] ?? translateSegment(other, translation);
+    return { side: other, movedSide, translation };
+  });
+  const walls = moves.flatMap((move) =>
+    side.edgeIndex === null && move.side.id === side.id
+      ? resizeInnerWall(resize)
+      : moveWalls(move, moves),
+  );
+  const furniture = geometry.furniture.map((item) => moveFurniture(item, moves));
+  return { ...replaceWalls(geometry, walls), outline, furniture };
 }
