@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { StoredDocument } from "@/database/schema/documents";
 import { useCamera } from "@/hooks/use-camera";
 import { useServices } from "@/hooks/use-services";
+import { discardFile } from "@/services/device/file-store";
 import type { PickedFile } from "@/services/device/media-picker";
 import {
   importCameraPages,
@@ -67,7 +68,7 @@ export function useCameraDocument(): (target: ImportTarget) => Promise<StoredDoc
   return async (target) => {
     const { pages, isConfirmed } = await capturePages();
     const document = isConfirmed ? await importWithRetry(target, pages) : null;
-    for (const page of pages) fileStore.remove(page.uri);
+    for (const page of pages) discardFile(fileStore, page.uri);
     return document;
   };
 }

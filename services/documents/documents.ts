@@ -5,6 +5,7 @@ import { getToday } from "@/domain/dates";
 import { MAX_DOCUMENT_BYTES, MAX_DOCUMENT_MEGABYTES, type DocumentInput } from "@/domain/documents";
 import { createFileName } from "@/domain/file-names";
 import { detectMimeType, FILE_EXTENSIONS, SIGNATURE_BYTE_COUNT } from "@/domain/file-signature";
+import { discardFile } from "@/services/device/file-store";
 import { UserFacingError } from "@/services/errors";
 import { createExportFile, type ExportFile } from "@/services/export/export-cache";
 import type { Services } from "@/services/services";
@@ -71,7 +72,7 @@ export function addDocument(
       }),
     );
   } finally {
-    services.fileStore.remove(sourceUri);
+    discardFile(services.fileStore, sourceUri);
   }
 }
 
