@@ -80,7 +80,8 @@ test("a move-out's PDF shows the consumption and the missing key since its move-
   expect(fileName).toBe("Move-out protocol, Mia Öztürk.pdf");
   expect(text).toContain("1ESY 9001 18,204.0 kWh 24,911.5 kWh 6,707.5 kWh");
   expect(text).toContain("MISSING Letter box 2 1 1");
-  expect(text).toContain("Kitchen Scratched sink (photo 1) NEW DEFECT Attic NOT INSPECTED");
+  expect(text).toContain("Kitchen Scratched sink (photo 1) NEW DEFECT");
+  expect(text).toContain("Attic Not inspected at move-in NOT INSPECTED");
   expect(text).toContain("Declined to sign");
   expect(text).not.toMatch(/Jonas Weber|fits a blind|Özdemir/);
 });
@@ -102,8 +103,9 @@ test("text that cannot be saved stays in its field", async ({ app, t }) => {
   await app.setSimulation({ isStorageFull: true });
 
   await app.enterText("What you agreed", "Repaint the hall");
+  await app.pressControl("Review");
 
-  await expect(app.getText(t("handover.form.notSaved"))).toBeVisible();
+  await expect(app.getText(t("handover.form.notSaved")).first()).toBeVisible();
   await expect(app.getControl("What you agreed", "textbox")).toHaveValue("Repaint the hall");
 });
 

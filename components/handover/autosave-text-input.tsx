@@ -1,5 +1,6 @@
-import { useState } from "react";
+import { use, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { UnsavedTextContext } from "@/components/handover/unsaved-text-context";
 import { LabeledTextInput, type LabeledTextInputProps } from "@/components/ui/labeled-text-input";
 
 interface AutosaveTextInputProps extends LabeledTextInputProps {
@@ -17,6 +18,14 @@ export default function AutosaveTextInput({
 }: AutosaveTextInputProps) {
   const { t } = useTranslation();
   const [{ text, isSaved }, setState] = useState({ text: initialText, isSaved: true });
+  const setUnsavedCount = use(UnsavedTextContext);
+
+  useEffect(() => {
+    if (isSaved) return;
+    setUnsavedCount((count) => count + 1);
+    return () => setUnsavedCount((count) => count - 1);
+  }, [isSaved, setUnsavedCount]);
+
   return (
     <LabeledTextInput
       value={text}

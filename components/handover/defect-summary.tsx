@@ -61,7 +61,7 @@ export default function DefectSummary({ handover, room, defect }: DefectSummaryP
       </View>
       <PhotoThumbnails handover={handover} subjectId={defect.id} />
       <MenuPanel
-        title={t("handover.defects.eventTitle", { roomName: room.name })}
+        title={t("handover.defects.actions")}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         items={[

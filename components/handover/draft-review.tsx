@@ -1,9 +1,9 @@
 import { useRouter } from "expo-router";
+import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import HandoverScreenContainer from "@/components/handover/handover-screen-container";
 import HandoverSummary from "@/components/handover/handover-summary";
 import SignatureSection from "@/components/handover/signature-section";
-import type { IconAction } from "@/components/ui/icon-button";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { PillButton } from "@/components/ui/pill-button";
 import { TaskFooter } from "@/components/ui/task-footer";
@@ -65,7 +65,7 @@ export default function DraftReview({ handover }: { handover: Handover }) {
     goBack();
   });
 
-  function getNextAction(): IconAction {
+  function getNextAction(): ComponentProps<typeof PillButton> {
     if (invalidStep) {
       return {
         icon: "create-outline",
@@ -75,7 +75,6 @@ export default function DraftReview({ handover }: { handover: Handover }) {
     }
     if (pendingParty) {
       return {
-        icon: "pencil-outline",
         label: t(`handover.signing.signAs.${pendingParty}`),
         onPress: () => openSignatureForm(pendingParty),
       };

@@ -7,12 +7,14 @@ import KeysStep from "@/components/handover/keys-step";
 import MetersStep from "@/components/handover/meters-step";
 import RoomsStep from "@/components/handover/rooms-step";
 import type { HandoverStepProps } from "@/components/handover/step-props";
+import { UnsavedTextContext } from "@/components/handover/unsaved-text-context";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { StepForm } from "@/components/ui/step-form";
 import type { Handover } from "@/database/handovers";
 import { hasAnySignature } from "@/domain/handover/signatures";
 import { HANDOVER_STEPS, type HandoverStep } from "@/domain/handover/types";
 import { hasErrors, validateContent } from "@/domain/handover/validation";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useToast } from "@/hooks/use-toast";
 import { UserFacingError } from "@/services/errors";
 
@@ -42,10 +44,17 @@ export default function HandoverForm({
   const isSigned = hasAnySignature(handover.signatures);
   const [wasSigned] = useState(isSigned);
   const [rejectedStep, setRejectedStep] = useState<HandoverStep>();
+  const [unsavedCount, setUnsavedCount] = useState(0);
+  useDiscardGuard(unsavedCount > 0);
   const errors = validateContent(t, handover.content)[step];
   const stepIndex = HANDOVER_STEPS.indexOf(step);
   const isLastStep = stepIndex === HANDOVER_STEPS.length - 1;
   const StepFields = STEP_COMPONENTS[step];
+
+  function leaveStepIfSaved(leaveStep: () => void): void {
+    if (unsavedCount > 0) showError(new UserFacingError("handover.form.notSaved"));
+    else leaveStep();
+  }
 
   function leaveStepIfValid(leaveStep: () => void): void {
     if (hasErrors(errors)) {
@@ -53,7 +62,7 @@ export default function HandoverForm({
       showError(new UserFacingError("handover.errors.incomplete"));
     } else {
       setRejectedStep(undefined);
-      leaveStep();
+      leaveStepIfSaved(leaveStep);
     }
   }
 
@@ -71,7 +80,7 @@ export default function HandoverForm({
         },
       ]}
       nextLabel={isLastStep ? t("handover.form.review") : undefined}
-      onBack={() => onStepChange(HANDOVER_STEPS[stepIndex - 1])}
+      onBack={() => leaveStepIfSaved(() => onStepChange(HANDOVER_STEPS[stepIndex - 1]))}
       onNext={() =>
         leaveStepIfValid(isLastStep ? onReview : () => onStepChange(HANDOVER_STEPS[stepIndex + 1]))
       }
@@ -86,7 +95,9 @@ export default function HandoverForm({
             )}
           />
         )}
-        <StepFields handover={handover} errors={rejectedStep === step ? errors : {}} />
+        <UnsavedTextContext value={setUnsavedCount}>
+          <StepFields handover={handover} errors={rejectedStep === step ? errors : {}} />
+        </UnsavedTextContext>
       </View>
     </StepForm>
   );

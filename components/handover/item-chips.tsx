@@ -13,7 +13,7 @@ export default function ItemChips({ title, actions }: { title: string; actions: 
           <ChipButton
             key={action.label}
             aria-label={`${title}: ${action.label}`}
-            className="min-w-[47%] grow py-4"
+            className="grow basis-[47%] py-4"
             {...action}
           />
         ))}

@@ -62,7 +62,7 @@ function KeyCard({
   const { t } = useTranslation();
   const { saveUpdate } = useUpdateHandover(handover);
   const { id, name, count, moveIn } = keySet;
-  const title = name.trim() || t("handover.keys.numbered", { number: index + 1 });
+  const title = moveIn ? name : t("handover.keys.numbered", { number: index + 1 });
   const missingCount = countMissingKeys(keySet);
   const saveChanges = (changes: Partial<KeySet>): boolean =>
     saveUpdate(updateItem("keys", id, changes));
@@ -83,7 +83,7 @@ function KeyCard({
       <View className="flex-row flex-wrap items-center gap-3">
         {moveIn ? (
           <ChipButton
-            icon="checkmark"
+            icon={missingCount === 0 ? "checkmark-circle" : "ellipse-outline"}
             label={t("handover.keys.allReturned")}
             isChecked={missingCount === 0}
             onPress={() => saveChanges({ count: missingCount === 0 ? null : moveIn.count })}
@@ -99,7 +99,7 @@ function KeyCard({
           />
         )}
         <KeyStepper
-          name={title}
+          name={name.trim() || title}
           count={count}
           onChange={(nextCount) => saveChanges({ count: nextCount })}
         />

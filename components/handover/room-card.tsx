@@ -83,7 +83,7 @@ export default function RoomCard({
       <View className="flex-row flex-wrap gap-2">
         {room.defects.length === 0 && (
           <ChipButton
-            icon="checkmark"
+            icon={room.isInspected ? "checkmark-circle" : "ellipse-outline"}
             label={describeCondition(t, { ...room, isInspected: true })}
             isChecked={room.isInspected}
             onPress={() =>

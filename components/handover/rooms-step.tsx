@@ -5,7 +5,6 @@ import RoomCard from "@/components/handover/room-card";
 import type { HandoverStepProps } from "@/components/handover/step-props";
 import { useUpdateHandover } from "@/components/handover/use-update-handover";
 import { AppText } from "@/components/ui/app-text";
-import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { PillButton } from "@/components/ui/pill-button";
 import { SelectionPanel } from "@/components/ui/selection-panel";
 import { listPlanRooms } from "@/database/handovers";
@@ -23,17 +22,11 @@ export default function RoomsStep({ handover, errors }: HandoverStepProps) {
 
   return (
     <>
-      {rooms.length === 0 ? (
-        <EmptyListMessage
-          icon="grid-outline"
-          title={t("handover.rooms.emptyTitle")}
-          message={t("handover.rooms.emptyMessage")}
-        />
-      ) : (
-        <AppText variant="secondary">
-          {t("handover.rooms.progress", { inspectedCount, roomCount: rooms.length })}
-        </AppText>
-      )}
+      <AppText variant="secondary">
+        {rooms.length === 0
+          ? t("handover.rooms.hint")
+          : t("handover.rooms.progress", { inspectedCount, roomCount: rooms.length })}
+      </AppText>
       {rooms.map((room, index) => (
         <RoomCard key={room.id} handover={handover} errors={errors} room={room} index={index} />
       ))}

@@ -38,7 +38,7 @@ function appendPhotoNumbers({ t, photos }: TableContext, text: string, subjectId
 
 function createColumns(nameHeader: string, valueHeaders: string[]): TableColumn[] {
   return [
-    { header: nameHeader, weight: 1.6 },
+    { header: nameHeader, weight: 1.9 },
     ...valueHeaders.map((header): TableColumn => ({ header, weight: 1, align: "right" })),
   ];
 }

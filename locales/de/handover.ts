@@ -47,18 +47,18 @@ export default {
     hasMoveOut: "Auszug bereits angelegt",
   },
   counts: {
-    meter_one: "{{count}} Zähler",
-    meter_other: "{{count}} Zähler",
-    key_one: "{{count}} Schlüssel",
-    key_other: "{{count}} Schlüssel",
-    missingKey_one: "{{count}} Schlüssel fehlt",
-    missingKey_other: "{{count}} Schlüssel fehlen",
-    defect_one: "{{count}} Mangel",
-    defect_other: "{{count}} Mängel",
-    newDefect_one: "{{count}} neuer Mangel",
-    newDefect_other: "{{count}} neue Mängel",
-    uninspectedRoom_one: "{{count}} Raum nicht geprüft",
-    uninspectedRoom_other: "{{count}} Räume nicht geprüft",
+    meter_one: "{{count}}\u00a0Zähler",
+    meter_other: "{{count}}\u00a0Zähler",
+    key_one: "{{count}}\u00a0Schlüssel",
+    key_other: "{{count}}\u00a0Schlüssel",
+    missingKey_one: "{{count}}\u00a0Schlüssel fehlt",
+    missingKey_other: "{{count}}\u00a0Schlüssel fehlen",
+    defect_one: "{{count}}\u00a0Mangel",
+    defect_other: "{{count}}\u00a0Mängel",
+    newDefect_one: "{{count}}\u00a0neuer Mangel",
+    newDefect_other: "{{count}}\u00a0neue Mängel",
+    uninspectedRoom_one: "{{count}}\u00a0Raum nicht geprüft",
+    uninspectedRoom_other: "{{count}}\u00a0Räume nicht geprüft",
   },
   form: {
     review: "Zur Übersicht",
@@ -74,7 +74,7 @@ export default {
   },
   details: {
     unitLabel: "Wohnung",
-    unitPlaceholder: "2. OG links",
+    unitPlaceholder: "z. B. 2. OG links",
     address: "Adresse",
     date: "Datum",
     namePlaceholder: "Vor- und Nachname",
@@ -89,9 +89,7 @@ export default {
     newDefects_other: "{{count}} neue Mängel",
   },
   rooms: {
-    emptyTitle: "Welche Räume werden übergeben?",
-    emptyMessage:
-      "Fügen Sie alle Räume hinzu, die Sie gemeinsam prüfen. Denken Sie an Keller und Balkon.",
+    hint: "Fügen Sie alle Räume hinzu, die Sie gemeinsam prüfen. Denken Sie an Keller und Balkon.",
     progress: "{{inspectedCount}} von {{roomCount}} geprüft",
     pick: "Aus Grundriss wählen",
     pickAll: "Alle hinzufügen",
@@ -99,7 +97,7 @@ export default {
     add: "Raum selbst benennen",
     numbered: "Raum {{number}}",
     name: "Raumname",
-    namePlaceholder: "Keller",
+    namePlaceholder: "z. B. Keller",
     notInspectedAtMoveIn: "Beim Einzug nicht geprüft",
   },
   defects: {
@@ -165,7 +163,7 @@ export default {
   },
   agreements: {
     label: "Was Sie vereinbart haben",
-    placeholder: "Der Vermieter ersetzt die gesprungene Fliese bis zum 30. Juni.",
+    placeholder: "z. B. Der Vermieter ersetzt die gesprungene Fliese bis zum 30. Juni.",
     hint: "Optional. Wer erledigt was bis wann? Absprachen stehen im Protokoll getrennt von den Feststellungen.",
   },
   photos: {
@@ -204,11 +202,11 @@ export default {
     action: "Übergabe abschließen",
     title: "Übergabe abschließen?",
     message:
-      "Danach lässt sie sich weder ändern noch löschen. Das PDF wird unter Dokumente abgelegt.",
+      "Danach lässt sie sich weder ändern noch löschen. Das PDF wird bei den Dokumenten abgelegt.",
     confirm: "Abschließen",
     photos: "Fotos werden vorbereitet",
     pdf: "PDF wird erstellt",
-    done: "Übergabe abgeschlossen. Das PDF liegt unter Dokumente.",
+    done: "Übergabe abgeschlossen. Das PDF liegt bei den Dokumenten.",
   },
   protocol: {
     meter: "Zähler",
@@ -217,8 +215,8 @@ export default {
     room: "Raum",
     finding: "Feststellung",
     condition: "Zustand",
-    photoReference_one: "Foto {{firstNumber}}",
-    photoReference_other: "Fotos {{firstNumber}}–{{lastNumber}}",
+    photoReference_one: "Foto\u00a0{{firstNumber}}",
+    photoReference_other: "Fotos\u00a0{{firstNumber}}–{{lastNumber}}",
   },
   errors: {
     locked: "Diese Übergabe ist abgeschlossen und lässt sich nicht mehr ändern.",

@@ -8,6 +8,7 @@ import { buildProtocolDocument } from "@/domain/handover/protocol-document";
 import { findPendingParty } from "@/domain/handover/signatures";
 import { getProtocolTitle, summarizeFindings } from "@/domain/handover/texts";
 import { joinLabels } from "@/domain/labels";
+import { discardFile } from "@/services/device/file-store";
 import { UserFacingError } from "@/services/errors";
 import { requireDraft } from "@/services/handover/drafts";
 import { embedPhotos } from "@/services/pdf/embed-photos";
@@ -95,6 +96,6 @@ export async function finishHandover(
     await progress?.advanceStep(1);
     lockHandover(services, draft, finishedAt, pdfUri);
   } finally {
-    services.fileStore.remove(pdfUri);
+    discardFile(services.fileStore, pdfUri);
   }
 }

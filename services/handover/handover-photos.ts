@@ -6,6 +6,7 @@ import {
 import { createId } from "@/database/ids";
 import { getCurrentInstant } from "@/domain/dates";
 import { listPhotoSubjectIds } from "@/domain/handover/content";
+import { discardFile } from "@/services/device/file-store";
 import type { PickedImage } from "@/services/device/media-picker";
 import { UserFacingError } from "@/services/errors";
 import { requireDraft } from "@/services/handover/drafts";
@@ -66,7 +67,7 @@ export async function addHandoverPhotos(
       );
     }
   } finally {
-    for (const { uri } of images) services.fileStore.remove(uri);
+    for (const { uri } of images) discardFile(services.fileStore, uri);
   }
   if (errors.length > 0) throw errors[0];
 }

@@ -1,0 +1,59 @@
+import { screen } from "expo-router/testing-library";
+import { findHandover } from "@/database/handovers";
+import { createTestMoveIn, signAndFinish } from "@/dev/testing/test-handovers";
+import { createTestServices } from "@/dev/testing/test-services";
+import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
+
+let services;
+let handoverId;
+
+const readContent = () => findHandover(services.database, handoverId).content;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  handoverId = createTestMoveIn(services);
+});
+
+test("the form does not continue past the reading 18.204 until a value is chosen", async () => {
+  await renderApp(services, `/handovers/${handoverId}/edit?step=meters`);
+
+  await enterText("Reading", "18.204");
+  await pressControl("Next");
+
+  expect(screen.getByText("Choose below which value you mean.")).toBeOnTheScreen();
+  expect(readContent().meters[0].reading).toBeNull();
+});
+
+test("choosing the decimal value of 18.204 saves it", async () => {
+  await renderApp(services, `/handovers/${handoverId}/edit?step=meters`);
+
+  await enterText("Reading", "18.204");
+  await pressControl(/With decimals/, "radio");
+
+  expect(readContent().meters[0].reading).toBe(18_204);
+});
+
+test("a room with findings stays if its removal is canceled", async () => {
+  await renderApp(services, `/handovers/${handoverId}/edit?step=rooms`);
+
+  await pressControl("Remove Kitchen");
+  await answerDialog(services, "Cancel");
+
+  expect(readContent().rooms.map(({ name }) => name)).toEqual(["Kitchen", "Cellar"]);
+});
+
+test("an empty pad is not accepted as a signature", async () => {
+  await renderApp(services, `/handovers/${handoverId}/sign?party=tenant`);
+
+  await pressControl("Confirm signature");
+
+  expect(screen.getByText("Sign in the field first.")).toBeOnTheScreen();
+});
+
+test("a link to the form of a locked handover opens its protocol", async () => {
+  await signAndFinish(services, handoverId);
+
+  await renderApp(services, `/handovers/${handoverId}/edit`);
+
+  expect(await screen.findByText(/^Signed and locked on/)).toBeOnTheScreen();
+});
