@@ -97,14 +97,22 @@ test("a restore closes the replaced database", async () => {
   ]);
 });
 
+const listReminderTitles = () => [
+  ...new Set(services.notificationScheduler.listPending().map(({ title }) => title)),
+];
+
 test("a restore replaces the scheduled reminders", async () => {
   await services.notificationScheduler.requestPermission();
 
   await restoreBackup();
 
-  expect(services.notificationScheduler.listPending().map(({ title }) => title)).toEqual([
-    "Sweep the chimney",
-  ]);
+  expect(listReminderTitles()).toEqual(["Sweep the chimney"]);
+});
+
+test("a restore schedules the reminders on a phone that was never asked for the permission", async () => {
+  await restoreBackup();
+
+  expect(listReminderTitles()).toEqual(["Sweep the chimney"]);
 });
 
 test("a restore sends no queued inquiry", async () => {

@@ -10,6 +10,7 @@ import {
   type StagedBackup,
 } from "@/services/backup/restore-backup";
 import type { Localization } from "@/services/settings/localization";
+import { promptForReminderPermission } from "@/services/upkeep/reminders";
 
 interface RestoreOptions {
   localization: Localization;
@@ -64,6 +65,8 @@ export function useRestore({ localization, task, hasData, onRestored }: RestoreO
 
   const [confirmRestore, isActivating] = useAction(async () => {
     if (!stagedBackup || (hasData && !(await confirmReplacement()))) return;
+    // A new phone has not granted the permission yet. Start-up then schedules the reminders.
+    if (stagedBackup.hasReminders) await promptForReminderPermission(device, t);
     confirmedBackupRef.current = stagedBackup;
     await activateBackup(device, stagedBackup);
     onRestored();

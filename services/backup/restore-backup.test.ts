@@ -163,6 +163,11 @@ test.each([
   ],
   ["a wrong row count", "damaged", () => editManifest({ rowCounts: { buildings: 1 } })],
   ["an invalid manifest", "damaged", () => editManifest({ files: "none" })],
+  [
+    "a manifest that is not JSON",
+    "damaged",
+    () => editBackup((archive) => archive.file("manifest.json", "{")),
+  ],
   ["a missing photo", "missingFile", () => editBackup((archive) => archive.remove(photoEntry))],
   [
     "a missing database",

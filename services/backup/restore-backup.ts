@@ -1,3 +1,4 @@
+import { listDueItems } from "@/database/due-items";
 import { createId } from "@/database/ids";
 import { resetQueuedInquiries } from "@/database/inquiry-queue";
 import { assertIntegrity } from "@/database/integrity";
@@ -32,6 +33,7 @@ export interface StagedBackup {
   directoryName: string;
   manifest: BackupManifest;
   settings: Settings;
+  hasReminders: boolean;
 }
 
 const STEP_COUNT = 2;
@@ -46,13 +48,14 @@ function prepareDatabase(
   { databaseDriver }: DeviceServices,
   dataDirectory: string,
   manifest: BackupManifest,
-): void {
+): { hasReminders: boolean } {
   const { database, close } = databaseDriver.open(dataDirectory, DATABASE_FILE_NAME);
   try {
     assertIntegrity(database);
     verifyDatabase(database, manifest);
     migrateDatabase(database);
     resetQueuedInquiries(database);
+    return { hasReminders: listDueItems(database).some((item) => item.reminderLeadDays !== null) };
   } catch (error) {
     rethrowAsDamage(error);
   } finally {
@@ -96,9 +99,9 @@ async function unpackBackup(
   const settings = await readSettingsFile(device, getEntryUri(SETTINGS_ENTRY));
   fileStore.move(getEntryUri(DATABASE_ENTRY), getDatabaseUri(dataDirectory));
   fileStore.remove(outputDirectory);
-  prepareDatabase(device, dataDirectory, manifest);
+  const { hasReminders } = prepareDatabase(device, dataDirectory, manifest);
   await tracker.advanceStep(1);
-  return { manifest, settings };
+  return { manifest, settings, hasReminders };
 }
 
 /**

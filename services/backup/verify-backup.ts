@@ -43,11 +43,16 @@ export async function inspectArchive(
   if (!paths.every(isContainedPath)) throw new UserFacingError("backup.errors.unsafePath");
 
   const rootPrefix = findRootPrefix(paths);
-  if (rootPrefix !== undefined) return { rootPrefix, unpackedBytes: sumFileSizes(entries) };
-  if (paths.includes(DATABASE_ENTRY)) throw new UserFacingError("backup.errors.missingFile");
-  throw new UserFacingError(
-    isExportArchive(paths) ? "backup.errors.exportArchive" : "backup.errors.notBackup",
+  const hasBackupEntry = [DATABASE_ENTRY, SETTINGS_ENTRY].some((entry) =>
+    paths.includes((rootPrefix ?? "") + entry),
   );
+  if (!hasBackupEntry) {
+    throw new UserFacingError(
+      isExportArchive(paths) ? "backup.errors.exportArchive" : "backup.errors.notBackup",
+    );
+  }
+  if (rootPrefix === undefined) throw new UserFacingError("backup.errors.missingFile");
+  return { rootPrefix, unpackedBytes: sumFileSizes(entries) };
 }
 
 export async function readManifest(
@@ -55,11 +60,11 @@ export async function readManifest(
   manifestUri: string,
 ): Promise<BackupManifest> {
   if (fileStore.getSize(manifestUri) > MAX_MANIFEST_BYTES)
-    throw new UserFacingError("backup.errors.notBackup");
+    throw new UserFacingError("backup.errors.damaged");
   const json = parseJson(await fileStore.readText(manifestUri));
 
   const header = manifestHeaderSchema.safeParse(json).data;
-  if (!header) throw new UserFacingError("backup.errors.notBackup");
+  if (!header) throw new UserFacingError("backup.errors.damaged");
   if (header.formatVersion > BACKUP_FORMAT_VERSION)
     throw new UserFacingError("backup.errors.newerVersion");
 
