@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import InquiryContent from "@/components/trades/inquiry-content";
 import InquiryOutcome from "@/components/trades/inquiry-outcome";
 import RefreshNotice from "@/components/trades/refresh-notice";
+import ShareInquiryRow from "@/components/trades/share-inquiry-row";
 import StatusChip from "@/components/trades/status-chip";
 import StatusHistory from "@/components/trades/status-history";
 import { useInquiryRefresh } from "@/components/trades/use-inquiry-refresh";
 import { useMainAction } from "@/components/trades/use-main-action";
-import { useShareInquiry } from "@/components/trades/use-share-inquiry";
 import { PillButton } from "@/components/ui/pill-button";
 import { ScreenContainer } from "@/components/ui/screen-container";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -16,7 +16,6 @@ import { joinLabels } from "@/domain/labels";
 export default function InquiryDetail({ inquiry }: { inquiry: InquiryWithPhotos }) {
   const { t } = useTranslation();
   const { failure, onRefresh, isRefreshing } = useInquiryRefresh(inquiry.id);
-  const [shareInquiry, isSharing] = useShareInquiry(inquiry);
   const mainAction = useMainAction(inquiry);
   return (
     <ScreenContainer
@@ -24,14 +23,6 @@ export default function InquiryDetail({ inquiry }: { inquiry: InquiryWithPhotos 
       overline={joinLabels(inquiry.buildingName, inquiry.floorLabel)}
       title={t(`trades.categories.${inquiry.tradeCategory}`)}
       titleAccessory={<StatusChip status={inquiry.status} />}
-      actions={[
-        {
-          icon: "share-outline",
-          label: t("inquiries.review.share"),
-          disabled: isSharing,
-          onPress: shareInquiry,
-        },
-      ]}
       footer={mainAction && <PillButton {...mainAction} />}
       onRefresh={onRefresh}
       isRefreshing={isRefreshing}
@@ -42,6 +33,7 @@ export default function InquiryDetail({ inquiry }: { inquiry: InquiryWithPhotos 
       <StatusHistory inquiry={inquiry} />
       <SectionHeader title={t("inquiries.detail.request")} />
       <InquiryContent inquiry={inquiry} />
+      <ShareInquiryRow inquiry={inquiry} />
     </ScreenContainer>
   );
 }

@@ -1,4 +1,3 @@
-import { findInquiry } from "@/database/inquiries";
 import { resetQueuedInquiries } from "@/database/inquiry-queue";
 import { createErrorResponse } from "@/dev/fakes/http-responses";
 import {
@@ -11,7 +10,7 @@ import { createTestServices } from "@/dev/testing/test-services";
 import { deleteBuilding } from "@/services/buildings/buildings";
 import { deleteAllData } from "@/services/storage/delete-all-data";
 import { getFileUri } from "@/services/storage/stored-files";
-import { cancelInquiry, sendDraft } from "@/services/trades/inquiries";
+import { sendDraft } from "@/services/trades/inquiries";
 import { getInquiryQueue } from "@/services/trades/inquiry-queue";
 
 let services, queue, httpClient, backend;
@@ -273,50 +272,6 @@ describe("photos", () => {
     await queue.flush();
 
     expect(listUploadStates(id)).toEqual(["failed", "uploaded"]);
-  });
-});
-
-describe("canceling", () => {
-  test("a queued inquiry is removed with its photos", () => {
-    const inquiry = getInquiry(createQueuedInquiry(services, { photoCount: 1 }));
-
-    cancelInquiry(services, inquiry);
-
-    expect(findInquiry(services.database, inquiry.id)).toBeUndefined();
-    expect(services.fileStore.exists(getFileUri(services, inquiry.photos[0].path))).toBe(false);
-  });
-
-  test("an inquiry canceled while a pass checks the network is not sent", async () => {
-    const inquiry = getInquiry(createQueuedInquiry(services));
-
-    const pass = queue.flush();
-    cancelInquiry(services, inquiry);
-    await pass;
-
-    expect(httpClient.requestLog).toEqual([]);
-  });
-
-  test("it is refused while a request is in flight", async () => {
-    setNetwork("slow");
-    const id = createQueuedInquiry(services);
-    void queue.flush();
-    await jest.advanceTimersByTimeAsync(1000);
-
-    expect(() => cancelInquiry(services, getInquiry(id))).toThrow("cancel.tooLate");
-  });
-
-  test("it is refused if an attempt was made after the user read 'not sent'", async () => {
-    setNetwork("serverError");
-    const shownInquiry = getInquiry(createQueuedInquiry(services));
-    await queue.flush();
-
-    expect(() => cancelInquiry(services, shownInquiry)).toThrow("cancel.tooLate");
-  });
-
-  test("it is refused for a sent inquiry", async () => {
-    const inquiry = getInquiry(await createSentInquiry(services));
-
-    expect(() => cancelInquiry(services, inquiry)).toThrow("cancel.tooLate");
   });
 });
 

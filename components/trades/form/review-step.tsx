@@ -3,15 +3,13 @@ import { View } from "react-native";
 import type { StepProps } from "@/components/trades/form/step-props";
 import HeadlineCard from "@/components/trades/headline-card";
 import InquiryContent from "@/components/trades/inquiry-content";
-import { useShareInquiry } from "@/components/trades/use-share-inquiry";
-import { ListRow } from "@/components/ui/list-row";
+import ShareInquiryRow from "@/components/trades/share-inquiry-row";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SectionHeader } from "@/components/ui/section-header";
 import { describeRejection } from "@/domain/trades/inquiry-form";
 
 export default function ReviewStep({ draft }: Pick<StepProps, "draft">) {
   const { t } = useTranslation();
-  const [shareInquiry, isSharing] = useShareInquiry(draft);
   const [rejectionReason] = draft.rejectionReasons;
   return (
     <>
@@ -32,14 +30,7 @@ export default function ReviewStep({ draft }: Pick<StepProps, "draft">) {
           title={draft.companyName ?? t("inquiries.anyCompany")}
           subtitle={draft.companyId ? undefined : t("inquiries.form.anyCompanyHint")}
         />
-        <ListRow
-          icon="share-outline"
-          title={t("inquiries.review.share")}
-          subtitle={t("inquiries.review.shareHint")}
-          aria-busy={isSharing}
-          disabled={isSharing}
-          onPress={shareInquiry}
-        />
+        <ShareInquiryRow inquiry={draft} />
         <SectionHeader title={t("inquiries.review.content")} />
         <InquiryContent inquiry={draft} />
       </View>
