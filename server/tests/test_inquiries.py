@@ -71,6 +71,10 @@ def test_inquiry_of_another_device_is_not_found(client, remote_id):
     assert response.status_code == 404
 
 
+def test_status_is_not_cacheable(client, remote_id):
+    assert client.get(f"/inquiries/{remote_id}").headers["Cache-Control"] == "no-store"
+
+
 def test_device_id_is_required(client):
     del client.headers["X-Device-Id"]
 
