@@ -162,6 +162,17 @@ test.describe("in German and dark mode on a small phone", () => {
     await captureState(page, "long-values");
   });
 
+  test("a failed request explains itself", async ({ page, request }) => {
+    const { description } = await submitInquiry(request, { postalCode: BERLIN_POSTAL_CODE });
+    await openReplyPage(page, description);
+    await page.route(page.url(), (route) => route.continue({ postData: "status=unknown" }));
+
+    await page.getByRole("button", { name: "Annehmen" }).click();
+
+    await expect(page.getByRole("heading", { level: 1 })).toHaveText("Das hat nicht geklappt");
+    await captureState(page, "request-failed");
+  });
+
   test("an unknown link explains itself", async ({ page }) => {
     await page.goto(`${SERVER_URL}/reply/unknown`);
 
