@@ -209,3 +209,22 @@ test("a capture error names its cause and offers to save the part scanned so far
 
   expect(getRooms()).toHaveLength(1);
 });
+
+test("Cancel still works if RoomPlan never delivers the room", async () => {
+  jest.spyOn(services.roomScanner, "finishRoom").mockReturnValue(new Promise(() => {}));
+  await startScan();
+  await pressControl("Finish");
+
+  await pressControl("Cancel");
+
+  expect(screen).toHavePathname(`/floors/${floor.id}`);
+});
+
+test("a link to the scanner offers drawing on a phone without LiDAR", async () => {
+  services.simulation.setState({ hasLidar: false });
+  await renderApp(services, `/floors/${floor.id}/scan`);
+
+  await pressControl("Draw a room");
+
+  expect(screen).toHavePathname(`/floors/${floor.id}/draw`);
+});

@@ -16,8 +16,8 @@ export function useScanStore(floor: Floor): ScanStore {
 
     async function handleAppState(appState: AppStateStatus): Promise<void> {
       if (appState === "active") await recheckPermission();
-      // The system may end a background app without notice.
-      if (appState === "background") saveDraft();
+      // An inactive app can be terminated from the app switcher, and a background app at any time.
+      else saveDraft();
     }
 
     const subscription = AppState.addEventListener("change", (appState) => {

@@ -59,11 +59,7 @@ export default function CaptureOverlay({ store }: { store: ScanStore }) {
     <DarkScreen>
       <View className="z-10 flex-1 gap-4 px-5 pb-4" style={{ paddingTop: insets.top + 12 }}>
         <View className="flex-row justify-between">
-          <OverlayButton
-            title={t("common.cancel")}
-            disabled={stepName === "processing" || isTakingPhoto}
-            onPress={goBack}
-          />
+          <OverlayButton title={t("common.cancel")} disabled={isTakingPhoto} onPress={goBack} />
           <OverlayButton
             icon="create-outline"
             title={attachments.length > 0 ? String(attachments.length) : t("scan.panel.open")}

@@ -5,7 +5,6 @@ import { MessageScreen } from "@/components/ui/message-screen";
 import { PillButton } from "@/components/ui/pill-button";
 import { useAction } from "@/hooks/use-action";
 import { useServices } from "@/hooks/use-services";
-import { useToast } from "@/hooks/use-toast";
 import type { ScanErrorCode } from "@/services/device/room-scanner";
 import type { ScanFailure, ScanStore } from "@/services/scan/scan-store";
 
@@ -64,14 +63,8 @@ export function FailureMessage({
   failure: ScanFailure;
 }) {
   const { t } = useTranslation();
-  const { showError } = useToast();
   const [finishRoom] = useAction(useStore(store, (state) => state.finishRoom));
-  const [scanAgain, isRestarting] = useAction(async () => {
-    const { endSession, startRoom } = store.getState();
-    // Only an incomplete scan leaves the AR session's coordinates trustworthy.
-    if (code !== "insufficientInput") await endSession().catch(showError);
-    await startRoom();
-  });
+  const [startRoom] = useAction(useStore(store, (state) => state.startRoom));
 
   return (
     <MessageScreen
@@ -80,15 +73,12 @@ export function FailureMessage({
       title={t(`scan.errors.${code}.title`)}
       message={t(`scan.errors.${code}.message`)}
     >
-      {hasCapture && (
-        <PillButton label={t("scan.saveCaptured")} disabled={isRestarting} onPress={finishRoom} />
-      )}
+      {hasCapture && <PillButton label={t("scan.saveCaptured")} onPress={finishRoom} />}
       <PillButton
         variant={hasCapture ? "secondary" : "primary"}
         icon="refresh"
         label={t("scan.scanAgain")}
-        isBusy={isRestarting}
-        onPress={scanAgain}
+        onPress={startRoom}
       />
     </MessageScreen>
   );

@@ -43,4 +43,8 @@ export const scanRoom: Scenario = async ({ app, t, captureState }) => {
   await app.pressControl(t("common.done"));
   await app.openRoute(`/floors/${DEMO_IDS.lakeHouseBasement}`);
   await captureState("scan-result");
+
+  await app.setSimulation({ hasLidar: false });
+  await app.openRoute(SCAN_ROUTE);
+  await captureState("scan-without-lidar");
 };

@@ -163,3 +163,36 @@ test("the scan starts once the camera is allowed in the system settings", async 
 
   expect(services.roomScanner.isSessionRunning()).toBe(true);
 });
+
+test("the next room continues the AR session", async () => {
+  const stopSession = jest.spyOn(services.roomScanner, "stopSession");
+
+  await scanRooms({ outline }, "insufficientInput", { outline });
+
+  expect(stopSession).not.toHaveBeenCalled();
+});
+
+test("a room scanned after a tracking failure does not reuse the earlier coordinates", async () => {
+  services.roomScanner.emitEvent((listener) => listener.onError("worldTrackingFailure"));
+  services.roomScanner.queueResult({ outline });
+  await actions.finishRoom();
+
+  await scanRooms({ outline });
+
+  expect(measurePlacementDistance()).toBeGreaterThan(3);
+});
+
+test("a scan restarts after a failure even if the earlier rooms cannot be merged", async () => {
+  await scanRooms({ outline }, { outline }, "internalError");
+  jest.spyOn(services.roomScanner, "mergeRooms").mockRejectedValue(new Error("Merge failed"));
+
+  await expect(actions.startRoom()).rejects.toThrow();
+
+  expect(services.roomScanner.isSessionRunning()).toBe(true);
+});
+
+test("closing while the room is being processed saves no room", async () => {
+  await Promise.all([actions.finishRoom(), actions.closeScanner()]);
+
+  expect(getRooms()).toEqual([]);
+});

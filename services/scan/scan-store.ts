@@ -47,6 +47,7 @@ interface ScanActions {
   openScanner(): Promise<void>;
   /** Starts the first room if the user has allowed the camera in the meantime. */
   recheckPermission(): Promise<void>;
+  /** Continues the AR session, unless it has failed. Rejects like endSession, but still starts. */
   startRoom(): Promise<void>;
   /** Saves the room at once if its scan is complete. */
   finishRoom(): Promise<void>;
@@ -73,6 +74,7 @@ export function createScanStore(services: Services, floor: Floor): ScanStore {
   let unsubscribe: (() => void) | null = null;
   let unsavedCapture: FinishedCapture | null = null;
   let sessionRooms: Room[] = [];
+  let hasSessionFailed = false;
 
   function discardCapture(): void {
     if (unsavedCapture) fileStore.remove(unsavedCapture.modelUri);
@@ -90,6 +92,20 @@ export function createScanStore(services: Services, floor: Floor): ScanStore {
       set({ step: { name: "naming", room }, scope: { ...scope, scanSessionId: createId() } });
     }
 
+    function setFailure(code: ScanErrorCode, hasCapture: boolean): void {
+      // Only an incomplete scan leaves the AR session's coordinates valid.
+      if (code !== "insufficientInput") hasSessionFailed = true;
+      set({ step: { name: "failed", code, hasCapture } });
+    }
+
+    async function startCapture(): Promise<void> {
+      // The screen may have closed during the permission prompt or a merge.
+      if (!unsubscribe) return;
+      discardCapture();
+      set({ step: { name: "capturing" }, instruction: "normal", counts: null });
+      await roomScanner.startRoom().catch((error) => setFailure(getErrorCode(error), false));
+    }
+
     return {
       step: { name: "starting" },
       scope: { buildingId: floor.buildingId, floorId: floor.id, scanSessionId: createId() },
@@ -104,8 +120,7 @@ export function createScanStore(services: Services, floor: Floor): ScanStore {
           onElementCounts: (counts) => set({ counts }),
           onError(code) {
             const { step, counts } = get();
-            if (step.name !== "capturing") return;
-            set({ step: { name: "failed", code, hasCapture: Boolean(counts?.wallCount) } });
+            if (step.name === "capturing") setFailure(code, Boolean(counts?.wallCount));
           },
         });
         if (await cameraPermission.requestAccess()) await get().startRoom();
@@ -118,27 +133,22 @@ export function createScanStore(services: Services, floor: Floor): ScanStore {
       },
 
       async startRoom() {
-        // The screen may have closed while the permission prompt was open.
-        if (!unsubscribe) return;
-        discardCapture();
-        set({ step: { name: "capturing" }, instruction: "normal", counts: null });
-        try {
-          await roomScanner.startRoom();
-        } catch (error) {
-          set({ step: { name: "failed", code: getErrorCode(error), hasCapture: false } });
-        }
+        if (!hasSessionFailed) return startCapture();
+        set({ step: { name: "starting" }, instruction: "normal", counts: null });
+        await get().endSession().finally(startCapture);
       },
 
       async finishRoom() {
         set({ step: { name: "processing" } });
         try {
           unsavedCapture ??= await finishCapture(services);
-          if (unsavedCapture.parsedRoom.quality === "complete") saveCapture(unsavedCapture);
+          // The user may have canceled the scan while the room was being processed.
+          if (!unsubscribe) discardCapture();
+          else if (unsavedCapture.parsedRoom.quality === "complete") saveCapture(unsavedCapture);
           else set({ step: { name: "lowCoverage" } });
         } catch (error) {
           const code = getErrorCode(error);
-          const hasCapture = unsavedCapture !== null || code === "storageFull";
-          set({ step: { name: "failed", code, hasCapture } });
+          setFailure(code, unsavedCapture !== null || code === "storageFull");
         }
       },
 
@@ -169,6 +179,7 @@ export function createScanStore(services: Services, floor: Floor): ScanStore {
       async endSession() {
         const rooms = sessionRooms;
         sessionRooms = [];
+        hasSessionFailed = false;
         discardCapture();
         await roomScanner.stopSession();
         if (rooms.length < 2) return;

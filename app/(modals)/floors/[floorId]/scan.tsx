@@ -1,13 +1,15 @@
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import ScanFlow from "@/components/scan/scan-flow";
 import { MessageScreen, MissingRecordScreen } from "@/components/ui/message-screen";
+import { PillButton } from "@/components/ui/pill-button";
 import { findFloor } from "@/database/floors";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
 
 export default function ScanScreen() {
   const { t } = useTranslation();
+  const router = useRouter();
   const { floorId } = useLocalSearchParams<{ floorId: string }>();
   const { roomScanner } = useServices();
   const floor = useDatabaseQuery(findFloor, floorId);
@@ -20,6 +22,12 @@ export default function ScanScreen() {
       icon="scan-outline"
       title={t("floors.noLidar.title")}
       message={t("floors.noLidar.message")}
-    />
+    >
+      <PillButton
+        icon="pencil-outline"
+        label={t("floors.drawRoom")}
+        onPress={() => router.replace(`/floors/${floorId}/draw`)}
+      />
+    </MessageScreen>
   );
 }
