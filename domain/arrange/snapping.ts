@@ -44,7 +44,8 @@ interface SnapMatch {
   angle: number;
 }
 
-const MAX_SNAP_ANGLE = (8 * Math.PI) / 180;
+/** A feature snaps to a guide whose direction differs by at most 8°. */
+const MIN_SNAP_COSINE = Math.cos((8 * Math.PI) / 180);
 const ROTATION_STEP = Math.PI / 4;
 const MAX_ROTATION_SNAP_ANGLE = (4 * Math.PI) / 180;
 /** The second guide must cross the first at 30° or more to fix the position along it. */
@@ -102,11 +103,14 @@ function findClosestMatch(
   "worklet";
   let closestMatch: SnapMatch | null = null;
   let closestDistanceM = toleranceM;
+  const guideDirections = guides.map((guide) => computeDirection(guide));
   for (const feature of features) {
     const placedFeature = transformSegment(feature, placement);
-    for (const guide of guides) {
-      const match = matchFeature(placedFeature, guide);
-      if (!match || Math.abs(match.angle) > MAX_SNAP_ANGLE) continue;
+    const direction = computeDirection(placedFeature);
+    for (let index = 0; index < guides.length; index++) {
+      if (computeDotProduct(direction, guideDirections[index]) < MIN_SNAP_COSINE) continue;
+      const match = matchFeature(placedFeature, guides[index]);
+      if (!match) continue;
       const distanceM = computeDistance(match.source, match.target);
       if (distanceM >= closestDistanceM) continue;
       closestMatch = match;

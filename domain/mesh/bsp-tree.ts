@@ -25,10 +25,13 @@ function listFacePlanes(solid: Solid): Plane[] {
   return planes;
 }
 
-/** Returns Infinity for a plane that has nothing on one of its sides. */
-function computePlaneCost(solids: Solid[], plane: Plane): number {
+/** Returns Infinity if one side of plane is empty, or as soon as its splits alone cost `maxCost`. */
+function computePlaneCost(solids: Solid[], plane: Plane, maxCost: number): number {
   const counts = { front: 0, back: 0, spanning: 0 };
-  for (const solid of solids) counts[classifySolid(solid, plane)]++;
+  for (const solid of solids) {
+    counts[classifySolid(solid, plane)]++;
+    if (counts.spanning * SPLIT_COST >= maxCost) return Infinity;
+  }
   if (Math.max(counts.front, counts.back) === solids.length) return Infinity;
   return counts.spanning * SPLIT_COST + Math.abs(counts.front - counts.back);
 }
@@ -38,7 +41,7 @@ function findBestPlane(solids: Solid[], stride: number): Plane | null {
   let lowestCost = Infinity;
   for (let index = 0; index < solids.length; index += stride) {
     for (const plane of listFacePlanes(solids[index])) {
-      const cost = computePlaneCost(solids, plane);
+      const cost = computePlaneCost(solids, plane, lowestCost);
       if (cost < lowestCost) {
         bestPlane = plane;
         lowestCost = cost;

@@ -28,14 +28,20 @@ function getSignedDistance(point: Point, normal: Point, offsetM: number): number
 }
 
 /** The front of a plane is the side of its normal, or the upper side. */
-export function classifySolid(solid: Solid, plane: Plane): "front" | "back" | "spanning" {
-  let minDistance = solid.bottomM - plane.offsetM;
-  let maxDistance = solid.topM - plane.offsetM;
-  if (plane.normal) {
+export function classifySolid(
+  { footprint, bottomM, topM }: Solid,
+  { normal, offsetM }: Plane,
+): "front" | "back" | "spanning" {
+  let minDistance = bottomM - offsetM;
+  let maxDistance = topM - offsetM;
+  if (normal) {
+    const { x, y } = normal;
     minDistance = Infinity;
     maxDistance = -Infinity;
-    for (const point of solid.footprint) {
-      const distance = getSignedDistance(point, plane.normal, plane.offsetM);
+    // This loop dominates the scene's build time, so it avoids iterators and calls.
+    for (let index = 0; index < footprint.length; index++) {
+      const point = footprint[index];
+      const distance = point.x * x + point.y * y - offsetM;
       if (distance < minDistance) minDistance = distance;
       if (distance > maxDistance) maxDistance = distance;
     }

@@ -9,7 +9,7 @@ export interface TriangleBatch<Color> {
   indices: number[];
 }
 
-/** Skia's vertex indices have 16 bits, so a model is drawn in several batches. */
+/** Skia's indices have 16 bits, and its web build copies a batch's colors in quadratic time. */
 const BATCH_VERTEX_COUNT = 256;
 
 /** Triangulates faces in their order. `shades` lists each surface's colors from dark to bright. */
