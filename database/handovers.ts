@@ -79,10 +79,6 @@ export function findHandover(database: Database, handoverId: string): Handover |
   return { ...row, photos };
 }
 
-export function findHandoverByEvent(database: Database, eventId: string): HandoverRow | undefined {
-  return database.select().from(handovers).where(eq(handovers.eventId, eventId)).get();
-}
-
 /** Returns the latest move-out that was started from moveInId. */
 export function findMoveOut(database: Database, moveInId: string): HandoverRow | undefined {
   return database

@@ -5,14 +5,17 @@ import { useAction } from "@/hooks/use-action";
 import { useImagePicker } from "@/hooks/use-image-picker";
 import { useServices } from "@/hooks/use-services";
 import { addHandoverPhotos } from "@/services/handover/handover-photos";
+import { withPendingTarget } from "@/services/photos/pending-photos";
 
 export default function PhotoField({ handover, subjectId }: PhotoSubjectProps) {
   const { t } = useTranslation();
   const services = useServices();
   const selectImages = useImagePicker();
-  const [addPhotos, isAdding] = useAction(async () =>
-    addHandoverPhotos(services, { handoverId: handover.id, subjectId }, await selectImages()),
-  );
+  const [addPhotos, isAdding] = useAction(async () => {
+    const subject = { handoverId: handover.id, subjectId };
+    const images = await withPendingTarget(services, subject, selectImages);
+    await addHandoverPhotos(services, subject, images);
+  });
   return (
     <PhotoThumbnails handover={handover} subjectId={subjectId}>
       <AddTile

@@ -1,4 +1,5 @@
 import { findHandover } from "@/database/handovers";
+import { renderPicture } from "@/dev/pictures";
 import {
   createPickedImage,
   createTestMoveIn,
@@ -24,6 +25,7 @@ import {
   deleteHandoverPhoto,
   MAX_HANDOVER_PHOTO_COUNT,
 } from "@/services/handover/handover-photos";
+import { recoverPendingPhotos, withPendingTarget } from "@/services/photos/pending-photos";
 import { getFileUri } from "@/services/storage/stored-files";
 
 let services;
@@ -112,6 +114,24 @@ describe("photos", () => {
     await expect(addDefectPhotos(images)).rejects.toThrow("photos.unreadable");
 
     expect(readHandover().photos).toHaveLength(2);
+  });
+
+  test("a photo taken while Android ended the app is added to its meter", async () => {
+    void withPendingTarget(
+      services,
+      { handoverId, subjectId: "electricity" },
+      () => new Promise(() => {}),
+    );
+    services.mediaPicker.setPendingImages([
+      { name: "meter.jpg", content: renderPicture("meter", 40) },
+    ]);
+
+    await recoverPendingPhotos(services);
+
+    expect(readHandover().photos.map(({ subjectId }) => subjectId)).toEqual([
+      "tile",
+      "electricity",
+    ]);
   });
 
   test("images beyond the limit are refused and leave no cache file", async () => {

@@ -17,7 +17,7 @@ import { buildFilePath, deleteWithFiles } from "@/services/storage/stored-files"
 /** All photos are in memory as base64 while the PDF is printed. */
 export const MAX_HANDOVER_PHOTO_COUNT = 150;
 
-interface PhotoSubject {
+export interface PhotoSubject {
   handoverId: string;
   /** The id of a defect or a meter. */
   subjectId: string;

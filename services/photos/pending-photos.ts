@@ -1,7 +1,10 @@
 import { joinUri, type FileStore } from "@/services/device/file-store";
 import type { PickedImage } from "@/services/device/media-picker";
+import { addHandoverPhotos, type PhotoSubject } from "@/services/handover/handover-photos";
 import { addPhoto, type PhotoTarget } from "@/services/photos/photos";
 import type { Services } from "@/services/services";
+
+type PendingTarget = PhotoTarget | PhotoSubject;
 
 function getTargetUri(fileStore: FileStore): string {
   return joinUri(fileStore.cacheDirectory, "pending-photo-target.json");
@@ -10,7 +13,7 @@ function getTargetUri(fileStore: FileStore): string {
 /** Keeps target on disk while openPicker runs, since Android may destroy the app's activity then. */
 export async function withPendingTarget(
   { fileStore }: Services,
-  target: PhotoTarget,
+  target: PendingTarget,
   openPicker: () => Promise<PickedImage[]>,
 ): Promise<PickedImage[]> {
   try {
@@ -30,6 +33,8 @@ export async function recoverPendingPhotos(services: Services): Promise<void> {
   const targetJson = await fileStore.readText(targetUri);
   fileStore.remove(targetUri);
   for (const image of await mediaPicker.getPendingImages()) {
-    await addPhoto(services, JSON.parse(targetJson), image);
+    const target: PendingTarget = JSON.parse(targetJson);
+    if ("handoverId" in target) await addHandoverPhotos(services, target, [image]);
+    else await addPhoto(services, target, image);
   }
 }
