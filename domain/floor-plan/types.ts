@@ -37,7 +37,7 @@ export interface FloorWall extends Segment {
   footprint: [Point, Point, Point, Point];
   /** The room on the left, then any rooms on the right. */
   roomIds: string[];
-  /** Sorted by offsetM, within the wall's length and height. They do not overlap in plan. */
+  /** Sorted by offsetM, within the wall's length and height. They can be stacked, but do not intersect. */
   openings: Opening[];
 }
 

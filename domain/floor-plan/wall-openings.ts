@@ -32,8 +32,12 @@ export function transferOpening(
   };
 }
 
-function getInterval({ offsetM, widthM }: Opening): Interval {
+export function getOpeningInterval({ offsetM, widthM }: Opening): Interval {
   return { from: offsetM, to: offsetM + widthM };
+}
+
+export function getHeightInterval({ sillM, heightM }: Opening): Interval {
+  return { from: sillM, to: sillM + heightM };
 }
 
 function compareByPriority(a: Opening, b: Opening): number {
@@ -44,19 +48,55 @@ function compareByPriority(a: Opening, b: Opening): number {
   );
 }
 
-function isDuplicate(a: Opening, b: Opening): boolean {
-  return computeOverlap(getInterval(a), getInterval(b)) > Math.min(a.widthM, b.widthM) / 2;
+/** True if a and b share more than half of the shorter one. */
+function doMostlyOverlap(a: Interval, b: Interval): boolean {
+  return computeOverlap(a, b) > Math.min(a.to - a.from, b.to - b.from) / 2;
 }
 
-/** Keeps one of each set of duplicates and shortens openings that overlap slightly. */
+function doCoincideInPlan(a: Opening, b: Opening): boolean {
+  return doMostlyOverlap(getOpeningInterval(a), getOpeningInterval(b));
+}
+
+/** Returns the part of opening that is clear of others, or null if it repeats one of them. */
+function trimOpening(opening: Opening, others: Opening[]): Opening | null {
+  const height = getHeightInterval(opening);
+  const occupiedWidths: Interval[] = [];
+  const occupiedHeights: Interval[] = [];
+  for (const other of others) {
+    if (doCoincideInPlan(opening, other)) occupiedHeights.push(getHeightInterval(other));
+    else occupiedWidths.push(getOpeningInterval(other));
+  }
+  if (occupiedHeights.some((occupied) => doMostlyOverlap(height, occupied))) return null;
+
+  const [freeWidth] = subtractIntervals(getOpeningInterval(opening), occupiedWidths);
+  const [freeHeight] = subtractIntervals(height, occupiedHeights);
+  if (!freeWidth || !freeHeight) return null;
+  return {
+    ...opening,
+    offsetM: freeWidth.from,
+    widthM: freeWidth.to - freeWidth.from,
+    sillM: freeHeight.from,
+    heightM: freeHeight.to - freeHeight.from,
+  };
+}
+
+/** Keeps one of each set of duplicates and trims openings that overlap slightly. */
 export function mergeOpenings(openings: Opening[]): Opening[] {
   if (openings.length < 2) return openings;
   const merged: Opening[] = [];
   for (const opening of [...openings].sort(compareByPriority)) {
-    if (merged.some((other) => isDuplicate(opening, other))) continue;
-    const [remainder] = subtractIntervals(getInterval(opening), merged.map(getInterval));
-    if (!remainder) continue;
-    merged.push({ ...opening, offsetM: remainder.from, widthM: remainder.to - remainder.from });
+    const trimmed = trimOpening(opening, merged);
+    if (trimmed) merged.push(trimmed);
   }
   return merged.sort((a, b) => a.offsetM - b.offsetM);
+}
+
+/** Of stacked openings, such as a door and its transom, a plan shows the door or the wider one. */
+export function listPlanOpenings(openings: Opening[]): Opening[] {
+  if (openings.length < 2) return openings;
+  const visible: Opening[] = [];
+  for (const opening of [...openings].sort(compareByPriority)) {
+    if (!visible.some((other) => doCoincideInPlan(opening, other))) visible.push(opening);
+  }
+  return visible;
 }

@@ -8,13 +8,13 @@ const MIN_SLICE_LENGTH_M = 0.001;
 export interface WallSlice {
   /** In the order of FloorWall.footprint. At a mitered end, one face can have zero length. */
   footprint: FloorWall["footprint"];
-  /** null where the wall is solid. */
-  opening: Opening | null;
+  /** From bottom to top. Empty where the wall is solid. */
+  openings: Opening[];
 }
 
-/** Cuts wall at the jambs of its openings. The slices run from start to end. */
-export function sliceWall(wall: FloorWall): WallSlice[] {
-  if (wall.openings.length === 0) return [{ footprint: wall.footprint, opening: null }];
+/** Cuts wall at the jambs of openings. The slices run from start to end. */
+export function sliceWall(wall: FloorWall, openings = wall.openings): WallSlice[] {
+  if (openings.length === 0) return [{ footprint: wall.footprint, openings: [] }];
 
   const axis = createAxis(wall.start, wall.end);
   const [leftStart, rightStart, rightEnd, leftEnd] = wall.footprint.map((corner) =>
@@ -22,7 +22,7 @@ export function sliceWall(wall: FloorWall): WallSlice[] {
   );
   const slices: WallSlice[] = [];
 
-  function addSlice(from: number, to: number, opening: Opening | null): void {
+  function addSlice(from: number, to: number): void {
     const leftFrom = clamp(from, leftStart, leftEnd);
     const leftTo = clamp(to, leftStart, leftEnd);
     const rightFrom = clamp(from, rightStart, rightEnd);
@@ -34,15 +34,17 @@ export function sliceWall(wall: FloorWall): WallSlice[] {
       getAxisPoint(axis, rightTo, wall.thicknessM),
       getAxisPoint(axis, leftTo, 0),
     ];
-    slices.push({ footprint, opening });
+    const sliceOpenings = openings
+      .filter(({ offsetM, widthM }) => offsetM <= from && to <= offsetM + widthM)
+      .sort((a, b) => a.sillM - b.sillM);
+    slices.push({ footprint, openings: sliceOpenings });
   }
 
-  let solidFrom = -Infinity;
-  for (const opening of wall.openings) {
-    addSlice(solidFrom, opening.offsetM, null);
-    solidFrom = opening.offsetM + opening.widthM;
-    addSlice(opening.offsetM, solidFrom, opening);
+  const cutOffsets = [-Infinity, Infinity];
+  for (const { offsetM, widthM } of openings) cutOffsets.push(offsetM, offsetM + widthM);
+  cutOffsets.sort((a, b) => a - b);
+  for (let index = 1; index < cutOffsets.length; index++) {
+    addSlice(cutOffsets[index - 1], cutOffsets[index]);
   }
-  addSlice(solidFrom, Infinity, null);
   return slices;
 }

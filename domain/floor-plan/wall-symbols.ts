@@ -1,4 +1,5 @@
 import type { FloorRoom, FloorWall, PlanDrawing } from "@/domain/floor-plan/types";
+import { listPlanOpenings } from "@/domain/floor-plan/wall-openings";
 import { sliceWall } from "@/domain/floor-plan/wall-slices";
 import { computeAngle, getPointAlong } from "@/domain/geometry/segments";
 import type { DoorSwing, Opening, Point, Segment } from "@/domain/geometry/types";
@@ -48,7 +49,8 @@ function addClosedDoor(drawing: PlanDrawing, wall: FloorWall, door: Opening): vo
 
 /** Adds wall's solid parts, windows and doors to drawing. room gives thresholds their color. */
 export function addWall(drawing: PlanDrawing, wall: FloorWall, room: FloorRoom): void {
-  for (const { footprint: points, opening } of sliceWall(wall)) {
+  for (const { footprint: points, openings } of sliceWall(wall, listPlanOpenings(wall.openings))) {
+    const [opening] = openings;
     if (!opening) {
       drawing.polygons.push({ layer: "wall", points });
     } else if (opening.kind === "window") {

@@ -1,5 +1,7 @@
 import type { FloorWall } from "@/domain/floor-plan/types";
+import { getHeightInterval } from "@/domain/floor-plan/wall-openings";
 import { sliceWall } from "@/domain/floor-plan/wall-slices";
+import { subtractIntervals } from "@/domain/geometry/intervals";
 import { computeDistance } from "@/domain/geometry/points";
 import { getPointAlong } from "@/domain/geometry/segments";
 import type { Opening, Point } from "@/domain/geometry/types";
@@ -26,11 +28,12 @@ function listWallPrisms(wall: FloorWall): Prism[] {
   for (const slice of sliceWall(wall)) {
     const footprint = removeCoincidentCorners(slice.footprint);
     if (footprint.length < 3) continue;
-    const { opening } = slice;
-    prisms.push({ footprint, bottomM: MODEL_BOTTOM_M, topM: opening?.sillM ?? wall.heightM });
-    const lintelM = opening ? opening.sillM + opening.heightM : wall.heightM;
-    if (wall.heightM - lintelM > MIN_EXTENT_M) {
-      prisms.push({ footprint, bottomM: lintelM, topM: wall.heightM });
+    const wallHeight = { from: MODEL_BOTTOM_M, to: wall.heightM };
+    for (const { from, to } of subtractIntervals(
+      wallHeight,
+      slice.openings.map(getHeightInterval),
+    )) {
+      if (to - from > MIN_EXTENT_M) prisms.push({ footprint, bottomM: from, topM: to });
     }
   }
   return prisms;
