@@ -102,6 +102,16 @@ describe("walls", () => {
     );
   });
 
+  test.each([
+    ["a neighbor's corner is as near as the room's own", [4, -0.7, 2, 3.87]],
+    ["a neighbor's outer corner is beside the room's own", [4, -0.15, 2, 3.02]],
+    ["a shared wall continues as an equally thick outer wall", [4.16, 0.65, 2, 2.85]],
+  ])("leave no notch where %s", (_, rectangle) => {
+    const rooms = [buildRectangle("a", [0, 0, 4, 3]), buildRectangle("b", rectangle)];
+
+    expect(findUncoveredPoints(buildFloorGeometry(rooms))).toEqual([]);
+  });
+
   test.each([0.09, 0.12, 0.2, 0.3])(
     "close the corner that an L-shaped room wraps at %d m",
     (gap) => {
@@ -175,7 +185,7 @@ describe("openings", () => {
     const wall = findSharedWall(buildFloorGeometry(buildNeighbors()));
     const slices = sliceWall(wall);
 
-    expect(slices.map((slice) => slice.opening?.kind)).toEqual([undefined, "door", undefined]);
+    expect(slices.map((slice) => slice.openings[0]?.kind)).toEqual([undefined, "door", undefined]);
     expect(sumFootprints(slices)).toBeCloseTo(sumFootprints([wall]), 6);
   });
 });

@@ -16,6 +16,8 @@ const MAX_GAP_M = 0.25;
 /** Covers the shift of a wall between two rooms that touch. */
 const CORNER_TOLERANCE_M = 0.045;
 const MIN_CROSSING_SINE = 0.25;
+/** Below this, the crossing of two lines is rounding noise. */
+const MAX_PARALLEL_SINE = 1e-5;
 const MIN_FACE_LENGTH_M = 0.002;
 
 type Side = "start" | "end";
@@ -89,7 +91,8 @@ function cutEnd(
   const left = findCrossing(wall, 0, other, leftDepth);
   const right = findCrossing(wall, wall.thicknessM, other, rightDepth);
   const isInRange = Math.max(Math.abs(left - offset), Math.abs(right - offset)) <= MAX_EXTENSION_M;
-  joined[side] = isInRange ? { left, right } : { left: offset, right: offset };
+  const isParallel = Math.abs(computeSine(wall, other)) < MAX_PARALLEL_SINE;
+  joined[side] = isInRange && !isParallel ? { left, right } : { left: offset, right: offset };
 }
 
 function miterEnd(end: WallEnd, partner: WallEnd): void {
@@ -162,6 +165,17 @@ function joinEnd(end: WallEnd, neighbors: JoinedWall[], adjacentEnd: WallEnd | n
   }
 }
 
+function joinAdjacentEnds(
+  joined: JoinedWall,
+  candidates: JoinedWall[],
+  neighbors: JoinedWall[],
+): void {
+  for (const side of SIDES) {
+    const adjacentEnd = !joined[side] && findAdjacentEnd({ joined, side }, candidates);
+    if (adjacentEnd) joinEnd({ joined, side }, neighbors, adjacentEnd);
+  }
+}
+
 function createFloorWall(joined: JoinedWall): FloorWall {
   const { id, axis, thicknessM, isThicknessAssumed, heightM, roomIds, openings } = joined.wall;
   const start = getCut(joined, "start");
@@ -194,11 +208,13 @@ export function joinWalls(walls: readonly MergedWall[]): FloorWall[] {
   );
   // A room's own corners come first, so that a nearby wall of another room cannot take their ends.
   joinedWalls.forEach((joined, index) => {
-    for (const side of SIDES) {
-      const adjacentEnd = !joined[side] && findAdjacentEnd({ joined, side }, neighbors[index]);
-      if (adjacentEnd) joinEnd({ joined, side }, neighbors[index], adjacentEnd);
-    }
+    const [roomId] = joined.wall.roomIds;
+    const roomWalls = neighbors[index].filter(({ wall }) => wall.roomIds[0] === roomId);
+    joinAdjacentEnds(joined, roomWalls, neighbors[index]);
   });
+  joinedWalls.forEach((joined, index) =>
+    joinAdjacentEnds(joined, neighbors[index], neighbors[index]),
+  );
   joinedWalls.forEach((joined, index) => {
     for (const side of SIDES) {
       if (!joined[side]) joinEnd({ joined, side }, neighbors[index], null);
