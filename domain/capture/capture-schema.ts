@@ -5,8 +5,17 @@ import { z } from "zod";
 
 const MAX_COORDINATE_M = 1000;
 const MAX_EXTENT_M = 200;
+const AXIS_LENGTH_TOLERANCE = 0.02;
 
 const coordinateSchema = z.number().min(-MAX_COORDINATE_M).max(MAX_COORDINATE_M);
+
+/** False for a scaled or row-major matrix, which would give wrong sizes and positions. */
+function hasUnitAxes(transform: number[]): boolean {
+  return [0, 4, 8].every(
+    (index) =>
+      Math.abs(Math.hypot(...transform.slice(index, index + 4)) - 1) < AXIS_LENGTH_TOLERANCE,
+  );
+}
 
 const elementSchema = z.object({
   identifier: z.string().optional(),
@@ -14,7 +23,7 @@ const elementSchema = z.object({
   /** Width, height and depth along the local axes. */
   dimensions: z.array(z.number().min(0).max(MAX_EXTENT_M)).length(3),
   /** Local to world, column-major. */
-  transform: z.array(coordinateSchema).length(16),
+  transform: z.array(coordinateSchema).length(16).refine(hasUnitAxes, "Expected axes of length 1"),
 });
 
 const floorSchema = elementSchema.extend({

@@ -201,6 +201,13 @@ describe("input", () => {
       JSON.stringify({ walls: [{ ...wall, dimensions: [1000, 2, 0] }] }),
       "invalidElement",
     ],
+    [
+      "a scaled transform",
+      JSON.stringify({
+        walls: [{ ...wall, transform: wall.transform.map((value) => value * 100) }],
+      }),
+      "invalidElement",
+    ],
     ["5,001 elements", JSON.stringify({ walls: Array(5001).fill({}) }), "tooManyElements"],
     [
       "5,001 elements across rooms",
