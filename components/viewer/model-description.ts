@@ -3,7 +3,6 @@ import type { FloorGeometry, FloorRoom } from "@/domain/floor-plan/types";
 import type { Formatters } from "@/domain/formatters";
 import type { OpeningKind } from "@/domain/geometry/types";
 import { joinLabels } from "@/domain/labels";
-import { sumAreas } from "@/domain/units";
 
 function listRoomFigures(room: FloorRoom, t: TFunction, formatters: Formatters): string[] {
   return [
@@ -23,10 +22,8 @@ export function summarizeModel(
   formatters: Formatters,
 ): string {
   if (rooms.length === 1) return joinLabels(...listRoomFigures(rooms[0], t, formatters));
-  const areaM2 = sumAreas(rooms.map((room) => room.areaM2));
-  const isEstimate = rooms.some((room) => room.isEstimate);
   return joinLabels(
-    formatters.formatArea(areaM2, isEstimate),
+    formatters.formatTotalArea(rooms),
     t("buildings.roomCount", { count: rooms.length }),
   );
 }
