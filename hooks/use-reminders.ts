@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { listDueItems } from "@/database/due-items";
 import { getDueItemPath } from "@/domain/upkeep/due-items";
 import { parseReminderId } from "@/domain/upkeep/reminders";
@@ -9,7 +10,7 @@ import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
 import { useToast } from "@/hooks/use-toast";
 import { UserFacingError } from "@/services/errors";
-import { reconcileReminders, requestReminderPermission } from "@/services/upkeep/reminders";
+import { promptForReminderPermission, reconcileReminders } from "@/services/upkeep/reminders";
 
 const SCHEDULING_ERROR = new UserFacingError("upkeep.schedulingFailed");
 
@@ -42,9 +43,17 @@ export function useReminders(): void {
   );
 }
 
-/** Returns the function to call after saving something with a reminder. It never rejects. */
+/**
+ * Returns the function to call after saving something with a reminder. It resolves once the prompt
+ * is answered, schedules in the background, and never rejects.
+ */
 export function useRequestReminderPermission(): () => Promise<void> {
+  const { t } = useTranslation();
   const services = useServices();
   const { showError } = useToast();
-  return () => requestReminderPermission(services).catch(() => showError(SCHEDULING_ERROR));
+  const reportFailure = (): void => showError(SCHEDULING_ERROR);
+  return async () => {
+    await promptForReminderPermission(services, t).catch(reportFailure);
+    reconcileReminders(services).catch(reportFailure);
+  };
 }

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
@@ -22,6 +23,8 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { useToday } from "@/hooks/use-today";
 
+const MIN_WIDTH_WITH_ICON = 270;
+
 interface DueItemRowProps extends DeleteActionProps {
   item: DueItem;
   hasDivider?: boolean;
@@ -37,19 +40,23 @@ export default function DueItemRow({
   const formatters = useFormatters();
   const today = useToday();
   const hasLargeText = useHasLargeText();
+  const [isNarrow, setIsNarrow] = useState(false);
   const showExpiryDialog = useExpiryDialog();
   const status = getDueStatus(item.dueDate, today);
   const { fillClass, color } = TONES[STATUS_TONES[status]];
   const isTask = item.kind === "task";
 
   return (
-    <View className={`flex-row items-center gap-2 border-border ${hasDivider ? "border-b" : ""}`}>
+    <View
+      className={`flex-row items-center gap-2 border-border ${hasDivider ? "border-b" : ""}`}
+      onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_WIDTH_WITH_ICON)}
+    >
       <TapTarget
         onPress={() => router.navigate(getDueItemPath(item))}
         className="flex-1 flex-row items-center gap-3 py-3"
         {...deleteActionProps}
       >
-        {!hasLargeText && (
+        {!hasLargeText && !isNarrow && (
           <View
             className={`h-[46px] w-[46px] items-center justify-center rounded-2xl ${fillClass}`}
           >

@@ -6,16 +6,16 @@ import { NoticeBanner } from "@/components/ui/notice-banner";
 import { PillButton } from "@/components/ui/pill-button";
 import { subscribeToForeground } from "@/hooks/foreground";
 import { useAction } from "@/hooks/use-action";
+import { useRequestReminderPermission } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import type { NotificationPermission } from "@/services/device/notification-scheduler";
-import { requestReminderPermission } from "@/services/upkeep/reminders";
 
 /** Says that reminders cannot arrive, with the way to allow them. Hidden once they are allowed. */
 export default function PermissionNotice() {
   const { t } = useTranslation();
-  const services = useServices();
-  const { notificationScheduler } = services;
+  const { notificationScheduler } = useServices();
+  const requestReminderPermission = useRequestReminderPermission();
   const { showError } = useToast();
   const [permission, setPermission] = useState<NotificationPermission>();
 
@@ -32,7 +32,7 @@ export default function PermissionNotice() {
 
   const [allowNotifications] = useAction(async () => {
     if (permission === "blocked") return notificationScheduler.openSettings();
-    await requestReminderPermission(services);
+    await requestReminderPermission();
     setPermission(await notificationScheduler.getPermission());
   });
 

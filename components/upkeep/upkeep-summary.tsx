@@ -30,7 +30,7 @@ function LinkCard({ icon, title, subtitle, onPress }: LinkCardProps) {
       <IconTile name={icon} />
       <View className="flex-1">
         <AppText variant="rowTitle">{title}</AppText>
-        <AppText variant="secondary" numberOfLines={3}>
+        <AppText variant="secondary" numberOfLines={2}>
           {subtitle}
         </AppText>
       </View>
@@ -66,7 +66,7 @@ export default function UpkeepSummary({ buildingId }: { buildingId?: string }) {
       <LinkCard
         icon="checkmark-done"
         title={t("upkeep.summary.nothingDue")}
-        subtitle={joinLabels(nextItem.title, describeDueDate(t, formatters, nextItem, today))}
+        subtitle={joinLabels(describeDueDate(t, formatters, nextItem, today), nextItem.title)}
         onPress={openList}
       />
     );

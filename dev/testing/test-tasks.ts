@@ -4,6 +4,9 @@ import type { MaintenanceTask } from "@/database/schema/maintenance-tasks";
 import { getToday } from "@/domain/dates";
 import type { TaskInput } from "@/domain/upkeep/maintenance-tasks";
 import { addDays } from "@/domain/upkeep/schedule";
+import type { Services } from "@/services/services";
+import { getLocalization } from "@/services/settings/localization";
+import { promptForReminderPermission, reconcileReminders } from "@/services/upkeep/reminders";
 
 /** Creates a yearly task that is due in ten days, with a reminder on that day. */
 export function createTestTask(
@@ -18,4 +21,10 @@ export function createTestTask(
     reminderLeadDays: 0,
     ...values,
   });
+}
+
+/** Answers the permission prompt as the simulation dictates, and waits for the reconciliation. */
+export async function requestTestReminders(services: Services): Promise<void> {
+  await promptForReminderPermission(services, getLocalization(services).t);
+  await reconcileReminders(services);
 }

@@ -1,7 +1,6 @@
-import { toLocalDate } from "@/domain/dates";
 import type { DueItem, DueItemReference } from "@/domain/upkeep/due-items";
 
-export interface Reminder {
+interface Reminder {
   id: string;
   item: DueItem;
   triggerAt: Date;
@@ -15,7 +14,7 @@ interface ReminderPlan {
 }
 
 /** iOS keeps at most this many pending notifications per app. */
-export const MAX_PENDING_COUNT = 64;
+const MAX_PENDING_COUNT = 64;
 
 const REMINDER_HOUR = 9;
 const FOLLOW_UP_DAY_COUNT = 7;
@@ -30,16 +29,11 @@ function listDayOffsets({ kind, reminderLeadDays }: DueItem): number[] {
 }
 
 function listReminders(item: DueItem): Reminder[] {
-  const dueAt = toLocalDate(item.dueDate);
+  const [year, month, day] = item.dueDate.split("-").map(Number);
   return listDayOffsets(item).map((dayOffset) => ({
     id: [item.kind, item.id, item.dueDate, dayOffset].join("_"),
     item,
-    triggerAt: new Date(
-      dueAt.getFullYear(),
-      dueAt.getMonth(),
-      dueAt.getDate() + dayOffset,
-      REMINDER_HOUR,
-    ),
+    triggerAt: new Date(year, month - 1, day + dayOffset, REMINDER_HOUR),
   }));
 }
 

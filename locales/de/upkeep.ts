@@ -63,7 +63,7 @@ export default {
   summary: {
     planTitle: "Wartung planen",
     planMessage: "Heizung, Rauchmelder, Dachrinnen",
-    nothingDue: "In den nächsten 30 Tagen ist nichts fällig",
+    nothingDue: "Keine Wartung fällig",
   },
   form: {
     newHeading: "Neue Aufgabe",
@@ -85,9 +85,9 @@ export default {
     actionFor: "Als erledigt markieren: {{title}}",
     date: "Erledigt am",
     futureDate: "Das Datum darf nicht in der Zukunft liegen.",
-    repeats: "Wird in die Chronik eingetragen. Nächster Termin: {{date}}",
+    repeats: "Wird in die Chronik eingetragen.\nNächster Termin: {{date}}",
     ends: "Wird in die Chronik eingetragen und aus Ihrer Aufgabenliste entfernt.",
-    savedWithNextDate: "Erledigt. Nächster Termin: {{date}}",
+    savedWithNextDate: "Erledigt.\nWieder fällig am {{date}}",
     saved: "Erledigt und in die Chronik eingetragen",
   },
   expiry: {

@@ -60,7 +60,7 @@ export default {
   summary: {
     planTitle: "Plan your upkeep",
     planMessage: "Heating service, smoke alarms, gutters",
-    nothingDue: "Nothing due in the next 30 days",
+    nothingDue: "No upkeep due soon",
   },
   form: {
     newHeading: "New task",
@@ -82,7 +82,7 @@ export default {
     actionFor: "Mark as done: {{title}}",
     date: "Done on",
     futureDate: "Choose today or an earlier day.",
-    repeats: "This goes on the timeline. Next due: {{date}}",
+    repeats: "This goes on the timeline.\nNext due: {{date}}",
     ends: "This goes on the timeline, and the task leaves your list.",
     savedWithNextDate: "Done. Next due: {{date}}",
     saved: "Done and added to the timeline",

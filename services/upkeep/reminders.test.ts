@@ -2,9 +2,9 @@ import { completeMaintenanceTask, deleteMaintenanceTask } from "@/database/maint
 import { createTestDocument } from "@/dev/testing/test-documents";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { createTestTask } from "@/dev/testing/test-tasks";
+import { createTestTask, requestTestReminders } from "@/dev/testing/test-tasks";
 import { toCalendarDate } from "@/domain/dates";
-import { reconcileReminders, requestReminderPermission } from "@/services/upkeep/reminders";
+import { reconcileReminders } from "@/services/upkeep/reminders";
 
 const buildingId = "house";
 
@@ -38,7 +38,7 @@ describe("permission", () => {
   });
 
   test("granting it schedules the existing reminders", async () => {
-    await requestReminderPermission(services);
+    await requestTestReminders(services);
 
     expect(scheduler.listPending()).toMatchObject([
       { title: "Clean gutters", body: "Due in 7 days · Lake House" },
@@ -50,15 +50,15 @@ describe("permission", () => {
   test("a refusal is not followed by a second prompt", async () => {
     services.simulation.setState({ areNotificationsAllowed: false });
 
-    await requestReminderPermission(services);
-    await requestReminderPermission(services);
+    await requestTestReminders(services);
+    await requestTestReminders(services);
 
     expect(scheduler.getPromptCount()).toBe(1);
   });
 });
 
 describe("reconcileReminders", () => {
-  beforeEach(() => requestReminderPermission(services));
+  beforeEach(() => requestTestReminders(services));
 
   function deliverFirstReminder() {
     const [{ id }] = scheduler.listPending();

@@ -54,9 +54,3 @@ export async function promptForReminderPermission(
   await notificationScheduler.configureChannel(t("upkeep.channelName"));
   await notificationScheduler.requestPermission();
 }
-
-/** Prompts if necessary, and schedules the reminders that a grant has made possible. */
-export async function requestReminderPermission(services: Services): Promise<void> {
-  await promptForReminderPermission(services, getLocalization(services).t);
-  await reconcileReminders(services);
-}

@@ -10,7 +10,7 @@ import { PillButton } from "@/components/ui/pill-button";
 import { SwipeToDelete } from "@/components/ui/swipe-to-delete";
 import DueItemRow from "@/components/upkeep/due-item-row";
 import PermissionNotice from "@/components/upkeep/permission-notice";
-import SuggestionGrid from "@/components/upkeep/suggestion-grid";
+import SuggestionList from "@/components/upkeep/suggestion-list";
 import { useDeleteTask } from "@/components/upkeep/use-delete-task";
 import { listBuildings } from "@/database/buildings";
 import { listDueItems } from "@/database/due-items";
@@ -49,6 +49,7 @@ export default function UpkeepScreen() {
       overline={building?.name ?? t("timeline.filters.allBuildings")}
       title={t("upkeep.title")}
       floatingAction={items.length > 0 ? addAction : undefined}
+      footer={items.length === 0 && <PillButton {...addAction} />}
       listHeader={
         items.some(({ reminderLeadDays }) => reminderLeadDays !== null) && <PermissionNotice />
       }
@@ -66,10 +67,12 @@ export default function UpkeepScreen() {
       }
       emptyMessage={
         <View>
-          <EmptyListMessage title={t("upkeep.empty.title")} message={t("upkeep.empty.message")}>
-            <PillButton {...addAction} />
-          </EmptyListMessage>
-          <SuggestionGrid buildingId={buildingId} />
+          <EmptyListMessage
+            icon="calendar-outline"
+            title={t("upkeep.empty.title")}
+            message={t("upkeep.empty.message")}
+          />
+          <SuggestionList buildingId={buildingId} />
         </View>
       }
     />
