@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import { defineIdColumn, defineInstantColumn } from "@/database/columns";
+import { defineIdColumn, defineInstantColumn, defineSearchTextColumn } from "@/database/columns";
 import { buildings } from "@/database/schema/buildings";
 import { floors } from "@/database/schema/floors";
 import { DOCUMENT_CATEGORIES } from "@/domain/documents";
@@ -23,6 +23,7 @@ export const documents = sqliteTable(
     filePath: text("file_path").notNull(),
     mimeType: text("mime_type").$type<SupportedMimeType>().notNull(),
     sizeBytes: integer("size_bytes").notNull(),
+    searchText: defineSearchTextColumn(),
     createdAt: defineInstantColumn("created_at"),
   },
   (table) => [

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, index, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import { defineIdColumn, defineInstantColumn } from "@/database/columns";
+import { defineIdColumn, defineInstantColumn, defineSearchTextColumn } from "@/database/columns";
 import { floors } from "@/database/schema/floors";
 import { rooms } from "@/database/schema/rooms";
 
@@ -12,6 +12,7 @@ export const notes = sqliteTable(
     roomId: text("room_id").references(() => rooms.id, { onDelete: "set null" }),
     scanSessionId: text("scan_session_id"),
     text: text("text").notNull(),
+    searchText: defineSearchTextColumn(),
     createdAt: defineInstantColumn("created_at"),
     updatedAt: defineInstantColumn("updated_at"),
   },

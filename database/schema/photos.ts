@@ -1,5 +1,5 @@
 import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import { defineIdColumn, defineInstantColumn } from "@/database/columns";
+import { defineIdColumn, defineInstantColumn, defineSearchTextColumn } from "@/database/columns";
 import { buildings } from "@/database/schema/buildings";
 import { floors } from "@/database/schema/floors";
 import { rooms } from "@/database/schema/rooms";
@@ -14,6 +14,7 @@ export const photos = sqliteTable(
     scanSessionId: text("scan_session_id"),
     path: text("path").notNull(),
     caption: text("caption"),
+    searchText: defineSearchTextColumn(),
     takenAt: defineInstantColumn("taken_at"),
   },
   (table) => [index("photos_building").on(table.buildingId, table.takenAt), index("photos_floor").on(table.floorId), index("photos_room").on(table.roomId)],

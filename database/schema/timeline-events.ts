@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import { defineIdColumn, defineInstantColumn } from "@/database/columns";
+import { defineIdColumn, defineInstantColumn, defineSearchTextColumn } from "@/database/columns";
 import { buildings } from "@/database/schema/buildings";
 import { documents } from "@/database/schema/documents";
 import { photos } from "@/database/schema/photos";
@@ -19,6 +19,7 @@ export const timelineEvents = sqliteTable(
     costMinor: integer("cost_minor"),
     currency: text("currency"),
     description: text("description").notNull().default(""),
+    searchText: defineSearchTextColumn(),
     createdAt: defineInstantColumn("created_at"),
   },
   (table) => [
