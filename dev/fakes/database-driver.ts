@@ -32,6 +32,8 @@ function openConnection(
     hasUnsavedWrites = false;
     if (isInTransaction) client.run("rollback");
     isInTransaction = false;
+    // SQLite does not recreate a file that was removed while it was open.
+    if (!fileStore.exists(uri)) return;
     const bytes = client.export();
     // export() resets the change counter, which SQLite increments in a real file.
     const previousCounter = fileStore.getSize(uri) > 0 ? readChangeCounter(fileStore, uri) : 0;

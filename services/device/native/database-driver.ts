@@ -1,6 +1,7 @@
 import { drizzle } from "drizzle-orm/expo-sqlite";
 import { addDatabaseChangeListener, openDatabaseSync } from "expo-sqlite";
 import type { DatabaseDriver } from "@/services/device/database-driver";
+import { createFinalizingClient } from "@/services/device/native/finalizing-client";
 
 /** expo-sqlite emits one event per changed row; listener runs once per burst. */
 function subscribeToChanges(listener: () => void): () => void {
@@ -22,7 +23,7 @@ export function createNativeDatabaseDriver(): DatabaseDriver {
     open(directoryUri, fileName) {
       const client = openDatabaseSync(fileName, { enableChangeListener: true }, directoryUri);
       return {
-        database: drizzle(client),
+        database: drizzle(createFinalizingClient(client)),
         subscribe: subscribeToChanges,
         close: () => client.closeSync(),
       };
