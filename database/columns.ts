@@ -12,3 +12,8 @@ export function defineIdColumn() {
 export function defineInstantColumn(columnName: string) {
   return text(columnName).notNull().$defaultFn(getCurrentInstant);
 }
+
+/** The row's text after normalizeSearchText. Each write sets it, since SQLite folds only ASCII case. */
+export function defineSearchTextColumn() {
+  return text("search_text").notNull().default("");
+}

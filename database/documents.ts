@@ -3,8 +3,10 @@ import type { Database } from "@/database/database";
 import { matchOptionalValue, matchOptionalValues, NO_LIMIT } from "@/database/query-parts";
 import { documents, type NewDocument, type StoredDocument } from "@/database/schema/documents";
 import { floors } from "@/database/schema/floors";
+import { matchDatedSearch, type DatedSearch } from "@/database/search-conditions";
 import type { DocumentCategory, DocumentInput } from "@/domain/documents";
 import type { Money } from "@/domain/money";
+import { normalizeSearchText } from "@/domain/search-text";
 
 export interface DocumentSummary extends StoredDocument {
   floorLabel: string | null;
@@ -15,23 +17,41 @@ export interface DocumentFilter {
   floorId?: string;
   category?: DocumentCategory;
   ids?: string[];
+  search?: DatedSearch;
 }
 
-function matchFilter({ buildingId, floorId, category, ids }: DocumentFilter): SQL | undefined {
+function matchFilter({
+  buildingId,
+  floorId,
+  category,
+  ids,
+  search,
+}: DocumentFilter): SQL | undefined {
   return and(
     matchOptionalValue(documents.buildingId, buildingId),
     matchOptionalValue(documents.floorId, floorId),
     matchOptionalValue(documents.category, category),
     matchOptionalValues(documents.id, ids),
+    search && matchDatedSearch(documents, search),
   );
 }
 
 export function createDocument(database: Database, document: NewDocument): StoredDocument {
-  return database.insert(documents).values(document).returning().get();
+  const searchText = normalizeSearchText(document.title);
+  return database
+    .insert(documents)
+    .values({ ...document, searchText })
+    .returning()
+    .get();
 }
 
 export function updateDocument(database: Database, documentId: string, input: DocumentInput): void {
-  database.update(documents).set(input).where(eq(documents.id, documentId)).run();
+  const searchText = normalizeSearchText(input.title);
+  database
+    .update(documents)
+    .set({ ...input, searchText })
+    .where(eq(documents.id, documentId))
+    .run();
 }
 
 export function deleteDocumentRow(database: Database, documentId: string): void {

@@ -3,6 +3,7 @@ import type { Database } from "@/database/database";
 import { matchOptionalValue, NO_LIMIT } from "@/database/query-parts";
 import { notes, type NewNote, type Note } from "@/database/schema/notes";
 import { getCurrentInstant } from "@/domain/dates";
+import { normalizeSearchText } from "@/domain/search-text";
 
 export interface NoteFilter {
   floorId: string;
@@ -11,13 +12,18 @@ export interface NoteFilter {
 }
 
 export function createNote(database: Database, note: NewNote): Note {
-  return database.insert(notes).values(note).returning().get();
+  const searchText = normalizeSearchText(note.text);
+  return database
+    .insert(notes)
+    .values({ ...note, searchText })
+    .returning()
+    .get();
 }
 
 export function updateNoteText(database: Database, noteId: string, text: string): void {
   database
     .update(notes)
-    .set({ text, updatedAt: getCurrentInstant() })
+    .set({ text, searchText: normalizeSearchText(text), updatedAt: getCurrentInstant() })
     .where(eq(notes.id, noteId))
     .run();
 }

@@ -2,6 +2,7 @@ import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "@/database/database";
 import { matchOptionalValue, matchOptionalValues, NO_LIMIT } from "@/database/query-parts";
 import { photos, type NewPhoto, type Photo } from "@/database/schema/photos";
+import { normalizeSearchText } from "@/domain/search-text";
 
 export interface PhotoFilter {
   buildingId?: string;
@@ -13,7 +14,12 @@ export interface PhotoFilter {
 }
 
 export function createPhoto(database: Database, photo: NewPhoto): Photo {
-  return database.insert(photos).values(photo).returning().get();
+  const searchText = normalizeSearchText(photo.caption ?? "");
+  return database
+    .insert(photos)
+    .values({ ...photo, searchText })
+    .returning()
+    .get();
 }
 
 export function updatePhotoCaption(
@@ -21,7 +27,8 @@ export function updatePhotoCaption(
   photoId: string,
   caption: string | null,
 ): void {
-  database.update(photos).set({ caption }).where(eq(photos.id, photoId)).run();
+  const searchText = normalizeSearchText(caption ?? "");
+  database.update(photos).set({ caption, searchText }).where(eq(photos.id, photoId)).run();
 }
 
 export function linkScanPhotos(database: Database, scanSessionId: string, roomId: string): void {

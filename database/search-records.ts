@@ -1,6 +1,7 @@
-import { desc, eq, isNotNull, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Database } from "@/database/database";
-import { matchOptionalValue } from "@/database/query-parts";
+import { matchOptionalValues } from "@/database/query-parts";
 import { buildings } from "@/database/schema/buildings";
 import { documents } from "@/database/schema/documents";
 import { floors } from "@/database/schema/floors";
@@ -8,8 +9,10 @@ import { notes } from "@/database/schema/notes";
 import { photos } from "@/database/schema/photos";
 import { rooms } from "@/database/schema/rooms";
 import { timelineEvents } from "@/database/schema/timeline-events";
+import { matchDatedSearch, matchSearchText, type DatedSearch } from "@/database/search-conditions";
 import type { CalendarDate } from "@/domain/dates";
 import type { DocumentCategory } from "@/domain/documents";
+import { createSearchMatcher } from "@/domain/search-text";
 import type { EventCategory } from "@/domain/timeline-events";
 
 interface BaseRecord<Kind> {
@@ -26,7 +29,7 @@ interface DatedRecord<Kind, Category> extends BaseRecord<Kind> {
   currency: string | null;
 }
 
-/** The columns that search matches and shows. */
+/** The columns that a search result shows. */
 export type SearchRecord =
   | (BaseRecord<"building"> & { addressLabel: string | null })
   | (BaseRecord<"room"> & { floorLabel: string })
@@ -35,116 +38,113 @@ export type SearchRecord =
   | (BaseRecord<"note"> & { floorLabel: string })
   | (BaseRecord<"photo"> & { path: string });
 
+export interface SearchPage {
+  records: SearchRecord[];
+  /** Counts all matches, also those beyond the page. */
+  matchCount: number;
+}
+
 const buildingName = buildings.name;
+const floorLabel = floors.label;
 
-export function listDocumentSearchRecords(database: Database, buildingId?: string): SearchRecord[] {
-  const { id, title, category, date, amountMinor, currency } = documents;
-  return database
-    .select({
-      kind: sql<"document">`'document'`,
-      id,
-      title,
-      buildingName,
-      category,
-      date,
-      amountMinor,
-      currency,
-    })
-    .from(documents)
-    .innerJoin(buildings, eq(buildings.id, documents.buildingId))
-    .where(matchOptionalValue(documents.buildingId, buildingId))
-    .orderBy(desc(date))
-    .all();
+function countRows(database: Database, table: SQLiteTable, condition: SQL | undefined): number {
+  return database.select({ rowCount: count() }).from(table).where(condition).all()[0].rowCount;
 }
 
-function listEventRecords(database: Database): SearchRecord[] {
-  const {
-    id,
-    title,
-    category,
-    date,
-    costMinor: amountMinor,
-    currency,
-    description,
-  } = timelineEvents;
-  return database
-    .select({
-      kind: sql<"event">`'event'`,
-      id,
-      title,
-      buildingName,
-      category,
-      date,
-      amountMinor,
-      currency,
-      description,
-    })
-    .from(timelineEvents)
-    .innerJoin(buildings, eq(buildings.id, timelineEvents.buildingId))
-    .orderBy(desc(date))
-    .all();
-}
-
-function listBuildingRecords(database: Database): SearchRecord[] {
+/** Buildings are few, so they have no search_text column and are matched in memory. */
+export function searchBuildings(database: Database, query: string, limit: number): SearchPage {
+  const isMatch = createSearchMatcher(query);
   const { id, name: title, addressLabel } = buildings;
-  return database
+  const matches = database
     .select({ kind: sql<"building">`'building'`, id, title, buildingName, addressLabel })
     .from(buildings)
     .orderBy(buildings.createdAt)
-    .all();
+    .all()
+    .filter((building) => isMatch(`${building.title} ${building.addressLabel ?? ""}`));
+  return { records: matches.slice(0, limit), matchCount: matches.length };
 }
 
-function listRoomRecords(database: Database): SearchRecord[] {
-  return database
-    .select({
-      kind: sql<"room">`'room'`,
-      id: rooms.id,
-      title: rooms.name,
-      buildingName,
-      floorLabel: floors.label,
-    })
+/** Room names repeat across buildings, so the distinct ones are few and are matched in memory. */
+export function searchRooms(database: Database, query: string, limit: number): SearchPage {
+  const { id, name: title } = rooms;
+  const names = database
+    .selectDistinct({ title })
+    .from(rooms)
+    .all()
+    .map((room) => room.title);
+  const condition = matchOptionalValues(title, names.filter(createSearchMatcher(query)));
+  const records = database
+    .select({ kind: sql<"room">`'room'`, id, title, buildingName, floorLabel })
     .from(rooms)
     .innerJoin(floors, eq(floors.id, rooms.floorId))
     .innerJoin(buildings, eq(buildings.id, floors.buildingId))
+    .where(condition)
     .orderBy(buildings.createdAt, floors.level)
+    .limit(limit)
     .all();
+  return { records, matchCount: countRows(database, rooms, condition) };
 }
 
-function listNoteRecords(database: Database): SearchRecord[] {
-  return database
-    .select({
-      kind: sql<"note">`'note'`,
-      id: notes.id,
-      title: notes.text,
-      buildingName,
-      floorLabel: floors.label,
-    })
+export function searchDocuments(
+  database: Database,
+  search: DatedSearch,
+  limit: number,
+): SearchPage {
+  const { id, title, category, date, amountMinor, currency } = documents;
+  const kind = sql<"document">`'document'`;
+  const condition = matchDatedSearch(documents, search);
+  const records = database
+    .select({ kind, id, title, buildingName, category, date, amountMinor, currency })
+    .from(documents)
+    .innerJoin(buildings, eq(buildings.id, documents.buildingId))
+    .where(condition)
+    .orderBy(desc(date), desc(documents.createdAt))
+    .limit(limit)
+    .all();
+  return { records, matchCount: countRows(database, documents, condition) };
+}
+
+export function searchEvents(database: Database, search: DatedSearch, limit: number): SearchPage {
+  const { id, title, category, date, currency, description } = timelineEvents;
+  const kind = sql<"event">`'event'`;
+  const amountMinor = timelineEvents.costMinor;
+  const condition = matchDatedSearch(timelineEvents, search);
+  const records = database
+    .select({ kind, id, title, buildingName, category, date, amountMinor, currency, description })
+    .from(timelineEvents)
+    .innerJoin(buildings, eq(buildings.id, timelineEvents.buildingId))
+    .where(condition)
+    .orderBy(desc(date), desc(timelineEvents.createdAt))
+    .limit(limit)
+    .all();
+  return { records, matchCount: countRows(database, timelineEvents, condition) };
+}
+
+export function searchNotes(database: Database, query: string, limit: number): SearchPage {
+  const { id, text: title } = notes;
+  const condition = matchSearchText(notes.searchText, query);
+  const records = database
+    .select({ kind: sql<"note">`'note'`, id, title, buildingName, floorLabel })
     .from(notes)
     .innerJoin(floors, eq(floors.id, notes.floorId))
     .innerJoin(buildings, eq(buildings.id, floors.buildingId))
+    .where(condition)
     .orderBy(desc(notes.updatedAt))
+    .limit(limit)
     .all();
+  return { records, matchCount: countRows(database, notes, condition) };
 }
 
-function listPhotoRecords(database: Database): SearchRecord[] {
+export function searchPhotos(database: Database, query: string, limit: number): SearchPage {
   const { id, caption, path } = photos;
-  return database
+  const condition = and(isNotNull(caption), matchSearchText(photos.searchText, query));
+  const records = database
     .select({ kind: sql<"photo">`'photo'`, id, title: sql<string>`${caption}`, buildingName, path })
     .from(photos)
     .innerJoin(buildings, eq(buildings.id, photos.buildingId))
-    .where(isNotNull(caption))
+    .where(condition)
     .orderBy(desc(photos.takenAt))
+    .limit(limit)
     .all();
-}
-
-/** Returns every searchable record, ordered by kind as the results are shown. */
-export function listSearchRecords(database: Database): SearchRecord[] {
-  return [
-    ...listBuildingRecords(database),
-    ...listRoomRecords(database),
-    ...listDocumentSearchRecords(database),
-    ...listEventRecords(database),
-    ...listNoteRecords(database),
-    ...listPhotoRecords(database),
-  ];
+  return { records, matchCount: countRows(database, photos, condition) };
 }

@@ -13,6 +13,7 @@ import {
   type TimelineEvent,
 } from "@/database/schema/timeline-events";
 import type { Money } from "@/domain/money";
+import { normalizeSearchText } from "@/domain/search-text";
 import type { EventCategory, EventInput, EventLinks } from "@/domain/timeline-events";
 
 export interface EventSummary extends TimelineEvent, EventLinks {
@@ -86,12 +87,20 @@ function replaceLinks(
   }
 }
 
+function buildSearchText({ title, description = "" }: NewTimelineEvent): string {
+  return normalizeSearchText(`${title} ${description}`);
+}
+
 export function createTimelineEvent(
   database: Database,
   { linkedDocIds = [], linkedPhotoIds = [], ...fields }: NewTimelineEvent & Partial<EventLinks>,
 ): TimelineEvent {
   return database.transaction((transaction) => {
-    const event = transaction.insert(timelineEvents).values(fields).returning().get();
+    const event = transaction
+      .insert(timelineEvents)
+      .values({ ...fields, searchText: buildSearchText(fields) })
+      .returning()
+      .get();
     replaceLinks(transaction, event, { linkedDocIds, linkedPhotoIds });
     return event;
   });
@@ -103,7 +112,11 @@ export function updateTimelineEvent(
   { linkedDocIds, linkedPhotoIds, ...fields }: EventInput,
 ): void {
   database.transaction((transaction) => {
-    transaction.update(timelineEvents).set(fields).where(eq(timelineEvents.id, eventId)).run();
+    transaction
+      .update(timelineEvents)
+      .set({ ...fields, searchText: buildSearchText(fields) })
+      .where(eq(timelineEvents.id, eventId))
+      .run();
     replaceLinks(
       transaction,
       { id: eventId, buildingId: fields.buildingId },

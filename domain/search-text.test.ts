@@ -1,7 +1,7 @@
-import { createExcerpt, createSearchMatcher, normalizeSearchText } from "@/domain/search-text";
+import { createExcerpt, createSearchMatcher } from "@/domain/search-text";
 
 function isMatch(query, text) {
-  return createSearchMatcher(query)(normalizeSearchText(text));
+  return createSearchMatcher(query)(text);
 }
 
 describe.each(["NFC", "NFD"])("text in Unicode form %s", (form) => {

@@ -20,26 +20,39 @@ function listSpellings(foldedText: string): string[] {
   return collapsedText === foldedText ? [foldedText] : [foldedText, collapsedText];
 }
 
-/** Returns the form of text that a matcher from createSearchMatcher expects. */
+/** Returns the form of text that is searched, and that the search_text columns store. */
 export function normalizeSearchText(text: string): string {
   return listSpellings(foldCharacters(text)).join("\n");
 }
 
-/** Returns a predicate that holds if normalizedText contains every word of query, in any order. */
-export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
-  const terms = foldCharacters(query).split(/\s+/).map(listSpellings);
-  return (normalizedText) =>
-    terms.every((spellings) => spellings.some((spelling) => normalizedText.includes(spelling)));
+/** The alternative spellings of one word of a query. */
+export type SearchTerm = string[];
+
+export function listSearchTerms(query: string): SearchTerm[] {
+  return foldCharacters(query).split(/\s+/).filter(Boolean).map(listSpellings);
+}
+
+export function containsTerm(normalizedText: string, term: SearchTerm): boolean {
+  return term.some((spelling) => normalizedText.includes(spelling));
+}
+
+/** Returns a predicate that holds if text contains every word of query, in any order. */
+export function createSearchMatcher(query: string): (text: string) => boolean {
+  const terms = listSearchTerms(query);
+  return (text) => {
+    const normalizedText = normalizeSearchText(text);
+    return terms.every((term) => containsTerm(normalizedText, term));
+  };
 }
 
 const EXCERPT_LEADING_WORD_COUNT = 3;
 
 /** Returns text from shortly before the first word that matches a word of query, or null if none does. */
 export function createExcerpt(text: string, query: string): string | null {
-  const matchers = query.trim().split(/\s+/).map(createSearchMatcher);
+  const terms = listSearchTerms(query);
   const words = text.split(/\s+/);
   const matchIndex = words.findIndex((word) =>
-    matchers.some((isMatch) => isMatch(normalizeSearchText(word))),
+    terms.some((term) => containsTerm(normalizeSearchText(word), term)),
   );
   if (matchIndex === -1) return null;
   const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);

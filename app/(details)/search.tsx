@@ -1,46 +1,50 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import SearchResultRow from "@/components/search/search-result-row";
+import { AppText } from "@/components/ui/app-text";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
+import { Icon } from "@/components/ui/icon";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SearchInput } from "@/components/ui/search-input";
 import { SectionHeader } from "@/components/ui/section-header";
-import { listSearchRecords } from "@/database/search-records";
+import { TapTarget } from "@/components/ui/tap-target";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
-import { buildSearchIndex, searchRecords } from "@/services/search/search-index";
 import {
   buildResultItems,
-  COLLAPSED_GROUP_SIZE,
-  type GroupHeading,
-  type SearchKind,
+  loadSearchGroups,
+  type GroupLimits,
+  type SearchGroup,
 } from "@/services/search/search-results";
+
+const PAGE_SIZE = 50;
+
+function ShowMoreButton({ group, onPress }: { group: SearchGroup; onPress: () => void }) {
+  const { t } = useTranslation();
+  const count = Math.min(PAGE_SIZE, group.matchCount - group.records.length);
+  return (
+    <TapTarget onPress={onPress} className="min-h-11 flex-row items-center justify-center gap-1.5">
+      <AppText variant="action">{t("search.showMore", { count })}</AppText>
+      <Icon name="chevron-down" size={16} />
+    </TapTarget>
+  );
+}
 
 export default function SearchScreen() {
   const { t } = useTranslation();
   const [typedQuery, setTypedQuery] = useState("");
-  const [expandedKinds, setExpandedKinds] = useState<SearchKind[]>([]);
+  const [limits, setLimits] = useState<GroupLimits>({});
   const query = useDeferredValue(typedQuery.trim());
-  const records = useDatabaseQuery(listSearchRecords);
-  const index = useMemo(() => buildSearchIndex(records, t), [records, t]);
-  const matches = query === "" ? [] : searchRecords(index, query);
+  const groups = useDatabaseQuery(loadSearchGroups, t, query, limits);
+  const matchCount = groups.reduce((sum, group) => sum + group.matchCount, 0);
   const emptyReason = query === "" ? "start" : "noMatches";
 
-  function renderHeading({ kind, matchCount }: GroupHeading) {
-    const action = expandedKinds.includes(kind)
-      ? {
-          label: t("search.showFewer"),
-          onPress: () => setExpandedKinds(expandedKinds.filter((otherKind) => otherKind !== kind)),
-        }
-      : {
-          label: t("search.showAll", { count: matchCount }),
-          onPress: () => setExpandedKinds([...expandedKinds, kind]),
-        };
-    return (
-      <SectionHeader
-        title={t(`search.kinds.${kind}`)}
-        action={matchCount > COLLAPSED_GROUP_SIZE ? action : undefined}
-      />
-    );
+  function changeQuery(text: string): void {
+    setTypedQuery(text);
+    setLimits({});
+  }
+
+  function extendGroup({ kind, records }: SearchGroup): void {
+    setLimits({ ...limits, [kind]: records.length + PAGE_SIZE });
   }
 
   return (
@@ -49,7 +53,7 @@ export default function SearchScreen() {
       overline={
         query === ""
           ? t("timeline.filters.allBuildings")
-          : t("search.resultCount", { count: matches.length })
+          : t("search.resultCount", { count: matchCount })
       }
       title={t("search.title")}
       listHeader={
@@ -57,20 +61,23 @@ export default function SearchScreen() {
           label={t("search.title")}
           placeholder={t("search.placeholder")}
           value={typedQuery}
-          onChange={setTypedQuery}
+          onChange={changeQuery}
           autoFocus
         />
       }
-      data={buildResultItems(matches, expandedKinds)}
-      keyExtractor={(item) => (item.type === "heading" ? item.kind : item.record.id)}
+      data={buildResultItems(groups)}
+      keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      renderItem={({ item }) =>
-        item.type === "heading" ? (
-          renderHeading(item)
-        ) : (
-          <SearchResultRow record={item.record} query={query} />
-        )
-      }
+      renderItem={({ item }) => {
+        switch (item.type) {
+          case "heading":
+            return <SectionHeader title={t(`search.kinds.${item.group.kind}`)} />;
+          case "record":
+            return <SearchResultRow record={item.record} query={query} />;
+          case "showMore":
+            return <ShowMoreButton group={item.group} onPress={() => extendGroup(item.group)} />;
+        }
+      }}
       emptyMessage={
         <EmptyListMessage
           icon="search-outline"

@@ -59,7 +59,7 @@ function describeRecord(
       };
     case "photo":
       return {
-        href: `/photos/${id}?photoIds=${id}`,
+        href: `/photos/${id}`,
         leading: <StoredImage path={record.path} className="h-[46px] w-[46px] rounded-2xl" />,
         subtitle: buildingName,
       };

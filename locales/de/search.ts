@@ -5,8 +5,8 @@ export default {
   placeholder: "Rechnung Heizung, Küche …",
   resultCount_one: "{{count}} Treffer",
   resultCount_other: "{{count}} Treffer",
-  showAll: "Alle {{count}} anzeigen",
-  showFewer: "Weniger anzeigen",
+  showMore_one: "{{count}} weiteren Treffer anzeigen",
+  showMore_other: "{{count}} weitere Treffer anzeigen",
   kinds: {
     building: "Gebäude",
     room: "Räume",

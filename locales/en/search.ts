@@ -3,8 +3,8 @@ export default {
   placeholder: "Boiler invoice, kitchen…",
   resultCount_one: "{{count}} result",
   resultCount_other: "{{count}} results",
-  showAll: "Show all {{count}}",
-  showFewer: "Show fewer",
+  showMore_one: "Show {{count}} more",
+  showMore_other: "Show {{count}} more",
   kinds: {
     building: "Buildings",
     room: "Rooms",

@@ -59,3 +59,11 @@ test("a category filter also selects the totals", () => {
     { currency: "EUR", amountMinor: 99 },
   ]);
 });
+
+test("a search also selects the totals", () => {
+  const search = { query: "2021", categoryNames: {} };
+
+  expect(loadDocumentPage(database, { buildingId, search }, 9).totals).toEqual([
+    { currency: "CHF", amountMinor: 64000 },
+  ]);
+});
