@@ -20,13 +20,17 @@ async function openNewForm() {
   await pressControl("Create exposé");
 }
 
-async function openSavedListing(changes = {}) {
+function storeListing(changes = {}) {
   saveListing(services.database, property.building.id, {
     ...DEMO_LISTING,
     photoIds: [property.photo.id],
     floorIds: [],
     ...changes,
   });
+}
+
+async function openSavedListing(changes = {}) {
+  storeListing(changes);
   await renderApp(services, `/buildings/${property.building.id}/listing`);
 }
 
@@ -100,4 +104,12 @@ test("deleting the exposé returns to the empty state", async () => {
   await answerDialog(services, "Delete");
 
   expect(screen.getByRole("button", { name: "Create exposé" })).toBeOnTheScreen();
+});
+
+test("the sale pack names what its exposé lacks", async () => {
+  storeListing({ energyClass: null });
+
+  await renderApp(services, `/buildings/${property.building.id}/sale-pack`);
+
+  expect(screen.getByText("Missing: Energy class")).toBeOnTheScreen();
 });

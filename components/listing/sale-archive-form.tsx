@@ -3,7 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DocumentThumbnail from "@/components/documents/document-thumbnail";
+import { AppText } from "@/components/ui/app-text";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
+import { Icon } from "@/components/ui/icon";
 import { CheckboxRow, ListRow } from "@/components/ui/list-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { PillButton } from "@/components/ui/pill-button";
@@ -14,6 +16,8 @@ import { listDocuments } from "@/database/documents";
 import { findListing } from "@/database/listings";
 import type { Building } from "@/database/schema/buildings";
 import { joinLabels } from "@/domain/labels";
+import type { Listing } from "@/domain/listing/listing";
+import { describeMissingFields, listMissingFields } from "@/domain/listing/missing-fields";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useFileExport } from "@/hooks/use-file-export";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -23,23 +27,34 @@ import { createSaleArchive } from "@/services/listing/sale-archive";
 
 const PAGE_SIZE = 50;
 
-function GeneratedFileRows({ buildingId }: { buildingId: string }) {
+interface GeneratedFileRowsProps {
+  building: Building;
+  listing: Listing | undefined;
+  isStreetHidden: boolean;
+}
+
+function GeneratedFileRows({ building, listing, isStreetHidden }: GeneratedFileRowsProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const listing = useDatabaseQuery(findListing, buildingId);
+  const missingFields = listing ? Object.values(listMissingFields(listing, building)).flat() : [];
+  const isIncomplete = missingFields.length > 0;
+  const listingSummary = listing?.headline ?? t("listing.saleArchive.noListing");
   return (
     <>
       <ListRow
         icon="newspaper-outline"
         title={t("listing.title")}
-        subtitle={listing?.headline ?? t("listing.saleArchive.noListing")}
+        subtitle={isIncomplete ? describeMissingFields(t, missingFields) : listingSummary}
+        trailing={isIncomplete && <Icon name="alert-circle" color="warning-text" />}
         hasChevron
-        onPress={() => router.push(`/buildings/${buildingId}/listing`)}
+        onPress={() => router.push(`/buildings/${building.id}/listing`)}
       />
       <ListRow
         icon="grid-outline"
         title={t("listing.saleArchive.plans")}
-        subtitle={t("listing.saleArchive.plansHint")}
+        subtitle={t(
+          `listing.saleArchive.${isStreetHidden ? "plansWithoutStreet" : "plansWithAddress"}`,
+        )}
       />
       <ListRow
         icon="list-outline"
@@ -60,7 +75,9 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
   const { task, exportFile } = useFileExport();
   const { limit, loadMore } = usePageLimit(PAGE_SIZE);
   const documents = useDatabaseQuery(listDocuments, { buildingId }, limit);
+  const listing = useDatabaseQuery(findListing, buildingId);
   const [documentIds, setDocumentIds] = useState<string[]>([]);
+  const isStreetHidden = listing?.isStreetShown === false;
 
   function selectAllDocuments(): void {
     setDocumentIds(listDocuments(services.database, { buildingId }).map(({ id }) => id));
@@ -78,12 +95,21 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
       title={t("listing.saleArchive.title")}
       listHeader={
         <>
-          <GeneratedFileRows buildingId={buildingId} />
+          <GeneratedFileRows
+            building={building}
+            listing={listing}
+            isStreetHidden={isStreetHidden}
+          />
           {documents.length > 0 && (
             <SectionHeader
               title={t("listing.saleArchive.documents", { selectedCount: documentIds.length })}
               action={selectionAction}
             />
+          )}
+          {documents.length > 0 && isStreetHidden && (
+            <AppText variant="secondary" className="pb-1">
+              {t("listing.saleArchive.streetInDocuments")}
+            </AppText>
           )}
         </>
       }

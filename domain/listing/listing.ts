@@ -21,7 +21,7 @@ export interface Listing {
   livingAreaM2: number | null;
   /** Can include a half room. */
   roomCount: number | null;
-  /** The town or district, shown instead of the building's address unless isStreetShown. */
+  /** The town or district. The building's address is shown only if isStreetShown. */
   locality: string | null;
   isStreetShown: boolean;
   /** The first photo is the cover. */
@@ -47,6 +47,23 @@ export interface ListedBuilding {
   yearBuilt: number | null;
 }
 
-export function getListedLocation(listing: Listing, building: ListedBuilding): string | null {
-  return (listing.isStreetShown ? building.addressLabel : null) ?? listing.locality;
+/** Returns the locality, preceded by the address if isStreetShown. It is not named twice. */
+export function getListedLocation(
+  { isStreetShown, locality }: Listing,
+  { addressLabel }: ListedBuilding,
+): string | null {
+  if (!isStreetShown || addressLabel === null) return locality;
+  if (locality === null || addressLabel.toLowerCase().endsWith(locality.toLowerCase())) {
+    return addressLabel;
+  }
+  return `${addressLabel}, ${locality}`;
+}
+
+/** If listing hides the street, replaces the building's name and address with what it shows. */
+export function redactStreet<Building extends { name: string; addressLabel: string | null }>(
+  building: Building,
+  listing: Listing | undefined,
+): Building {
+  if (!listing || listing.isStreetShown) return building;
+  return { ...building, name: listing.headline, addressLabel: listing.locality };
 }

@@ -105,7 +105,11 @@ export default {
     hint: "Ein ZIP für Käufer, Bank oder Notar",
     noListing: "Noch nicht erstellt",
     plans: "Grundrisse und Flächen",
-    plansHint: "Mit Adresse, ohne Fotos, Notizen und Kosten",
+    plansWithAddress: "Mit Adresse, ohne Fotos, Notizen und Kosten",
+    plansWithoutStreet: "Ohne Straße, wie im Exposé",
+    streetInDocuments: "Dokumente werden unverändert weitergegeben und können die Straße nennen.",
+    missingFile:
+      "Die Datei zu „{{title}}“ fehlt. Wählen Sie das Dokument ab oder stellen Sie eine Sicherung wieder her.",
     index: "Inhaltsverzeichnis",
     indexHint: "Führt jede Datei auf",
     documents: "Dokumente · {{selectedCount}} gewählt",

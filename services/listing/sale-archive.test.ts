@@ -6,6 +6,7 @@ import { createTestProperty, storeTestDocument } from "@/dev/testing/test-proper
 import { createTestServices } from "@/dev/testing/test-services";
 import { isStorageFullError } from "@/services/errors";
 import { createExport } from "@/services/export/create-export";
+import { getFileUri } from "@/services/storage/stored-files";
 import { TaskCanceledError } from "@/services/tasks/progress-tracker";
 
 import { createSaleArchive } from "./sale-archive";
@@ -24,6 +25,19 @@ async function openArchive(documentIds = request.documentIds) {
   return JSZip.loadAsync(services.fileStore.readBytesSync(uri));
 }
 
+function storeListing(changes = {}) {
+  const listing = { ...DEMO_LISTING, photoIds: [], floorIds: [], ...changes };
+  saveListing(services.database, request.buildingId, listing);
+}
+
+/** Returns the archive's file name and the text of all its entries. */
+async function readArchiveText() {
+  const { uri, fileName } = await createSaleArchive(services, request);
+  const archive = await JSZip.loadAsync(services.fileStore.readBytesSync(uri));
+  const texts = await Promise.all(archive.file(/./).map((entry) => entry.async("string")));
+  return [fileName, ...texts].join("\n");
+}
+
 function listEntryPaths(archive) {
   return archive.file(/./).map((entry) => entry.name);
 }
@@ -37,13 +51,33 @@ test("without an exposé and documents, the archive has the report and the index
 });
 
 test("a saved exposé is included", async () => {
-  saveListing(services.database, request.buildingId, {
-    ...DEMO_LISTING,
-    photoIds: [],
-    floorIds: [],
-  });
+  storeListing();
 
   expect(listEntryPaths(await openArchive())).toContain("Exposé.pdf");
+});
+
+test("if the exposé hides the street, no entry or file name has the address or the building's name", async () => {
+  storeListing({ isStreetShown: false });
+
+  expect(await readArchiveText()).not.toMatch(/Seeweg|Lake House/);
+});
+
+test("if the exposé shows the street, the report has the address", async () => {
+  storeListing({ isStreetShown: true });
+
+  const report = (await openArchive()).file("Plans and areas.pdf");
+
+  expect(await report.async("string")).toContain("Seeweg 4, Starnberg");
+});
+
+test("a document whose file is missing is named", async () => {
+  const { id, filePath } = storeTestDocument(services, request.buildingId, { title: "Deed" });
+  services.fileStore.remove(getFileUri(services, filePath));
+
+  await expect(openArchive([id])).rejects.toMatchObject({
+    messageKey: "listing.saleArchive.missingFile",
+    values: { title: "Deed" },
+  });
 });
 
 test("an original is stored unchanged under its category", async () => {

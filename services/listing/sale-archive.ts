@@ -6,9 +6,10 @@ import { getToday } from "@/domain/dates";
 import type { ExportData } from "@/domain/export/export-data";
 import { EXPORT_MIME_TYPES } from "@/domain/export/export-options";
 import { createFileName } from "@/domain/file-names";
-import type { Listing } from "@/domain/listing/listing";
+import { redactStreet, type Listing } from "@/domain/listing/listing";
 import { assignEntryPaths, buildArchiveIndex } from "@/domain/listing/sale-archive";
 import { joinUri, sumFileSizes } from "@/services/device/file-store";
+import { UserFacingError } from "@/services/errors";
 import { createExportFile, type ExportFile } from "@/services/export/export-cache";
 import { writeFormatFile } from "@/services/export/format-writers";
 import { writeListingFile } from "@/services/listing/listing-pdf";
@@ -44,15 +45,15 @@ export async function createSaleArchive(
 ): Promise<ExportFile> {
   const { archiver, database, fileStore } = services;
   const { t } = getLocalization(services);
+  const data = loadExportData(database, { buildingId, floorId: null }, ["plans"]);
+  const listing = findListing(database, buildingId);
   const content: ArchiveContent = {
-    planData: loadExportData(database, { buildingId, floorId: null }, ["plans"]),
-    listing: findListing(database, buildingId),
+    planData: { ...data, building: redactStreet(data.building, listing) },
+    listing,
     documents: listDocuments(database, { buildingId, ids: documentIds }),
   };
-  const tracker = createProgressTracker(
-    STEP_COUNT_WITHOUT_LISTING + (content.listing ? 1 : 0),
-    control,
-  );
+  assertFilesExist(services, content.documents);
+  const tracker = createProgressTracker(STEP_COUNT_WITHOUT_LISTING + (listing ? 1 : 0), control);
   const fileName = createFileName(
     [t("listing.saleArchive.title"), content.planData.building.name],
     "zip",
@@ -79,6 +80,14 @@ export async function createSaleArchive(
       }
     },
   );
+}
+
+function assertFilesExist(services: Services, documents: StoredDocument[]): void {
+  for (const { filePath, title } of documents) {
+    if (!services.fileStore.exists(getFileUri(services, filePath))) {
+      throw new UserFacingError("listing.saleArchive.missingFile", { title });
+    }
+  }
 }
 
 async function stageContent(
