@@ -35,6 +35,15 @@ export default {
     zip: "ZIP wird gepackt",
   },
   progress: { preparing: "Wird vorbereitet", step: "{{stepNumber}} von {{stepCount}}" },
+  errors: {
+    unreadablePhoto:
+      "Ein Foto fehlt oder ist beschädigt. Entfernen Sie es und versuchen Sie es erneut.",
+    unreadableReportPhoto:
+      "Das Foto „{{photoLabel}}“ fehlt oder ist beschädigt. Löschen Sie es oder exportieren Sie ohne Fotos.",
+    tooManyPhotos:
+      "Ein Bericht fasst höchstens {{maxCount}} Fotos. Exportieren Sie die Etagen einzeln oder ohne Fotos.",
+    pdfTooLarge: "Das PDF wäre für dieses Gerät zu groß. Versuchen Sie es mit weniger Fotos.",
+  },
   estimateRemark: "Mit ≈ markierte Flächen sind Schätzungen aus einem unvollständigen Scan.",
   assumedThicknessRemark: "Wand- und Deckenstärken sind angenommen, nicht gemessen.",
 } satisfies typeof en;

@@ -32,6 +32,14 @@ export default {
     zip: "Packing the ZIP",
   },
   progress: { preparing: "Preparing", step: "{{stepNumber}} of {{stepCount}}" },
+  errors: {
+    unreadablePhoto: "A photo is missing or damaged. Remove it and try again.",
+    unreadableReportPhoto:
+      "The photo “{{photoLabel}}” is missing or damaged. Delete it, or export without photos.",
+    tooManyPhotos:
+      "A report holds at most {{maxCount}} photos. Export one floor at a time, or without photos.",
+    pdfTooLarge: "This PDF would be too large for this phone. Try again with fewer photos.",
+  },
   estimateRemark: "Areas marked ≈ are estimates from an incomplete scan.",
   assumedThicknessRemark: "Wall and slab thicknesses are assumed, not measured.",
 };

@@ -1,4 +1,5 @@
 import { printToFileAsync } from "expo-print";
+import { Platform } from "react-native";
 
 import { createNativePdfRenderer } from "./pdf-renderer";
 
@@ -14,6 +15,8 @@ jest.mock("expo-file-system", () => ({
 
 const A4 = { width: 595, height: 842 };
 
+afterEach(() => jest.restoreAllMocks());
+
 test("printToFile prints at the page size, independent of the system's font scale", async () => {
   await createNativePdfRenderer().printToFile("<p>Report</p>", A4);
 
@@ -22,6 +25,14 @@ test("printToFile prints at the page size, independent of the system's font scal
 
 test("printToFile returns the URI of the printed file", async () => {
   expect(await createNativePdfRenderer().printToFile("", A4)).toBe("file:///cache/Print/a.pdf");
+});
+
+test("printToFile refuses HTML that Android's WebView would drop", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+
+  await expect(
+    createNativePdfRenderer().printToFile("x".repeat(16_000_000), A4),
+  ).rejects.toMatchObject({ messageKey: "export.errors.pdfTooLarge" });
 });
 
 test("readFonts reads the local copy of each font asset", async () => {

@@ -1,0 +1,38 @@
+import { storeTestPhoto } from "@/dev/testing/test-property";
+import { createTestFloor } from "@/dev/testing/test-records";
+import { createTestServices } from "@/dev/testing/test-services";
+import { getFileUri } from "@/services/storage/stored-files";
+
+import { embedPhotos, UnreadablePhotoError } from "./embed-photos";
+
+let services;
+let photoUri;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  const { path } = storeTestPhoto(services, createTestFloor(services.database), "South facade");
+  photoUri = getFileUri(services, path);
+});
+
+test.each([
+  [50, 900],
+  [200, 450],
+])("each of %d photos is downscaled to %d px", async (photoCount, expectedSidePx) => {
+  const resizeToJpeg = jest.spyOn(services.imageProcessor, "resizeToJpeg");
+
+  await embedPhotos(services, Array(photoCount).fill(photoUri));
+
+  expect(resizeToJpeg.mock.lastCall).toMatchObject([photoUri, { maxSidePx: expectedSidePx }]);
+});
+
+test("a damaged photo gives UnreadablePhotoError", async () => {
+  services.fileStore.write(photoUri, "not a JPEG");
+
+  await expect(embedPhotos(services, [photoUri])).rejects.toThrow(UnreadablePhotoError);
+});
+
+test("a full disk is not reported as a damaged photo", async () => {
+  jest.spyOn(services.imageProcessor, "resizeToJpeg").mockRejectedValue(new Error("ENOSPC"));
+
+  await expect(embedPhotos(services, [photoUri])).rejects.toThrow("ENOSPC");
+});
