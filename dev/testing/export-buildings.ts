@@ -17,7 +17,7 @@ export const WRITER_OPTIONS: WriterOptions = {
     assumedThicknessRemark: "The thickness is assumed.",
   },
   exportedAt: new Date("2027-01-01T12:00:00Z"),
-  onFloorWritten: async () => {},
+  onProgress: async () => {},
 };
 
 /** A rectangle with a door in the middle of each side wall, a window, a sofa and a table. */

@@ -36,8 +36,8 @@ export interface WriterOptions {
   texts: ExportTexts;
   exportedAt: Date;
   /**
-   * Awaited once after each floor, so that the caller can report progress and yield to the UI.
+   * Awaited at least once for each floor, so that the caller can yield to the UI.
    * A rejection cancels the writer, which then rejects with the same error.
    */
-  onFloorWritten: () => Promise<void>;
+  onProgress: (fraction: number) => Promise<void>;
 }

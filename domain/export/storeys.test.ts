@@ -35,9 +35,9 @@ test("a storey's geometry is in building coordinates", async () => {
   });
 });
 
-test("a rejection from onFloorWritten stops before the next floor", async () => {
+test("a rejection from onProgress stops before the next floor", async () => {
   const writeStorey = jest.fn();
-  const cancellation = new Error("cancelled");
+  const cancellation = new Error("canceled");
 
   await expect(
     forEachStorey(buildExportBuilding([], []), () => Promise.reject(cancellation), writeStorey),

@@ -21,17 +21,17 @@ function computeClearHeight({ rooms, walls }: FloorGeometry): number {
   return [...rooms, ...walls].reduce((maximum, { heightM }) => Math.max(maximum, heightM), 0);
 }
 
-/** Builds and writes one storey at a time, from the lowest, and awaits onFloorWritten after each. */
+/** Builds and writes one storey at a time, from the lowest, and awaits onProgress after each. */
 export async function forEachStorey(
   building: ExportBuilding,
-  onFloorWritten: WriterOptions["onFloorWritten"],
+  onProgress: WriterOptions["onProgress"],
   writeStorey: (storey: Storey) => void,
 ): Promise<void> {
   let elevationM = 0;
-  for (const floor of building.floors) {
+  for (const [index, floor] of building.floors.entries()) {
     const geometry = buildFloorGeometry(floor.rooms, floor.placement);
     writeStorey({ floor, geometry, elevationM });
     elevationM += computeClearHeight(geometry) + SLAB_THICKNESS_M;
-    await onFloorWritten();
+    await onProgress((index + 1) / building.floors.length);
   }
 }

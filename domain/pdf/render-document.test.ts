@@ -13,11 +13,11 @@ function renderChapters(chapters, text = "Report") {
   );
 }
 
-test("every part escapes user text", () => {
+test("every part escapes user text", async () => {
   const text = "<b>A&B</b>";
   const figure = { label: text, value: text };
 
-  const markup = renderChapters(
+  const markup = await renderChapters(
     [
       [
         createTitle({ eyebrow: text, title: text, figure }),
@@ -42,8 +42,8 @@ test("every part escapes user text", () => {
   expect(markup).toContain("&#60;b&#62;A&#38;B");
 });
 
-test("each chapter with content starts a numbered page", () => {
-  const markup = renderChapters([
+test("each chapter with content starts a numbered page", async () => {
+  const markup = await renderChapters([
     [createParagraph("One")],
     [createTable([], [])],
     [createParagraph("Two")],
@@ -52,8 +52,8 @@ test("each chapter with content starts a numbered page", () => {
   expect(markup.match(/\d \/ \d/g)).toEqual(["1 / 2", "2 / 2"]);
 });
 
-test("each page image fills one page", () => {
-  const markup = renderChapters([[createPageImage("data:,a"), createPageImage("data:,b")]]);
+test("each page image fills one page", async () => {
+  const markup = await renderChapters([[createPageImage("data:,a"), createPageImage("data:,b")]]);
 
   expect(markup.match(/<section/g)).toHaveLength(2);
 });

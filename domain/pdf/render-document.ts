@@ -9,20 +9,26 @@ const BOTTOM_MARGIN = 64;
 const FOOTER_GAP = 20;
 const PAGE_NUMBER_WIDTH = 60;
 
-/** Returns a self-contained HTML page with one fixed-size box per PDF page. */
-export function renderDocumentHtml(
+/**
+ * Returns a self-contained HTML page with one fixed-size box per PDF page. onProgress is awaited
+ * after each chapter, and its rejection cancels.
+ */
+export async function renderDocumentHtml(
   document: PdfDocument,
   pageSize: Size,
   fonts: PdfFont[],
-): string {
+  onProgress?: (fraction: number) => Promise<void>,
+): Promise<string> {
   const contentSize = {
     width: pageSize.width - 2 * PAGE_MARGIN,
     height: pageSize.height - PAGE_MARGIN - BOTTOM_MARGIN,
   };
-  const pages = document.chapters.flatMap((parts) => {
+  const pages: PositionedBlock[][] = [];
+  for (const [chapterIndex, parts] of document.chapters.entries()) {
     const blocks = parts.flatMap((layoutPart) => layoutPart(contentSize));
-    return paginateBlocks(blocks, contentSize.height);
-  });
+    pages.push(...paginateBlocks(blocks, contentSize.height));
+    await onProgress?.((chapterIndex + 1) / document.chapters.length);
+  }
   const pageElements = pages.map((page, pageIndex) => {
     const pageLabel = `${pageIndex + 1} / ${pages.length}`;
     const footer = layoutFooter(document.footerText, pageLabel, contentSize);

@@ -1,5 +1,6 @@
 import JSZip from "jszip";
 
+import { createPhoto } from "@/database/photos";
 import { updateRoom } from "@/database/rooms";
 import { createTestProperty, storeTestPhoto } from "@/dev/testing/test-property";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
@@ -10,9 +11,11 @@ import {
   EXPORT_SECTIONS,
 } from "@/domain/export/export-options";
 import { isStorageFullError } from "@/services/errors";
+import { getFileUri } from "@/services/storage/stored-files";
 import { TaskCanceledError } from "@/services/tasks/progress-tracker";
 
 import { createExport } from "./create-export";
+import { MAX_REPORT_PHOTO_COUNT } from "./write-report-file";
 
 let services;
 let property;
@@ -135,6 +138,38 @@ describe("PDF", () => {
     ).rejects.toThrow(TaskCanceledError);
 
     expect(resizeToJpeg).toHaveBeenCalledTimes(1);
+  });
+
+  test("is not printed if it is canceled during the layout", async () => {
+    const printToFile = jest.spyOn(services.pdfRenderer, "printToFile");
+    const controller = new AbortController();
+    const onProgress = ({ fraction }) => fraction > 0 && controller.abort();
+
+    await expect(
+      runExport({ format: "pdf", sections: ["plans"] }, { signal: controller.signal, onProgress }),
+    ).rejects.toThrow(TaskCanceledError);
+
+    expect(printToFile).not.toHaveBeenCalled();
+  });
+
+  test("names the floor and caption of an unreadable photo", async () => {
+    const { path } = storeTestPhoto(services, property.floor, "North facade");
+    services.fileStore.remove(getFileUri(services, path));
+
+    await expect(runExport({ format: "pdf" })).rejects.toMatchObject({
+      messageKey: "export.errors.unreadableReportPhoto",
+      values: { photoLabel: "Ground · North facade" },
+    });
+  });
+
+  test("refuses more than MAX_REPORT_PHOTO_COUNT photos", async () => {
+    for (let index = 0; index < MAX_REPORT_PHOTO_COUNT; index++) {
+      createPhoto(services.database, { buildingId: property.building.id, path: `${index}.jpg` });
+    }
+
+    await expect(runExport({ format: "pdf" })).rejects.toMatchObject({
+      messageKey: "export.errors.tooManyPhotos",
+    });
   });
 });
 

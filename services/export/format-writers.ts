@@ -4,18 +4,13 @@ import type { WriterOptions } from "@/domain/export/export-model";
 import type { SingleFileFormat } from "@/domain/export/export-options";
 import { writeIfc } from "@/domain/export/ifc/write-ifc";
 import { writeJson } from "@/domain/export/json/write-json";
-import { buildReport } from "@/domain/export/report/build-report";
 import { writeUsdz } from "@/domain/export/usdz/write-usdz";
-import { embedPhotos } from "@/services/pdf/embed-photos";
-import { writePdfFile } from "@/services/pdf/print-pdf";
+import { writeReportFile } from "@/services/export/write-report-file";
 import type { Services } from "@/services/services";
 import { getLocalization } from "@/services/settings/localization";
-import { getFileUri } from "@/services/storage/stored-files";
 import type { ProgressTracker } from "@/services/tasks/progress-tracker";
 
 const CAD_WRITERS = { dxf: writeDxf, ifc: writeIfc, usdz: writeUsdz };
-/** The share of the report's progress that downscaling takes. Printing takes the rest. */
-const PHOTO_PROGRESS_SHARE = 0.8;
 
 /** Writes one format to uri, as one step of tracker. */
 export async function writeFormatFile(
@@ -28,7 +23,7 @@ export async function writeFormatFile(
   const { t } = getLocalization(services);
   await tracker.startStep(t(`export.steps.${format}`));
   if (format === "pdf") {
-    await writeReportFile(services, data, uri, tracker);
+    await writeReportFile(services, data, uri, tracker.advanceStep);
   } else if (format === "json") {
     services.fileStore.write(uri, writeJson(data, t("export.estimateRemark")));
   } else {
@@ -44,7 +39,6 @@ function createWriterOptions(
   tracker: ProgressTracker,
 ): WriterOptions {
   const { t, formatters } = getLocalization(services);
-  let writtenFloorCount = 0;
   return {
     formatters,
     texts: {
@@ -53,23 +47,6 @@ function createWriterOptions(
       assumedThicknessRemark: t("export.assumedThicknessRemark"),
     },
     exportedAt: new Date(data.exportedAt),
-    onFloorWritten() {
-      writtenFloorCount += 1;
-      return tracker.advanceStep(writtenFloorCount / data.building.floors.length);
-    },
+    onProgress: tracker.advanceStep,
   };
-}
-
-async function writeReportFile(
-  services: Services,
-  data: ExportData,
-  uri: string,
-  tracker: ProgressTracker,
-): Promise<void> {
-  const photoUris = data.photos.map((photo) => getFileUri(services, photo.path));
-  const photoDataUris = await embedPhotos(services, photoUris, (fraction) =>
-    tracker.advanceStep(fraction * PHOTO_PROGRESS_SHARE),
-  );
-  const report = buildReport({ data, photoDataUris, ...getLocalization(services) });
-  await writePdfFile(services, report, uri);
 }

@@ -5,10 +5,7 @@ export interface ZipEntry {
   content: Uint8Array;
 }
 
-/** JSZip emits chunks of 16 kB. */
-const CHUNKS_PER_YIELD = 4;
-
-/** Compresses entries, and pauses for onProgress at short intervals. Its rejection cancels. */
+/** Compresses entries, and pauses for onProgress after each output chunk. Its rejection cancels. */
 export function zipEntries(
   entries: ZipEntry[],
   onProgress: (fraction: number) => Promise<void>,
@@ -23,11 +20,8 @@ export function zipEntries(
     streamFiles: true,
   });
   return new Promise((resolve, reject) => {
-    let chunkCount = 0;
     stream
       .accumulate(({ percent }) => {
-        chunkCount += 1;
-        if (chunkCount % CHUNKS_PER_YIELD !== 0) return;
         stream.pause();
         onProgress(percent / 100).then(() => stream.resume(), reject);
       })

@@ -94,7 +94,7 @@ export async function writeDxf(building: ExportBuilding, options: WriterOptions)
   const space = createModelSpace();
   const occupiedCorners: Point[] = [];
 
-  await forEachStorey(building, options.onFloorWritten, ({ floor, geometry }) => {
+  await forEachStorey(building, options.onProgress, ({ floor, geometry }) => {
     const drawing = buildDxfDrawing(geometry, options.formatters);
     const titleLines = listTitleLines(building.name, floor, options);
     const centerX = getBoundsCenter(drawing.bounds).x;

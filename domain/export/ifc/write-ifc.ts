@@ -6,6 +6,6 @@ import { forEachStorey } from "@/domain/export/storeys";
 /** Returns an IFC4 file in metres. */
 export async function writeIfc(building: ExportBuilding, options: WriterOptions): Promise<string> {
   const model = createIfcModel(building, options.texts);
-  await forEachStorey(building, options.onFloorWritten, (storey) => addStorey(model, storey));
+  await forEachStorey(building, options.onProgress, (storey) => addStorey(model, storey));
   return finishIfcModel(model, options.exportedAt);
 }

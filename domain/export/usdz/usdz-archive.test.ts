@@ -4,12 +4,20 @@ import { createUsdzArchive } from "@/domain/export/usdz/usdz-archive";
 
 const LAYER_TEXT = "#usda 1.0\n# Küche 台所\n";
 
-test("a ZIP reader finds the layer with a correct checksum", async () => {
-  const archive = await JSZip.loadAsync(createUsdzArchive(LAYER_TEXT), { checkCRC32: true });
+async function ignoreProgress() {}
 
-  expect(await archive.file("model.usda").async("string")).toBe(LAYER_TEXT);
+test.each([
+  ["one chunk", LAYER_TEXT],
+  ["several chunks", LAYER_TEXT.repeat(50_000)],
+])("a ZIP reader finds a layer of %s with a correct checksum", async (_, layerText) => {
+  const bytes = await createUsdzArchive(layerText, ignoreProgress);
+
+  const archive = await JSZip.loadAsync(bytes, { checkCRC32: true });
+  expect(await archive.file("model.usda").async("string")).toBe(layerText);
 });
 
-test("the layer is stored uncompressed at a multiple of 64 bytes", () => {
-  expect(Buffer.from(createUsdzArchive(LAYER_TEXT)).indexOf(LAYER_TEXT)).toBe(64);
+test("the layer is stored uncompressed at a multiple of 64 bytes", async () => {
+  const bytes = await createUsdzArchive(LAYER_TEXT, ignoreProgress);
+
+  expect(Buffer.from(bytes).indexOf(LAYER_TEXT)).toBe(64);
 });

@@ -1,5 +1,6 @@
 // USDZ is an uncompressed ZIP whose entry data starts at a multiple of 64 bytes. General ZIP
 // libraries cannot align entries, so the container is written here.
+import type { WriterOptions } from "@/domain/export/export-model";
 
 const ENTRY_NAME = "model.usda";
 const DATA_OFFSET = 64;
@@ -10,6 +11,7 @@ const EXTRA_HEADER_SIZE = 4;
 const PADDING_FIELD_ID = 0x1986;
 const ZIP_VERSION = 20;
 const DOS_DATE_1980_01_01 = 0x21;
+const CRC_CHUNK_BYTES = 500_000;
 
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
   let remainder = byte;
@@ -19,20 +21,35 @@ const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
   return remainder;
 });
 
-function computeCrc32(bytes: Uint8Array): number {
-  let crc = -1;
+function updateCrc32(previousCrc: number, bytes: Uint8Array): number {
+  let crc = ~previousCrc;
   for (let index = 0; index < bytes.length; index++) {
     crc = CRC_TABLE[(crc ^ bytes[index]) & 0xff] ^ (crc >>> 8);
   }
   return ~crc >>> 0;
 }
 
+async function computeCrc32(
+  bytes: Uint8Array,
+  onProgress: WriterOptions["onProgress"],
+): Promise<number> {
+  let crc = 0;
+  for (let offset = 0; offset < bytes.length; offset += CRC_CHUNK_BYTES) {
+    await onProgress(offset / bytes.length);
+    crc = updateCrc32(crc, bytes.subarray(offset, offset + CRC_CHUNK_BYTES));
+  }
+  return crc;
+}
+
 /** Returns a USDZ package whose only entry is layerText. */
-export function createUsdzArchive(layerText: string): Uint8Array {
+export async function createUsdzArchive(
+  layerText: string,
+  onProgress: WriterOptions["onProgress"],
+): Promise<Uint8Array> {
   const encoder = new TextEncoder();
   const name = encoder.encode(ENTRY_NAME);
   const data = encoder.encode(layerText);
-  const crc = computeCrc32(data);
+  const crc = await computeCrc32(data, onProgress);
   const extraOffset = LOCAL_HEADER_SIZE + name.length;
   const centralOffset = DATA_OFFSET + data.length;
   const endOffset = centralOffset + CENTRAL_HEADER_SIZE + name.length;

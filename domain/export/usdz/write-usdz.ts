@@ -20,16 +20,19 @@ function extendToStoreyBelow(mesh: Mesh): Mesh {
 /** Returns a USDZ package at full scale, with the storeys stacked. */
 export async function writeUsdz(
   building: ExportBuilding,
-  { texts, onFloorWritten }: WriterOptions,
+  { texts, onProgress }: WriterOptions,
 ): Promise<Uint8Array> {
   const storeyPrims: string[] = [];
   const roomCorners: Point[] = [];
-  await forEachStorey(building, onFloorWritten, (storey) => {
+  // The meshes and the checksum each take about half of the time.
+  const onMeshProgress = (fraction: number): Promise<void> => onProgress(fraction / 2);
+  await forEachStorey(building, onMeshProgress, (storey) => {
     const floorMeshes = buildFloorMeshes(storey.geometry);
     const meshes = storey.elevationM > 0 ? floorMeshes.map(extendToStoreyBelow) : floorMeshes;
     storeyPrims.push(formatStoreyPrim(storey, storeyPrims.length, meshes, texts));
     for (const room of storey.geometry.rooms) roomCorners.push(...room.outline);
   });
   const center = getBoundsCenter(computeBounds(roomCorners));
-  return createUsdzArchive(formatUsdaLayer(building.name, storeyPrims, center, texts));
+  const layerText = formatUsdaLayer(building.name, storeyPrims, center, texts);
+  return createUsdzArchive(layerText, (fraction) => onProgress((1 + fraction) / 2));
 }
