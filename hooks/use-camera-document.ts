@@ -2,21 +2,35 @@ import { useTranslation } from "react-i18next";
 import type { StoredDocument } from "@/database/schema/documents";
 import { useCamera } from "@/hooks/use-camera";
 import { useServices } from "@/hooks/use-services";
-import { discardFile } from "@/services/device/file-store";
-import type { PickedFile } from "@/services/device/media-picker";
+import { useToast } from "@/hooks/use-toast";
 import {
   importCameraPages,
   MAX_CAMERA_PAGE_COUNT,
   type ImportTarget,
 } from "@/services/documents/import-documents";
+import {
+  addCapturedPage,
+  clearPageCapture,
+  listCapturedPages,
+  recoverPageCapture,
+  startPageCapture,
+} from "@/services/documents/page-capture";
 import { describeError } from "@/services/errors";
 
-/** Returns a function that photographs pages and stores them as one document. It resolves to null if the user cancels. */
-export function useCameraDocument(): (target: ImportTarget) => Promise<StoredDocument | null> {
+/** Both functions resolve to null if no document was stored. */
+interface CameraDocumentActions {
+  /** Photographs pages and stores them as one document. */
+  captureDocument(target: ImportTarget): Promise<StoredDocument | null>;
+  /** Continues a capture that was running when the app last ended. */
+  resumeCapture(): Promise<StoredDocument | null>;
+}
+
+export function useCameraDocument(): CameraDocumentActions {
   const { t } = useTranslation();
   const services = useServices();
   const takePhoto = useCamera();
-  const { dialogPresenter, fileStore } = services;
+  const { showError } = useToast();
+  const { dialogPresenter } = services;
   const discardAction = {
     id: "discard",
     label: t("documents.camera.discard"),
@@ -37,38 +51,51 @@ export function useCameraDocument(): (target: ImportTarget) => Promise<StoredDoc
     });
   }
 
-  /** Closing the camera after the first page returns to the question, so no page is lost. */
-  async function capturePages(): Promise<{ pages: PickedFile[]; isConfirmed: boolean }> {
-    const pages: PickedFile[] = [];
-    let nextStep;
-    do {
+  /** A cancelled or failed camera adds no page, and keeps the earlier ones. */
+  async function capturePage(): Promise<void> {
+    try {
       const page = await takePhoto();
-      if (page) pages.push(page);
-      nextStep = pages.length > 0 ? await askForNextStep(pages.length) : "discard";
-    } while (nextStep === "addPage");
-    return { pages, isConfirmed: nextStep !== "discard" };
+      if (page) addCapturedPage(services, page);
+    } catch (error) {
+      showError(error);
+    }
   }
 
-  async function importWithRetry(
-    target: ImportTarget,
-    pages: PickedFile[],
-  ): Promise<StoredDocument | null> {
+  async function importWithRetry(target: ImportTarget): Promise<StoredDocument | null> {
     try {
-      return await importCameraPages(services, target, pages);
+      return await importCameraPages(services, target, listCapturedPages(services));
     } catch (error) {
       const actionId = await dialogPresenter.showDialog({
         title: t("documents.camera.saveFailed"),
         message: describeError(t, error),
         actions: [discardAction, { id: "retry", label: t("common.retry") }],
       });
-      return actionId === "discard" ? null : importWithRetry(target, pages);
+      return actionId === "discard" ? null : importWithRetry(target);
     }
   }
 
-  return async (target) => {
-    const { pages, isConfirmed } = await capturePages();
-    const document = isConfirmed ? await importWithRetry(target, pages) : null;
-    for (const page of pages) discardFile(fileStore, page.uri);
+  /** Offers further pages, then stores or discards all of them. */
+  async function completeCapture(target: ImportTarget): Promise<StoredDocument | null> {
+    const pageCount = listCapturedPages(services).length;
+    const nextStep = pageCount > 0 ? await askForNextStep(pageCount) : "discard";
+    if (nextStep === "addPage") {
+      await capturePage();
+      return completeCapture(target);
+    }
+    const document = nextStep === "discard" ? null : await importWithRetry(target);
+    clearPageCapture(services);
     return document;
+  }
+
+  return {
+    async captureDocument(target) {
+      startPageCapture(services, target);
+      await capturePage();
+      return completeCapture(target);
+    },
+    async resumeCapture() {
+      const target = await recoverPageCapture(services);
+      return target && completeCapture(target);
+    },
   };
 }

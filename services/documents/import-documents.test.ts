@@ -5,7 +5,11 @@ import { createPdfBytes } from "@/dev/testing/test-documents";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { MAX_DOCUMENT_BYTES } from "@/domain/documents";
-import { importCameraPages, importDocumentFiles } from "@/services/documents/import-documents";
+import {
+  importCameraPages,
+  importDocumentFiles,
+  importLibraryImages,
+} from "@/services/documents/import-documents";
 
 let services;
 let target;
@@ -107,6 +111,29 @@ test("full storage fails with the storage message", async () => {
   const { failures } = await importDocumentFiles(services, target, files);
 
   expect(failures[0].error.messageKey).toBe("common.errors.storageFull");
+});
+
+describe("a library image with an EXIF segment", () => {
+  const EXIF_TEXT = "Exif\0\0GPSLatitude";
+  let document;
+
+  beforeEach(async () => {
+    const jpeg = renderPicture("paper", 60);
+    const segment = [0xff, 0xe1, 0, EXIF_TEXT.length + 2, ...new TextEncoder().encode(EXIF_TEXT)];
+    const content = new Uint8Array([...jpeg.subarray(0, 2), ...segment, ...jpeg.subarray(2)]);
+    const { documents } = await importLibraryImages(services, target, [pickFile("a.jpg", content)]);
+    [document] = documents;
+  });
+
+  test("is stored without the segment", async () => {
+    const uri = `${services.dataDirectory}/${document.filePath}`;
+
+    expect(await services.fileStore.readText(uri)).not.toContain(EXIF_TEXT);
+  });
+
+  test("leaves only the stored file", () => {
+    expect(listFilePaths()).toEqual([`${target.buildingId}/documents/${document.id}.jpg`]);
+  });
 });
 
 test("one camera page becomes a JPEG", async () => {

@@ -1,7 +1,7 @@
 import { joinUri, type FileStore } from "@/services/device/file-store";
 import type { PickedImage } from "@/services/device/media-picker";
 import { addHandoverPhotos, type PhotoSubject } from "@/services/handover/handover-photos";
-import { addPhoto, type PhotoTarget } from "@/services/photos/photos";
+import { addPhotos, type PhotoTarget } from "@/services/photos/photos";
 import type { Services } from "@/services/services";
 
 type PendingTarget = PhotoTarget | PhotoSubject;
@@ -24,17 +24,26 @@ export async function withPendingTarget(
   }
 }
 
-/** Adds the result of a picker that was still open when the app last ended. */
-export async function recoverPendingPhotos(services: Services): Promise<void> {
+/**
+ * Adds the result of a picker that was still open when the app last ended, and resolves to the
+ * photo count. A failed image does not stop the rest; the first error is thrown at the end.
+ */
+export async function recoverPendingPhotos(services: Services): Promise<number> {
   const { fileStore, mediaPicker } = services;
   const targetUri = getTargetUri(fileStore);
-  if (!fileStore.exists(targetUri)) return;
+  if (!fileStore.exists(targetUri)) return 0;
 
   const targetJson = await fileStore.readText(targetUri);
   fileStore.remove(targetUri);
-  for (const image of await mediaPicker.getPendingImages()) {
-    const target: PendingTarget = JSON.parse(targetJson);
-    if ("handoverId" in target) await addHandoverPhotos(services, target, [image]);
-    else await addPhoto(services, target, image);
+  const images = await mediaPicker.getPendingImages();
+  if (images.length === 0) return 0;
+
+  const target: PendingTarget = JSON.parse(targetJson);
+  if ("handoverId" in target) {
+    await addHandoverPhotos(services, target, images);
+  } else {
+    const { errors } = await addPhotos(services, target, images);
+    if (errors.length > 0) throw errors[0];
   }
+  return images.length;
 }

@@ -1,3 +1,4 @@
+import { decode as decodeJpeg } from "jpeg-js";
 import UPNG from "upng-js";
 import { findPhoto, listPhotos } from "@/database/photos";
 import { renderPicture } from "@/dev/pictures";
@@ -36,8 +37,10 @@ function countFiles() {
   return directories.flatMap((directory) => fileStore.listFiles(directory)).length;
 }
 
-function getStoredSize(photo) {
-  return services.imageProcessor.getSize(getFileUri(services, photo.path));
+async function getStoredSize(photo) {
+  const bytes = await services.fileStore.readBytes(getFileUri(services, photo.path));
+  const { width, height } = decodeJpeg(bytes);
+  return { width, height };
 }
 
 test("addPhoto limits the longest side to 2,048 px", async () => {
@@ -125,6 +128,16 @@ test("a photo taken while Android destroyed the activity reaches its floor", asy
 
   await recoverPendingPhotos(services);
 
+  expect(listPhotos(services.database, target)).toHaveLength(1);
+});
+
+test("an unreadable pending image does not stop the recovery of the rest", async () => {
+  void withPendingTarget(services, target, () => new Promise(() => {}));
+  services.mediaPicker.setPendingImages([{ name: "empty.jpg", content: "" }, PHOTO_FILE]);
+
+  await expect(recoverPendingPhotos(services)).rejects.toMatchObject({
+    messageKey: "photos.unreadable",
+  });
   expect(listPhotos(services.database, target)).toHaveLength(1);
 });
 

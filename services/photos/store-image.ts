@@ -8,18 +8,19 @@ import { storeFiles } from "@/services/storage/stored-files";
 
 const PHOTO_OPTIONS: JpegOptions = { maxSidePx: 2048, quality: 0.82 };
 
-/** Replaces the picked file with an upright JPEG in the cache: at most 2,048 px, without location. */
+/** Replaces the picked file with an upright JPEG in the cache, without location. */
 export async function compressImage(
   { imageProcessor, fileStore }: Services,
   image: PickedFile,
+  options: JpegOptions,
 ): Promise<JpegFile> {
   try {
-    return await imageProcessor.resizeToJpeg(image.uri, PHOTO_OPTIONS);
+    return await imageProcessor.resizeToJpeg(image.uri, options);
   } catch (error) {
     if (isStorageFullError(error)) throw error;
     throw new UserFacingError("photos.unreadable", { name: image.name });
   } finally {
-    fileStore.remove(image.uri);
+    discardFile(fileStore, image.uri);
   }
 }
 
@@ -30,7 +31,7 @@ export async function storeImage<Result>(
   path: string,
   writeRows: (transaction: Database) => Result,
 ): Promise<Result> {
-  const { uri } = await compressImage(services, image);
+  const { uri } = await compressImage(services, image, PHOTO_OPTIONS);
   try {
     return storeFiles(services, [{ path, sourceUri: uri }], writeRows);
   } finally {
