@@ -34,11 +34,6 @@ function resizeBitmap(source: Bitmap, { width, height }: ImageSize): Bitmap {
 /** Reads JPEG and PNG. Unlike the phone, it reads no HEIC and ignores the EXIF orientation. */
 export function createFakeImageProcessor({ fileStore }: FakeEnvironment): ImageProcessor {
   return {
-    async getSize(uri) {
-      const { width, height } = decodeImage(await fileStore.readBytes(uri));
-      return { width, height };
-    },
-
     async resizeToJpeg(uri, { maxSidePx, quality }) {
       const source = decodeImage(await fileStore.readBytes(uri));
       const size = fitImageSize(source, maxSidePx);

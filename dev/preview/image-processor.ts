@@ -9,11 +9,6 @@ export function createPreviewImageProcessor({ fileStore }: FakeEnvironment): Ima
   }
 
   return {
-    async getSize(uri) {
-      const { width, height } = await decodeImage(uri);
-      return { width, height };
-    },
-
     async resizeToJpeg(uri, { maxSidePx, quality }) {
       const image = await decodeImage(uri);
       const size = fitImageSize(image, maxSidePx);

@@ -12,9 +12,10 @@ export interface JpegOptions {
   quality: number;
 }
 
-/** Both functions apply the EXIF orientation, and reject if the file is no readable image. */
 export interface ImageProcessor {
-  getSize(uri: string): Promise<ImageSize>;
-  /** Re-encodes the pixels and copies no metadata, so the result has no location. */
+  /**
+   * Applies the EXIF orientation and copies no metadata, so the result has no location. Rejects if
+   * the file at uri is not a readable image.
+   */
   resizeToJpeg(uri: string, options: JpegOptions): Promise<JpegFile>;
 }

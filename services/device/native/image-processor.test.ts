@@ -37,10 +37,6 @@ beforeEach(() => {
   });
 });
 
-test("getSize returns the rendered size", async () => {
-  expect(await processor.getSize("file:///small.png")).toEqual({ width: 640, height: 480 });
-});
-
 test("resizeToJpeg limits the longest side", async () => {
   expect(await processor.resizeToJpeg("file:///portrait.heic", OPTIONS)).toEqual({
     uri: "file:///out.jpeg",

@@ -23,9 +23,6 @@ async function withRenderedImage<Result>(
 
 export function createNativeImageProcessor(): ImageProcessor {
   return {
-    getSize: (uri) =>
-      withRenderedImage(uri, null, async ({ width, height }) => ({ width, height })),
-
     resizeToJpeg: (uri, { maxSidePx, quality }) =>
       withRenderedImage(uri, null, (original) =>
         withRenderedImage(original, fitImageSize(original, maxSidePx), (resized) =>
