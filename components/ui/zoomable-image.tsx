@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageStyle } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -25,6 +25,19 @@ type Zoom = { scale: number; x: number; y: number };
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+
+/**
+ * expo-image decodes at the layout size, so twice the view's size keeps detail for zooming. With
+ * allowDownscaling=false, a 50-megapixel file would exceed Android's bitmap limit and crash.
+ */
+const OVERSAMPLED_STYLE: ImageStyle = {
+  position: "absolute",
+  left: "-50%",
+  top: "-50%",
+  width: "200%",
+  height: "200%",
+  transform: [{ scale: 0.5 }],
+};
 
 /** Fills its parent with a stored image that zooms by pinch and double tap. */
 export function ZoomableImage({ path, label, onZoomChange }: ZoomableImageProps) {
@@ -117,8 +130,7 @@ export function ZoomableImage({ path, label, onZoomChange }: ZoomableImageProps)
             accessible
             accessibilityLabel={label}
             contentFit="contain"
-            allowDownscaling={false}
-            style={StyleSheet.absoluteFill}
+            style={OVERSAMPLED_STYLE}
             onLoad={({ source }) => aspectRatio.set(source.width / source.height)}
             onError={() => setHasFailed(true)}
           />
