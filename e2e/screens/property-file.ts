@@ -17,6 +17,10 @@ export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) 
   await captureState("documents-empty");
   await app.pressControl(t("documents.add"));
   await captureState("documents-sources");
+  await app.pressControl(new RegExp(`^${t("documents.sources.camera")}`));
+  await captureState("documents-camera-pages");
+  await app.answerDialog(t("documents.camera.discard"));
+  await app.pressControl(t("documents.add"));
   await selectFiles(page, () => app.pressControl(new RegExp(`^${t("documents.sources.files")}`)), {
     [`${LONG_TITLE}.pdf`]: INVOICE_PDF,
     "Scan 3.pdf": "",
@@ -43,7 +47,7 @@ export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) 
   await app.enterText(t("timeline.form.cost"), "148250,75");
   await openField(page, t("inputs.currency"));
   await captureState("timeline-form-currency");
-  await app.pressControl("CHF", "radio");
+  await app.pressControl(/^CHF/, "radio");
   await app.pressControl(t("common.save"));
   await captureState("timeline-long-title");
 };
@@ -87,6 +91,8 @@ export const browseRecords: Scenario = async ({ app, page, t, captureState }) =>
   await captureState("search-start");
   await app.getControl(t("search.title"), "searchbox").fill("boiler");
   await captureState("search-results");
+  await app.getControl(t("search.title"), "searchbox").fill(t("documents.categories.invoice"));
+  await captureState("search-more-results");
   await app.getControl(t("search.title"), "searchbox").fill("sauna");
   await captureState("search-no-matches");
 };

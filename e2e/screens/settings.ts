@@ -5,7 +5,7 @@ export const changeSettings: Scenario = async ({ app, t, captureState }) => {
   await captureState("settings");
   await app.pressControl(new RegExp(t("settings.currency"), "i"));
   await captureState("settings-currency");
-  await app.pressControl("CHF", "radio");
+  await app.pressControl(/^CHF/, "radio");
   await app.pressControl(new RegExp(t("settings.appearance.title")));
   await captureState("settings-appearance");
   await app.pressControl(t("settings.appearance.system"), "radio");

@@ -1,3 +1,4 @@
+import currencyNames from "@/locales/de/currency-names";
 import type en from "@/locales/en/inputs";
 
 export default {
@@ -7,6 +8,9 @@ export default {
   chooseDate: "Datum wählen",
   clear: "{{label}} leeren",
   currency: "Währung",
+  currencyNames,
+  searchCurrencies: "Währung suchen",
+  invalidForm: "Prüfen Sie die markierten Felder.",
   selectedCount: "{{count}} ausgewählt",
   remove: "{{label}} entfernen",
   photos: {

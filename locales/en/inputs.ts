@@ -1,3 +1,5 @@
+import currencyNames from "@/locales/en/currency-names";
+
 export default {
   titleRequired: "Enter a title.",
   choose: "Choose",
@@ -5,6 +7,9 @@ export default {
   chooseDate: "Choose a date",
   clear: "Clear {{label}}",
   currency: "Currency",
+  currencyNames,
+  searchCurrencies: "Search currencies",
+  invalidForm: "Check the marked fields.",
   selectedCount: "{{count}} selected",
   remove: "Remove {{label}}",
   photos: {
