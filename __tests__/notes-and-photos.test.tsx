@@ -1,8 +1,10 @@
 import { screen } from "expo-router/testing-library";
+import { deleteFloorRow } from "@/database/floors";
 import { createNote, listNotes } from "@/database/notes";
 import { listPhotos } from "@/database/photos";
 import { renderPicture } from "@/dev/pictures";
-import { createTestRoom } from "@/dev/testing/test-records";
+import { storeTestPhoto } from "@/dev/testing/test-property";
+import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
 
@@ -114,6 +116,17 @@ test("deleting the last photo closes the pager", async () => {
   await answerDialog(services, "Delete");
 
   expect(screen).toHavePathname(`/rooms/${scope.roomId}`);
+});
+
+test("the photo of a deleted floor opens from its building", async () => {
+  const floor = createTestFloor(services.database);
+  storeTestPhoto(services, floor, "South facade");
+  deleteFloorRow(services.database, floor.id);
+  await renderApp(services, `/buildings/${floor.buildingId}`);
+
+  await pressControl("South facade");
+
+  expect(screen.getByText("1 of 1")).toBeVisible();
 });
 
 test("a denied camera offers to open Settings", async () => {

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { findDocument, listDocuments } from "@/database/documents";
 import { createId } from "@/database/ids";
+import { countRowsByTable } from "@/database/integrity";
 import { createPhoto } from "@/database/photos";
 import { listTimelineEvents } from "@/database/timeline-events";
 import { writeCacheFile } from "@/dev/fakes/cache-files";
+import { renderPicture } from "@/dev/pictures";
 import { createPdfBytes, createTestDocument, createTestEvent } from "@/dev/testing/test-documents";
+import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { addDocument } from "@/services/documents/documents";
@@ -98,6 +101,28 @@ describe("documents", () => {
     expect(listFiles()).toEqual([]);
   });
 
+  test("a camera failure keeps the earlier pages", async () => {
+    await captureFirstPage();
+    jest.spyOn(services.mediaPicker, "takePhoto").mockRejectedValue(new Error("Camera is in use"));
+
+    await answerDialog(services, "Add page");
+
+    expect(services.dialogPresenter.getOpenDialog().title).toBe("1 page captured");
+  });
+
+  test("a capture continues after Android destroyed the app behind the camera", async () => {
+    await captureFirstPage();
+    jest.spyOn(services.mediaPicker, "takePhoto").mockReturnValue(new Promise(() => {}));
+    await answerDialog(services, "Add page");
+    screen.unmount();
+    services.mediaPicker.setPendingImages([{ name: "a.jpg", content: renderPicture("paper", 60) }]);
+
+    await renderApp(services);
+    await answerDialog(services, "Done");
+
+    expect(screen.getByText("Open PDF")).toBeOnTheScreen();
+  });
+
   test("camera pages can be saved again after a storage failure", async () => {
     await captureFirstPage();
     services.simulation.setState({ isStorageFull: true });
@@ -133,6 +158,28 @@ describe("documents", () => {
   });
 });
 
+test("acceptance check 11: deleting a building removes its rows and files, and no others", async () => {
+  addInvoice("Boiler");
+  const expected = { rowCounts: countRowsByTable(services.database), files: listFiles() };
+  const { building } = createTestProperty(services);
+  await renderApp(services, `/buildings/${building.id}`);
+
+  await pressControl("Delete building");
+  await answerDialog(services, "Delete");
+
+  expect({ rowCounts: countRowsByTable(services.database), files: listFiles() }).toEqual(expected);
+});
+
+test("search shows further matches of one kind on request", async () => {
+  for (let index = 0; index < 8; index++) createTestDocument(services.database, { buildingId });
+  await renderApp(services, "/search");
+  await enterText("Search", "boiler");
+
+  await pressControl("Show 3 more");
+
+  expect(screen.getAllByText("Boiler service")).toHaveLength(8);
+});
+
 describe("the amount field", () => {
   async function typeAmountAndBlur(text) {
     await renderApp(services, `/documents/${addInvoice("Boiler").id}/edit`);
@@ -151,6 +198,19 @@ describe("the amount field", () => {
     await typeAmountAndBlur("16.55 CHF");
 
     expect(screen.getByText(/This field is in EUR/)).toBeOnTheScreen();
+  });
+
+  test("stores a currency that was found by its name", async () => {
+    await typeAmountAndBlur("640");
+    await pressControl("Currency: EUR");
+
+    await enterText("Search currencies", "zloty");
+    await pressControl(/PLN/, "radio");
+    await pressControl("Save");
+
+    expect(listDocuments(services.database, {})).toMatchObject([
+      { amountMinor: 64000, currency: "PLN" },
+    ]);
   });
 
   test("keeps the stored currency after the default currency changes", async () => {
@@ -208,6 +268,24 @@ describe("timeline", () => {
     expect(listTimelineEvents(services.database, {})).toMatchObject([
       { linkedDocIds: [expect.any(String)], linkedPhotoIds: [expect.any(String)] },
     ]);
+  });
+
+  test("the form cannot be saved while a new photo is stored", async () => {
+    jest.spyOn(services.imageProcessor, "resizeToJpeg").mockReturnValue(new Promise(() => {}));
+    await renderApp(services, "/events/new?title=Leak");
+    await pressControl("New photo");
+
+    await answerDialog(services, "Take photo");
+
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  });
+
+  test("saving an invalid form shows a toast", async () => {
+    await renderApp(services, "/events/new");
+
+    await pressControl("Save");
+
+    expect(screen.getByText("Check the marked fields.")).toBeOnTheScreen();
   });
 
   test("with several buildings the form requires a choice", async () => {

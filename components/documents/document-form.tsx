@@ -20,6 +20,7 @@ import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useInvalidFormToast } from "@/hooks/use-invalid-form-toast";
 import { useRequestReminderPermission } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
@@ -32,6 +33,7 @@ export default function DocumentForm({ document }: { document: StoredDocument })
   const { database, haptics } = useServices();
   const { language } = useFormatters();
   const settings = useSettings();
+  const showInvalidFormToast = useInvalidFormToast();
   const requestReminderPermission = useRequestReminderPermission();
   const building = useDatabaseQuery(findBuilding, document.buildingId);
   const floors = useDatabaseQuery(listFloors, document.buildingId);
@@ -72,7 +74,7 @@ export default function DocumentForm({ document }: { document: StoredDocument })
         <PillButton
           label={t("common.save")}
           isBusy={isSaving || isLeaving}
-          onPress={handleSubmit(saveDocument)}
+          onPress={handleSubmit(saveDocument, showInvalidFormToast)}
         />
       }
     >

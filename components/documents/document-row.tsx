@@ -5,10 +5,10 @@ import { ListRow } from "@/components/ui/list-row";
 import { StatusBadge } from "@/components/ui/status-badge";
 import type { DeleteActionProps } from "@/components/ui/swipe-to-delete";
 import type { DocumentSummary } from "@/database/documents";
-import { getToday } from "@/domain/dates";
 import { joinLabels } from "@/domain/labels";
 import { formatOptionalAmount } from "@/domain/money";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useToday } from "@/hooks/use-today";
 
 /** A row that opens the document. */
 export default function DocumentRow({
@@ -18,6 +18,7 @@ export default function DocumentRow({
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDayMonth, formatMonthYear, language } = useFormatters();
+  const today = useToday();
   const { validUntil } = document;
   const details = validUntil
     ? [t("documents.validUntil", { date: formatMonthYear(validUntil) })]
@@ -26,7 +27,7 @@ export default function DocumentRow({
         formatDayMonth(document.date),
         document.floorLabel,
       ];
-  const isExpired = validUntil !== null && validUntil < getToday();
+  const isExpired = validUntil !== null && validUntil < today;
 
   return (
     <ListRow

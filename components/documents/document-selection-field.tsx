@@ -6,14 +6,14 @@ import DocumentPicker from "@/components/documents/document-picker";
 import DocumentThumbnail from "@/components/documents/document-thumbnail";
 import { ClearButton } from "@/components/ui/clear-button";
 import { ListRow } from "@/components/ui/list-row";
-import { SelectionField } from "@/components/ui/selection-field";
-import { toggleSelectedId, type SelectionProps } from "@/components/ui/selection-panel";
+import { SelectionField, type RecordFieldProps } from "@/components/ui/selection-field";
+import { toggleSelectedId } from "@/components/ui/selection-panel";
 import { listDocuments } from "@/database/documents";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useFormatters } from "@/hooks/use-formatters";
 
 /** Selects documents of a building. A new document is stored with the building at once, and selected. */
-export default function DocumentSelectionField(props: SelectionProps) {
+export default function DocumentSelectionField({ onBusyChange, ...props }: RecordFieldProps) {
   const { buildingId, selectedIds, onChange } = props;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -53,6 +53,7 @@ export default function DocumentSelectionField(props: SelectionProps) {
         target={{ buildingId, category: "other" }}
         isOpen={isImportOpen}
         onClose={() => setIsImportOpen(false)}
+        onBusyChange={onBusyChange}
         onImported={(importedDocuments) =>
           onChange([...selectedIds, ...importedDocuments.map(({ id }) => id)])
         }

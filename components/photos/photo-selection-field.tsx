@@ -1,9 +1,11 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import PhotoPicker from "@/components/photos/photo-picker";
+import { NoticeBanner } from "@/components/ui/notice-banner";
 import { RemovableThumbnail } from "@/components/ui/removable-thumbnail";
-import { SelectionField } from "@/components/ui/selection-field";
-import { toggleSelectedId, type SelectionProps } from "@/components/ui/selection-panel";
+import { SelectionField, type RecordFieldProps } from "@/components/ui/selection-field";
+import { toggleSelectedId } from "@/components/ui/selection-panel";
 import { listPhotos } from "@/database/photos";
 import { useAction } from "@/hooks/use-action";
 import { useAddPhotos } from "@/hooks/use-add-photos";
@@ -11,7 +13,7 @@ import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { usePhotoLabel } from "@/hooks/use-photo-label";
 
 /** Selects photos of a building. A new photo is stored with the building at once, and selected. */
-export default function PhotoSelectionField(props: SelectionProps) {
+export default function PhotoSelectionField({ onBusyChange, ...props }: RecordFieldProps) {
   const { buildingId, selectedIds, onChange } = props;
   const { t } = useTranslation();
   const getPhotoLabel = usePhotoLabel();
@@ -22,6 +24,10 @@ export default function PhotoSelectionField(props: SelectionProps) {
     const addedPhotos = await addPhotos({ buildingId });
     onChange([...selectedIds, ...addedPhotos.map(({ id }) => id)]);
   });
+
+  useEffect(() => {
+    onBusyChange?.(isAdding);
+  }, [isAdding, onBusyChange]);
 
   return (
     <SelectionField
@@ -50,6 +56,9 @@ export default function PhotoSelectionField(props: SelectionProps) {
             />
           ))}
         </View>
+      )}
+      {isAdding && (
+        <NoticeBanner tone="info" icon="hourglass-outline" message={t("photos.adding")} />
       )}
     </SelectionField>
   );

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { Controller, useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,6 +18,7 @@ import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useInvalidFormToast } from "@/hooks/use-invalid-form-toast";
 import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
 
@@ -31,7 +33,10 @@ export default function EventForm({ heading, initialEvent, onSave }: EventFormPr
   const { haptics } = useServices();
   const { language } = useFormatters();
   const settings = useSettings();
+  const showInvalidFormToast = useInvalidFormToast();
   const buildings = useDatabaseQuery(listBuildings);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
+  const [isAddingDocuments, setIsAddingDocuments] = useState(false);
   const { costMinor, currency, ...initialFields } = initialEvent;
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createEventSchema(t, language)),
@@ -73,8 +78,8 @@ export default function EventForm({ heading, initialEvent, onSave }: EventFormPr
       footer={
         <PillButton
           label={t("common.save")}
-          isBusy={isSaving || isLeaving}
-          onPress={handleSubmit(saveEvent)}
+          isBusy={isSaving || isLeaving || isAddingPhotos || isAddingDocuments}
+          onPress={handleSubmit(saveEvent, showInvalidFormToast)}
         />
       }
     >
@@ -115,6 +120,7 @@ export default function EventForm({ heading, initialEvent, onSave }: EventFormPr
               name="linkedPhotoIds"
               render={({ field }) => (
                 <PhotoSelectionField
+                  onBusyChange={setIsAddingPhotos}
                   buildingId={buildingId}
                   selectedIds={field.value}
                   onChange={field.onChange}
@@ -126,6 +132,7 @@ export default function EventForm({ heading, initialEvent, onSave }: EventFormPr
               name="linkedDocIds"
               render={({ field }) => (
                 <DocumentSelectionField
+                  onBusyChange={setIsAddingDocuments}
                   buildingId={buildingId}
                   selectedIds={field.value}
                   onChange={field.onChange}

@@ -13,9 +13,10 @@ import { FieldFrame, type FieldFrameProps } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
 import { ClearButton } from "@/components/ui/clear-button";
 import { TapTarget } from "@/components/ui/tap-target";
-import { getToday, type CalendarDate } from "@/domain/dates";
+import type { CalendarDate } from "@/domain/dates";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useServices } from "@/hooks/use-services";
+import { useToday } from "@/hooks/use-today";
 
 interface DateFieldProps extends FieldFrameProps {
   minimumDate?: CalendarDate;
@@ -42,7 +43,7 @@ export function DateInput({
   const { formatDate, language } = useFormatters();
   const { isInline, PickerView } = useServices().datePicker;
   const [isOpen, setIsOpen] = useState(false);
-  const today = getToday();
+  const today = useToday();
   const pickerDate = value ?? (minimumDate && minimumDate > today ? minimumDate : today);
   const text = value ? formatDate(value) : t("inputs.chooseDate");
 

@@ -4,8 +4,14 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import type { IconAction } from "@/components/ui/icon-button";
-import { SelectionPanel } from "@/components/ui/selection-panel";
+import { SelectionPanel, type SelectionProps } from "@/components/ui/selection-panel";
 import { TapTarget } from "@/components/ui/tap-target";
+
+/** The props of a field that selects among the records of one building, and adds new ones. */
+export interface RecordFieldProps extends SelectionProps {
+  /** isBusy is true while new records are stored. A form that saves then would miss them. */
+  onBusyChange?: (isBusy: boolean) => void;
+}
 
 interface SelectionFieldProps {
   label: string;

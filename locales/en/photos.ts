@@ -2,6 +2,7 @@ export default {
   photo: "Photo",
   buildingStripTitle: "Photos of the building",
   add: "Add photo",
+  adding: "Adding photos…",
   added_one: "Photo added",
   added_other: "{{count}} photos added",
   sources: { camera: "Take photo", library: "Choose from library" },
