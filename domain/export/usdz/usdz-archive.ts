@@ -29,27 +29,28 @@ function updateCrc32(previousCrc: number, bytes: Uint8Array): number {
   return ~crc >>> 0;
 }
 
-async function computeCrc32(
-  bytes: Uint8Array,
-  onProgress: WriterOptions["onProgress"],
-): Promise<number> {
-  let crc = 0;
-  for (let offset = 0; offset < bytes.length; offset += CRC_CHUNK_BYTES) {
-    await onProgress(offset / bytes.length);
-    crc = updateCrc32(crc, bytes.subarray(offset, offset + CRC_CHUNK_BYTES));
-  }
-  return crc;
+/** Returns a USDZ package whose only entry is layerText. */
+export function createUsdzArchive(layerText: string): Uint8Array {
+  const data = new TextEncoder().encode(layerText);
+  return buildContainer(data, updateCrc32(0, data));
 }
 
-/** Returns a USDZ package whose only entry is layerText. */
-export async function createUsdzArchive(
+/** Like createUsdzArchive, but awaits onProgress before each chunk of the checksum. */
+export async function createUsdzArchiveAsync(
   layerText: string,
   onProgress: WriterOptions["onProgress"],
 ): Promise<Uint8Array> {
-  const encoder = new TextEncoder();
-  const name = encoder.encode(ENTRY_NAME);
-  const data = encoder.encode(layerText);
-  const crc = await computeCrc32(data, onProgress);
+  const data = new TextEncoder().encode(layerText);
+  let crc = 0;
+  for (let offset = 0; offset < data.length; offset += CRC_CHUNK_BYTES) {
+    await onProgress(offset / data.length);
+    crc = updateCrc32(crc, data.subarray(offset, offset + CRC_CHUNK_BYTES));
+  }
+  return buildContainer(data, crc);
+}
+
+function buildContainer(data: Uint8Array, crc: number): Uint8Array {
+  const name = new TextEncoder().encode(ENTRY_NAME);
   const extraOffset = LOCAL_HEADER_SIZE + name.length;
   const centralOffset = DATA_OFFSET + data.length;
   const endOffset = centralOffset + CENTRAL_HEADER_SIZE + name.length;

@@ -1,7 +1,7 @@
 import type { ExportBuilding, WriterOptions } from "@/domain/export/export-model";
 import { forEachStorey, SLAB_THICKNESS_M } from "@/domain/export/storeys";
 import { formatStoreyPrim, formatUsdaLayer } from "@/domain/export/usdz/usda-layer";
-import { createUsdzArchive } from "@/domain/export/usdz/usdz-archive";
+import { createUsdzArchiveAsync } from "@/domain/export/usdz/usdz-archive";
 import { computeBounds, getBoundsCenter } from "@/domain/geometry/bounds";
 import type { Point } from "@/domain/geometry/types";
 import { buildFloorMeshes } from "@/domain/mesh/floor-meshes";
@@ -34,5 +34,5 @@ export async function writeUsdz(
   });
   const center = getBoundsCenter(computeBounds(roomCorners));
   const layerText = formatUsdaLayer(building.name, storeyPrims, center, texts);
-  return createUsdzArchive(layerText, (fraction) => onProgress((1 + fraction) / 2));
+  return createUsdzArchiveAsync(layerText, (fraction) => onProgress((1 + fraction) / 2));
 }
