@@ -14,6 +14,7 @@ import {
   type ExportScope,
   type ExportSection,
 } from "@/domain/export/export-options";
+import { computeElevation } from "@/domain/export/storeys";
 
 /** Returns the building with the floors in scope, each in its position within the whole building. */
 export function loadBuildingData(
@@ -22,17 +23,20 @@ export function loadBuildingData(
 ): BuildingData {
   const building = findBuilding(database, buildingId);
   if (!building) throw new Error(`No building has buildingId=${buildingId}.`);
-  const allFloors = listFloors(database, buildingId).map((floor) => ({
-    ...floor,
-    rooms: listRooms(database, floor.id),
-  }));
-  const floors = resolveFloorPlacements(allFloors).filter(
-    (floor) => floorId === null || floor.id === floorId,
+  const floors = resolveFloorPlacements(
+    listFloors(database, buildingId).map((floor) => ({
+      ...floor,
+      rooms: listRooms(database, floor.id),
+    })),
   );
-  if (floorId !== null && floors.length === 0) {
+  if (floorId === null) return { ...building, floors, baseElevationM: 0 };
+
+  const floorIndex = floors.findIndex((floor) => floor.id === floorId);
+  if (floorIndex === -1) {
     throw new Error(`buildingId=${buildingId} has no floor with floorId=${floorId}.`);
   }
-  return { ...building, floors };
+  const baseElevationM = computeElevation(floors.slice(0, floorIndex));
+  return { ...building, floors: [floors[floorIndex]], baseElevationM };
 }
 
 /** Reads only the records of the selected sections. Photos and notes are oldest first. */
@@ -60,7 +64,9 @@ export function loadExportData(
       ? listTimelineEvents(database, { buildingId })
       : [],
     totals: {
-      documents: hasCosts ? sumDocumentAmounts(database, scopeFilter) : [],
+      invoices: hasCosts
+        ? sumDocumentAmounts(database, { ...scopeFilter, category: "invoice" })
+        : [],
       timelineEvents: hasCosts && floorId === null ? sumEventCosts(database, { buildingId }) : [],
     },
   };

@@ -110,5 +110,5 @@ export function buildExportBuilding(...roomsByFloor: RoomRecord[][]): ExportBuil
     placement: IDENTITY_PLACEMENT,
     rooms,
   }));
-  return { id: "building", name: "Lake House", addressLabel: null, floors };
+  return { id: "building", name: "Lake House", addressLabel: null, floors, baseElevationM: 0 };
 }

@@ -88,5 +88,5 @@ export interface ExportData {
   documents: DocumentData[];
   timelineEvents: EventData[];
   /** Kept apart, because an event's cost is often the amount of its linked invoice. */
-  totals: { documents: Money[]; timelineEvents: Money[] };
+  totals: { invoices: Money[]; timelineEvents: Money[] };
 }

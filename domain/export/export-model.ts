@@ -19,6 +19,8 @@ export interface ExportBuilding {
   addressLabel: string | null;
   /** Ordered by ascending level. Floors without rooms are included. */
   floors: ExportFloor[];
+  /** The height of the storeys below floors[0], which are not exported. */
+  baseElevationM: number;
 }
 
 /** Translated texts that the writers put into the files. */

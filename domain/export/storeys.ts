@@ -12,13 +12,19 @@ const EMPTY_FLOOR_HEIGHT_M = 2.5;
 export interface Storey {
   floor: ExportFloor;
   geometry: FloorGeometry;
-  /** The height of the finished floor above that of the lowest storey. */
+  /** The height of the finished floor above that of the lowest exported storey. */
   elevationM: number;
 }
 
-function computeClearHeight({ rooms, walls }: FloorGeometry): number {
+function computeClearHeight({ rooms }: ExportFloor): number {
   if (rooms.length === 0) return EMPTY_FLOOR_HEIGHT_M;
+  const walls = rooms.flatMap((room) => room.walls);
   return [...rooms, ...walls].reduce((maximum, { heightM }) => Math.max(maximum, heightM), 0);
+}
+
+/** Returns the elevation of a storey that stands on floorsBelow. */
+export function computeElevation(floorsBelow: ExportFloor[]): number {
+  return floorsBelow.reduce((sum, floor) => sum + computeClearHeight(floor) + SLAB_THICKNESS_M, 0);
 }
 
 /** Builds and writes one storey at a time, from the lowest, and awaits onProgress after each. */
@@ -27,11 +33,9 @@ export async function forEachStorey(
   onProgress: WriterOptions["onProgress"],
   writeStorey: (storey: Storey) => void,
 ): Promise<void> {
-  let elevationM = 0;
   for (const [index, floor] of building.floors.entries()) {
     const geometry = buildFloorGeometry(floor.rooms, floor.placement);
-    writeStorey({ floor, geometry, elevationM });
-    elevationM += computeClearHeight(geometry) + SLAB_THICKNESS_M;
+    writeStorey({ floor, geometry, elevationM: computeElevation(building.floors.slice(0, index)) });
     await onProgress((index + 1) / building.floors.length);
   }
 }

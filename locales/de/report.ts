@@ -26,7 +26,7 @@ export default {
   costs: "Summen",
   currency: "Währung",
   timelineTotal: "Laut Chronik",
-  documentTotal: "Laut Dokumenten",
+  invoiceTotal: "Laut Rechnungen",
   totalsRemark:
     "Rechnung und Chronikeintrag können dieselbe Ausgabe betreffen. Die Spalten werden daher nicht addiert.",
 } satisfies typeof en;

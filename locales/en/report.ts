@@ -24,7 +24,7 @@ export default {
   costs: "Totals",
   currency: "Currency",
   timelineTotal: "Timeline costs",
-  documentTotal: "Document amounts",
+  invoiceTotal: "Invoices",
   totalsRemark:
     "An invoice and its timeline entry can show the same expense, so the columns are not added up.",
 };

@@ -2,7 +2,8 @@ import JSZip from "jszip";
 
 import { createPhoto } from "@/database/photos";
 import { updateRoom } from "@/database/rooms";
-import { createTestProperty, storeTestPhoto } from "@/dev/testing/test-property";
+import { createTestDraft } from "@/dev/testing/test-inquiries";
+import { createTestProperty, storeTestDocument, storeTestPhoto } from "@/dev/testing/test-property";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import {
@@ -45,6 +46,12 @@ async function exportJson(request = {}) {
 async function exportArchive(request = {}) {
   const { uri } = await runExport({ format: "zip", ...request });
   return JSZip.loadAsync(await services.fileStore.readBytes(uri), { checkCRC32: true });
+}
+
+async function readCompleteArchiveText() {
+  const archive = await exportArchive({ sections: EXPORT_SECTIONS });
+  const texts = await Promise.all(archive.file(/./).map((entry) => entry.async("string")));
+  return texts.join();
 }
 
 function listCacheFiles() {
@@ -98,9 +105,18 @@ describe("JSON", () => {
 
   test("has one total per currency and source", async () => {
     expect((await exportJson({ sections: ["costs"] })).totals).toEqual({
-      documents: [{ amountMinor: 432109, currency: "EUR" }],
+      invoices: [{ amountMinor: 432109, currency: "EUR" }],
       timelineEvents: [{ amountMinor: 87654, currency: "CHF" }],
     });
+  });
+
+  test("leaves a contract's amount out of the totals", async () => {
+    const contract = { category: "contract", amountMinor: 50_000_000, currency: "EUR" };
+    storeTestDocument(services, property.building.id, contract);
+
+    const { totals } = await exportJson({ sections: ["costs"] });
+
+    expect(totals.invoices).toEqual([{ amountMinor: 432109, currency: "EUR" }]);
   });
 
   test("has no links to unselected records", async () => {
@@ -187,10 +203,22 @@ describe("ZIP", () => {
   });
 
   test("holds the deviceId in no entry", async () => {
-    const archive = await exportArchive({ sections: EXPORT_SECTIONS });
+    expect(await readCompleteArchiveText()).not.toContain(services.settings.getState().deviceId);
+  });
 
-    const texts = await Promise.all(archive.file(/./).map((entry) => entry.async("string")));
-    expect(texts.join()).not.toContain(services.settings.getState().deviceId);
+  test("holds an inquiry's contact in no entry", async () => {
+    const contact = { contactName: "Marlene Vogt", contactPhone: "089 99998 200" };
+    createTestDraft(services, { buildingId: property.building.id, ...contact });
+
+    expect(await readCompleteArchiveText()).not.toMatch(/Marlene Vogt|089 99998 200/);
+  });
+
+  test("holds a capture's coreModel in no entry", async () => {
+    const rawCapturePath = "capture.json";
+    services.fileStore.write(getFileUri(services, rawCapturePath), '{"coreModel":"AAAA"}');
+    updateRoom(services.database, property.room.id, { rawCapturePath });
+
+    expect(await readCompleteArchiveText()).not.toContain("coreModel");
   });
 
   test("reports progress that rises from 0 to 1", async () => {
@@ -246,6 +274,15 @@ test.each(["pdf", "dxf", "ifc", "usdz", "json"])(
     expect(await exportText({ format })).toContain("estimates from an incomplete scan");
   },
 );
+
+test("a floor's IFC has the elevation that the floor has in its building", async () => {
+  const attic = createTestFloor(services.database, { buildingId: property.building.id, level: 1 });
+  createTestRoom(services.database, { floorId: attic.id });
+
+  const text = await exportText({ format: "ifc", floorId: attic.id });
+
+  expect(text).toMatch(/IFCBUILDINGSTOREY\(.*,2\.75\);/);
+});
 
 test("JSON returns a room name with special characters unchanged", async () => {
   const name = `Küche 'Süd' 台所 <b>\\P{x} %%d $& "`;

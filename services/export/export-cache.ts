@@ -15,8 +15,7 @@ export function clearExportCache(fileStore: FileStore): void {
 }
 
 function removeFinishedExports(fileStore: FileStore, exportsDirectory: string): void {
-  for (const { path } of fileStore.listFiles(exportsDirectory)) {
-    const [exportId] = path.split("/");
+  for (const exportId of fileStore.listDirectories(exportsDirectory)) {
     if (!runningExportIds.has(exportId))
       discardFile(fileStore, joinUri(exportsDirectory, exportId));
   }

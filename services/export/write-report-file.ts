@@ -8,7 +8,7 @@ import type { Services } from "@/services/services";
 import { getLocalization } from "@/services/settings/localization";
 import { getFileUri } from "@/services/storage/stored-files";
 
-/** embedPhotos would have to print more photos than this at under 120 dpi. */
+/** At this count, embedPhotos downscales each photo to about 120 dpi. */
 export const MAX_REPORT_PHOTO_COUNT = 300;
 /** Shares of the report's progress. Printing takes the rest. */
 const PHOTO_PROGRESS_SHARE = 0.6;

@@ -68,7 +68,7 @@ function buildRecordParts(context: ReportContext, title: string, records: Record
 
 function buildTotalParts(context: ReportContext): PdfPart[] {
   const { data, t, formatters } = context;
-  const totalsBySource = [data.totals.timelineEvents, data.totals.documents];
+  const totalsBySource = [data.totals.timelineEvents, data.totals.invoices];
   const currencies = [...new Set(totalsBySource.flat().map((total) => total.currency))];
   if (currencies.length === 0) return [];
 
@@ -85,7 +85,7 @@ function buildTotalParts(context: ReportContext): PdfPart[] {
       [
         { header: t("report.currency"), weight: 1 },
         { header: t("report.timelineTotal"), weight: 1, align: "right" },
-        { header: t("report.documentTotal"), weight: 1, align: "right" },
+        { header: t("report.invoiceTotal"), weight: 1, align: "right" },
       ],
       currencies.map((currency) => [
         currency,
