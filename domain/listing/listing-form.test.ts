@@ -37,7 +37,7 @@ test.each([
   ["media", { photoIds: Array(41).fill("id") }, "Choose at most 40 photos."],
   ["energy", { finalEnergy: "18000" }, "Enter a value from 0 to 2,000."],
   ["energy", { certificateDate: "2999-01-01" }, "This date is in the future."],
-  ["contact", { contactPhone: "123" }, "Enter a phone number with 6 to 20 digits."],
+  ["contact", { contactPhone: "123" }, "Enter a number with 6 to 20 digits and no letters."],
   ["contact", { contactEmail: "anna@" }, "Enter an address such as name@example.com."],
 ])("invalid input in the %s step gets its message (case %#)", (step, changes, message) => {
   expect(parseForm(step, changes).error.issues).toMatchObject([

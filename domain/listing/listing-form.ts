@@ -20,6 +20,7 @@ import {
   createQuantitySchema,
   formatQuantity,
 } from "@/domain/listing/quantities";
+import { describeInvalidPhone, isValidPhone } from "@/domain/phone-numbers";
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from "@/domain/validation";
 
 /** Grouped by form step, so that an error's path names its step. */
@@ -60,7 +61,6 @@ const MAX_PHOTO_COUNT = 40;
 const LIVING_AREA_RANGE = { min: 1, max: 1_000_000 };
 const ROOM_COUNT_RANGE = { min: 1, max: 1000 };
 const ENERGY_RANGE = { min: 0, max: 2000 };
-const PHONE_PATTERN = /^\D*(\d\D*){6,20}$/;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 const UNAVAILABLE_CERTIFICATE: EnergyFormValues = {
@@ -145,8 +145,8 @@ function createContactSchema(t: TFunction): StepSchema<"contact"> {
   return z.object({
     contactName: textSchema,
     contactPhone: textSchema.refine(
-      (phone) => phone === null || PHONE_PATTERN.test(phone),
-      t("listing.errors.invalidPhone"),
+      (phone) => phone === null || isValidPhone(phone),
+      describeInvalidPhone(t),
     ),
     contactEmail: textSchema.refine(
       (email) => email === null || EMAIL_PATTERN.test(email),

@@ -85,7 +85,6 @@ export default {
     outOfRange: "Geben Sie einen Wert von {{min}} bis {{max}} ein.",
     tooManyPhotos: "Wählen Sie höchstens {{maxCount}} Fotos.",
     futureDate: "Dieses Datum liegt in der Zukunft.",
-    invalidPhone: "Geben Sie eine Telefonnummer mit 6 bis 20 Ziffern ein.",
     invalidEmail: "Geben Sie eine Adresse wie name@beispiel.de ein.",
   },
   pdf: {

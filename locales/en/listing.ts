@@ -82,7 +82,6 @@ export default {
     outOfRange: "Enter a value from {{min}} to {{max}}.",
     tooManyPhotos: "Choose at most {{maxCount}} photos.",
     futureDate: "This date is in the future.",
-    invalidPhone: "Enter a phone number with 6 to 20 digits.",
     invalidEmail: "Enter an address such as name@example.com.",
   },
   pdf: {
