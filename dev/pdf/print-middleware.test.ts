@@ -1,0 +1,52 @@
+import { Readable } from "node:stream";
+
+import { PRINT_ENDPOINT_PATH } from "./print-endpoint";
+import { printHtml } from "./print-html";
+import { addPrintEndpoint } from "./print-middleware";
+
+jest.mock("./print-html", () => ({ printHtml: jest.fn(async (html) => `PDF of ${html}`) }));
+
+const metroMiddleware = jest.fn();
+
+beforeEach(() => jest.clearAllMocks());
+
+/** Calls the middleware with a request of the local preview, modified by changes. */
+async function handleRequest(changes = {}) {
+  const request = Object.assign(Readable.from(["<p>Report</p>"]), {
+    method: "POST",
+    url: PRINT_ENDPOINT_PATH,
+    socket: { remoteAddress: "127.0.0.1" },
+    headers: { "sec-fetch-site": "same-origin" },
+    ...changes,
+  });
+  let result;
+  const response = { writeHead: (status) => ({ end: (body) => (result = { status, body }) }) };
+  await addPrintEndpoint(metroMiddleware)(request, response);
+  return result;
+}
+
+test("the local preview gets the PDF of its HTML", async () => {
+  expect(await handleRequest()).toEqual({ status: 200, body: "PDF of <p>Report</p>" });
+});
+
+test.each([
+  ["a page of another site", { headers: { "sec-fetch-site": "cross-site" } }],
+  ["a page on another local port", { headers: { "sec-fetch-site": "same-site" } }],
+  ["a client without Sec-Fetch-Site", { headers: {} }],
+  ["another host", { socket: { remoteAddress: "192.0.2.7" } }],
+])("%s is refused", async (_, changes) => {
+  expect(await handleRequest(changes)).toMatchObject({ status: 403 });
+  expect(printHtml).not.toHaveBeenCalled();
+});
+
+test("a print failure is answered with its message", async () => {
+  printHtml.mockRejectedValueOnce(new Error("Chromium not found"));
+
+  expect(await handleRequest()).toEqual({ status: 500, body: "Error: Chromium not found" });
+});
+
+test("another path is passed to Metro", async () => {
+  await handleRequest({ url: "/symbolicate" });
+
+  expect(metroMiddleware).toHaveBeenCalledTimes(1);
+});
