@@ -31,3 +31,7 @@ test("the slab continues below an enclosed room that was not captured", () => {
     expect.closeTo(expectedArea),
   ]);
 });
+
+test("a slab that spans a narrow recess stays within the outer wall faces", () => {
+  expect(listSlabAreas([buildRoomAt(0), buildRoomAt(4.8)])).toEqual([expect.closeTo(9.12 * 3.32)]);
+});
