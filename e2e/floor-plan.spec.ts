@@ -31,3 +31,41 @@ test("a tap on the plan of an imported structure opens that room", async ({ app,
 
   await expect(app.getControl("Kitchen", "heading")).toBeVisible();
 });
+
+test("a second press on a closing panel adds no second floor", async ({ app, page }) => {
+  await app.pressControl("Back");
+  await app.pressControl("Add floor");
+  const panel = page.getByRole("dialog");
+  await panel.getByText("Basement").hover();
+
+  // In the page, so that the second press comes before the panel has slid out.
+  await panel.getByRole("button").evaluateAll(async ([basement, firstFloor]: HTMLElement[]) => {
+    basement.click();
+    await new Promise(requestAnimationFrame);
+    firstFloor.click();
+  });
+  await panel.waitFor({ state: "hidden" });
+
+  await expect(app.getText("Basement")).toBeVisible();
+  await expect(app.getText("Floor 1")).toBeHidden();
+});
+
+test("a deleted floor does not show the missing-record screen as it closes", async ({
+  app,
+  page,
+  t,
+}) => {
+  const shownTexts = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    const observer = new MutationObserver(() => texts.push(document.body.innerText));
+    observer.observe(document.body, { childList: true, subtree: true });
+    return texts;
+  });
+
+  await app.pressControl("More actions");
+  await app.pressControl(/Delete floor/);
+  await app.answerDialog("Delete");
+  await app.getText(t("buildings.detail.noFloorsTitle")).waitFor();
+
+  expect((await shownTexts.jsonValue()).join()).not.toContain(t("common.missingRecord.title"));
+});

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import type { ChoiceProps } from "@/components/ui/choice-chips";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -11,20 +12,32 @@ export interface MenuItem {
   onPress: () => void;
 }
 
+/**
+ * Returns a function that closes the panel and runs action, once for each opening: the rows remain
+ * pressable, with their old props, while the panel slides out.
+ */
+function useCloseAndRun({ isOpen, onClose }: ModalPanelProps): (action: () => void) => void {
+  const isOpenRef = useRef(isOpen);
+  useEffect(() => {
+    isOpenRef.current = isOpen;
+  }, [isOpen]);
+  return (action) => {
+    if (!isOpenRef.current) return;
+    onClose();
+    action();
+  };
+}
+
 /** A panel of actions. It closes when one is chosen. */
 export function MenuPanel({ items, ...panelProps }: ModalPanelProps & { items: MenuItem[] }) {
+  const closeAndRun = useCloseAndRun(panelProps);
   return (
     <ModalPanel {...panelProps}>
       {items.map(({ isDestructive, onPress, ...rowContent }) => (
         <ListRow
           key={rowContent.title}
           color={isDestructive ? "danger" : undefined}
-          onPress={() => {
-            // The rows stay on screen while the panel slides out.
-            if (!panelProps.isOpen) return;
-            panelProps.onClose();
-            onPress();
-          }}
+          onPress={() => closeAndRun(onPress)}
           {...rowContent}
         />
       ))}
@@ -39,6 +52,7 @@ export function ChoicePanel<Value>({
   onChange,
   ...panelProps
 }: ModalPanelProps & Omit<ChoiceProps<Value>, "label">) {
+  const closeAndRun = useCloseAndRun(panelProps);
   return (
     <ModalPanel {...panelProps}>
       {options.map((option) => (
@@ -48,10 +62,7 @@ export function ChoicePanel<Value>({
           aria-checked={option.value === value}
           title={option.label}
           trailing={option.value === value && <Icon name="checkmark-circle" size={24} />}
-          onPress={() => {
-            panelProps.onClose();
-            onChange(option.value);
-          }}
+          onPress={() => closeAndRun(() => onChange(option.value))}
         />
       ))}
     </ModalPanel>

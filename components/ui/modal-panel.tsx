@@ -63,13 +63,17 @@ export function ModalPanel({
     isPresentedRef.current = true;
     return () => {
       // Dismissing a sheet that the user has dragged shut would block its next presentation.
-      if (isPresentedRef.current) sheet?.dismiss();
+      if (!isPresentedRef.current) return;
+      isPresentedRef.current = false;
+      sheet?.dismiss();
     };
   }, [isOpen]);
 
+  // A closing sheet keeps the props of its last open render, so isOpen would be stale here.
   function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
-    if (isOpen) onClose();
+    onClose();
   }
 
   return (
