@@ -7,7 +7,7 @@ import {
 } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/field-frame";
-import { useColors } from "@/hooks/use-colors";
+import { useSelectionColors } from "@/hooks/use-selection-colors";
 
 export interface LabeledTextInputProps extends TextInputProps, FieldFrameProps {
   /** A unit or a control at the end of the line. */
@@ -25,14 +25,16 @@ export function LabeledTextInput({
   onBlur,
   ...inputProps
 }: LabeledTextInputProps) {
-  const colors = useColors();
+  const selectionColors = useSelectionColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint} className={className} isFocused={isFocused}>
       <TextInput
         aria-label={label}
+        // iOS has no live regions, so VoiceOver reads the message with the field.
+        accessibilityHint={error ?? hint}
         className={`min-w-0 flex-1 px-0 py-2 font-medium text-[18px] text-foreground outline-none placeholder:text-muted ${inputProps.multiline ? "min-h-28" : "min-h-11"}`}
-        selectionColor={colors.accent}
+        {...selectionColors}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         maxFontSizeMultiplier={2}
         onFocus={(event) => {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { ClearButton } from "@/components/ui/clear-button";
 import { Icon } from "@/components/ui/icon";
-import { useColors } from "@/hooks/use-colors";
+import { useSelectionColors } from "@/hooks/use-selection-colors";
 
 interface SearchInputProps {
   label: string;
@@ -16,7 +16,7 @@ const MAX_QUERY_LENGTH = 200;
 
 export function SearchInput({ label, placeholder, value, onChange, autoFocus }: SearchInputProps) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const selectionColors = useSelectionColors();
   return (
     <View className="flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface pl-4 pr-1">
       <Icon name="search-outline" size={20} color="muted" />
@@ -27,7 +27,7 @@ export function SearchInput({ label, placeholder, value, onChange, autoFocus }: 
         value={value}
         onChangeText={onChange}
         placeholder={placeholder ?? label}
-        selectionColor={colors.accent}
+        {...selectionColors}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
