@@ -62,7 +62,8 @@ export function ThemeProvider({
   return (
     <ThemeScope scheme={scheme}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      {children}
+      {/* Screen transitions uncover the white root view unless a background lies over it. */}
+      <View className="flex-1 bg-background">{children}</View>
     </ThemeScope>
   );
 }
