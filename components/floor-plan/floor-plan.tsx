@@ -1,7 +1,7 @@
 import { Canvas, Group } from "@shopify/react-native-skia";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { DotGrid } from "@/components/floor-plan/dot-grid";
@@ -29,6 +29,9 @@ import { useFormatters } from "@/hooks/use-formatters";
 
 const TOOLBAR_HEIGHT = 60;
 const PLAN_INSETS = { top: 12, right: 16, bottom: 4, left: 12 };
+const MIN_ASPECT_RATIO = 0.88;
+/** Keeps the plan and its toolbar in view on a tablet in landscape. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.62;
 const BUTTON_ZOOM_FACTOR = 2.5;
 
 interface FloorPlanProps {
@@ -124,10 +127,13 @@ function PlanContent({
 
 /** The zoomable plan of rooms, with labels, dimensions and a toolbar below it. */
 export default function FloorPlan(props: FloorPlanProps) {
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const [frameWidth, setFrameWidth] = useState(0);
   return (
     <View
       className="w-full overflow-hidden rounded-3xl border border-border bg-surface"
-      style={{ aspectRatio: 0.88 }}
+      style={{ aspectRatio: Math.max(MIN_ASPECT_RATIO, frameWidth / maxHeight) }}
+      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
     >
       <MeasuredView>
         {({ width, height }) => (
