@@ -43,7 +43,7 @@ export default function FloorMenu({ floor, hasRooms, onImport, ...panelProps }: 
         },
         {
           title: t("floors.rename"),
-          icon: "pencil-outline",
+          icon: "create-outline",
           onPress: () => router.navigate(`/floors/${floor.id}/rename`),
         },
         {

@@ -55,7 +55,7 @@ export default function RoomDetailScreen() {
       }
       actions={[
         {
-          icon: "pencil",
+          icon: "create-outline",
           label: t("rooms.edit"),
           onPress: () => router.navigate(`/rooms/${roomId}/edit`),
         },
