@@ -13,9 +13,12 @@ export class UserFacingError extends Error {
   }
 }
 
-/** The wording of Android, iOS (English and German) and SQLite. None of them passes a code. */
+/**
+ * The wording of Android, iOS (English and German) and SQLite. None of them passes a code. On a full
+ * disk SQLite can roll back by itself; the error of Drizzle's rollback then replaces the cause.
+ */
 const STORAGE_FULL_PATTERN =
-  /ENOSPC|no space left|enough space|out of space|genügend (Speicher)?platz|disk is full/i;
+  /ENOSPC|no space left|enough space|out of space|genügend (Speicher)?platz|disk is full|cannot rollback - no transaction is active/i;
 
 export function isStorageFullError(error: unknown): boolean {
   if (error instanceof UserFacingError) return error.messageKey === "common.errors.storageFull";
