@@ -35,8 +35,5 @@ export default {
     unexpected: "Das hat nicht geklappt. Bitte versuchen Sie es erneut.",
     renderTitle: "Etwas ist schiefgelaufen",
     renderMessage: "Alles, was Sie gespeichert haben, ist weiterhin auf diesem Gerät.",
-    startupTitle: "Ihre Daten lassen sich nicht öffnen",
-    startupMessage:
-      "Es wurde nichts gelöscht. Geben Sie Speicherplatz frei und versuchen Sie es erneut.",
   },
 } satisfies typeof en;

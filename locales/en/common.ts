@@ -30,7 +30,5 @@ export default {
     unexpected: "That didn’t work. Please try again.",
     renderTitle: "Something went wrong",
     renderMessage: "Everything you saved is still on this phone.",
-    startupTitle: "Your data can’t be opened",
-    startupMessage: "Nothing has been deleted. Free up some storage, then try again.",
   },
 };
