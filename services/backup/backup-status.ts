@@ -12,8 +12,9 @@ function isRecent(instant: Instant | null): boolean {
 }
 
 export function hasChangesSinceBackup({ dataDirectory, fileStore, settings }: Services): boolean {
-  const changeCounter = readChangeCounter(fileStore, getDatabaseUri(dataDirectory));
-  return settings.getState().lastBackup?.changeCounter !== changeCounter;
+  const { lastBackup } = settings.getState();
+  if (!lastBackup) return true;
+  return lastBackup.changeCounter !== readChangeCounter(fileStore, getDatabaseUri(dataDirectory));
 }
 
 /** The interval starts with the last backup, or the first building, and again with a dismissal. */

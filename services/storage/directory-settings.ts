@@ -5,7 +5,7 @@ import { createDefaultSettings, storeSettings } from "@/services/settings/settin
 
 /** The settings to apply after the switch. It exists until the directory's first start-up ends. */
 const PENDING_FILE_NAME = "pending-settings.json";
-/** The same file afterwards. It keeps the deviceId with its data if the settings store is lost. */
+/** The settings as applied. It keeps the deviceId with its data if the settings store is lost. */
 const FALLBACK_FILE_NAME = "fallback-settings.json";
 
 /** The defaults replace missing and invalid fields. */
@@ -33,8 +33,10 @@ export async function applyPendingSettings(
   dataDirectory: string,
 ): Promise<void> {
   const pendingUri = joinUri(dataDirectory, PENDING_FILE_NAME);
-  await storeSettings(device, await readSettingsFile(device, pendingUri));
-  device.fileStore.move(pendingUri, joinUri(dataDirectory, FALLBACK_FILE_NAME));
+  const settings = await readSettingsFile(device, pendingUri);
+  await storeSettings(device, settings);
+  device.fileStore.write(joinUri(dataDirectory, FALLBACK_FILE_NAME), JSON.stringify(settings));
+  device.fileStore.remove(pendingUri);
 }
 
 /** Resolves to undefined if the file is unreadable. */
