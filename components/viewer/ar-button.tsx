@@ -17,7 +17,7 @@ export default function ArButton(scope: ArScope) {
       )}
       <PillButton
         icon="cube-outline"
-        label={t(isRunning ? "viewer.preparingAr" : "viewer.viewInAr")}
+        label={t(isRunning ? "viewer.preparingModel" : "viewer.viewInAr")}
         isBusy={isRunning}
         onPress={() => run((control) => openArModel(services, scope, control))}
       />

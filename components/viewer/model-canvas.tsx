@@ -22,7 +22,7 @@ import { buildScene } from "@/domain/mesh/scene";
 import type { Surface } from "@/domain/mesh/solid";
 import { buildTriangleBatches } from "@/domain/mesh/triangle-batches";
 
-interface ModelCanvasProps {
+export interface ModelCanvasProps {
   geometry: FloorGeometry;
   camera: DerivedValue<Camera>;
   viewport: ViewSize;

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { MeasuredView } from "@/components/ui/measured-view";
-import ModelCanvas from "@/components/viewer/model-canvas";
+import DeferredModel from "@/components/viewer/deferred-model";
 import { describeModel, summarizeModel } from "@/components/viewer/model-description";
 import OrbitGestureArea from "@/components/viewer/orbit-gesture-area";
 import type { OrbitCamera } from "@/components/viewer/use-orbit-camera";
@@ -43,7 +43,7 @@ export default function ModelStage({
         <MeasuredView>
           {(viewport) => (
             <OrbitGestureArea target={target} animateCamera={animateCamera} viewport={viewport}>
-              <ModelCanvas geometry={geometry} camera={camera} viewport={viewport} />
+              <DeferredModel geometry={geometry} camera={camera} viewport={viewport} />
             </OrbitGestureArea>
           )}
         </MeasuredView>

@@ -8,7 +8,7 @@ export default {
   turnRight: "Nach rechts drehen",
   gestureHint: "Zum Drehen ziehen, mit zwei Fingern zoomen",
   viewInAr: "In AR ansehen",
-  preparingAr: "Modell wird erstellt …",
+  preparingModel: "Modell wird erstellt …",
   ceilingHeight: "{{height}} hoch",
   doorCount_one: "{{count}} Tür",
   doorCount_other: "{{count}} Türen",
@@ -18,7 +18,5 @@ export default {
   empty: {
     title: "Noch nichts zu sehen",
     message: "Scannen oder zeichnen Sie einen Raum, dann erscheint er hier in 3D.",
-    scan: "Raum scannen",
-    draw: "Raum zeichnen",
   },
 } satisfies typeof en;

@@ -6,7 +6,7 @@ export default {
   turnRight: "Turn right",
   gestureHint: "Drag to turn, pinch to zoom",
   viewInAr: "View in AR",
-  preparingAr: "Preparing the model…",
+  preparingModel: "Preparing the model…",
   ceilingHeight: "{{height}} high",
   doorCount_one: "{{count}} door",
   doorCount_other: "{{count}} doors",
@@ -16,7 +16,5 @@ export default {
   empty: {
     title: "Nothing to show yet",
     message: "Scan or draw a room, and it appears here in 3D.",
-    scan: "Scan room",
-    draw: "Draw a room",
   },
 };

@@ -22,14 +22,14 @@ function NoRoomsScreen({ floorId }: { floorId: string }) {
       {canScan && (
         <PillButton
           icon="scan-outline"
-          label={t("viewer.empty.scan")}
+          label={t("floors.scan")}
           onPress={() => router.replace(`/floors/${floorId}/scan`)}
         />
       )}
       <PillButton
         icon="pencil-outline"
         variant={canScan ? "secondary" : "primary"}
-        label={t("viewer.empty.draw")}
+        label={t("floors.drawRoom")}
         onPress={() => router.replace(`/floors/${floorId}/draw`)}
       />
     </MessageScreen>
