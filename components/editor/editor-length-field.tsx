@@ -5,7 +5,7 @@ import LengthInput from "@/components/editor/length-input";
 import { useDescribeEditError } from "@/components/editor/use-describe-edit-error";
 import type { RoomEditor } from "@/components/editor/use-room-editor";
 import type { LabeledTextInputProps } from "@/components/ui/labeled-text-input";
-import { type LengthFieldName, MEASURED_ENDS, getLengthField } from "@/domain/editor/length-fields";
+import { type LengthFieldName, getLengthField } from "@/domain/editor/length-fields";
 import { isLengthPrefix } from "@/domain/editor/parse-length";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -32,8 +32,7 @@ export default function EditorLengthField({ editor, name, ...inputProps }: Edito
 
   function handleFocus(): void {
     setPhase("focused");
-    const measuredEnd = MEASURED_ENDS[name];
-    if (measuredEnd) dispatch({ type: "setMeasuredEnd", measuredEnd });
+    dispatch({ type: "focusField", name });
   }
 
   function handleChangeText(text: string): void {

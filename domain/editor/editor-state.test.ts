@@ -49,6 +49,17 @@ test("clearing a field reverts its edit", () => {
   expect(runActions(typeWallLength("x"), typeWallLength(""))).toEqual(runActions());
 });
 
+test("clearing a field after returning to it keeps the length typed earlier", () => {
+  const { draft } = runActions(
+    typeWallLength("4.5"),
+    { type: "focusField", name: "wallLength" },
+    typeWallLength("5"),
+    typeWallLength(""),
+  );
+
+  expect(draft).toEqual(runActions(typeWallLength("4.5")).draft);
+});
+
 test("choosing the other end applies the typed length there instead", () => {
   const { draft } = runActions(typeWallLength("5"), { type: "setMovingEnd", movingEnd: "end" });
 

@@ -1,5 +1,5 @@
 import { type EditErrorReason, attemptEdit } from "@/domain/editor/edit-error";
-import { type LengthFieldName, getLengthField } from "@/domain/editor/length-fields";
+import { type LengthFieldName, MEASURED_ENDS, getLengthField } from "@/domain/editor/length-fields";
 import { MIN_WALL_LENGTH_M } from "@/domain/editor/limits";
 import { DOOR_SWINGS, getSwingIndex, setDoorSwing } from "@/domain/editor/openings";
 import { parseLength } from "@/domain/editor/parse-length";
@@ -38,7 +38,7 @@ export type EditorAction =
   | { type: "select"; target: SelectionTarget }
   | { type: "tapPlan"; target: SelectionTarget }
   | { type: "setMovingEnd"; movingEnd: SegmentEnd }
-  | { type: "setMeasuredEnd"; measuredEnd: SegmentEnd }
+  | { type: "focusField"; name: LengthFieldName }
   | { type: "setGeometry"; geometry: RoomGeometry }
   | { type: "setDraft"; draft: RoomDraft }
   | { type: "undo" };
@@ -85,6 +85,16 @@ function typeLength(state: EditorState, name: LengthFieldName, text: string): Ed
   };
 }
 
+/** Ends the previous input, so that new text is a new edit and clearing it keeps the earlier one. */
+function focusField(state: EditorState, name: LengthFieldName): EditorState {
+  const { activeInput, selection } = state;
+  return {
+    ...state,
+    selection: { ...selection, measuredEnd: MEASURED_ENDS[name] ?? selection.measuredEnd },
+    activeInput: activeInput?.error ? activeInput : null,
+  };
+}
+
 /** Only the ceiling height's field remains on screen, and only from one wall to the next. */
 function selectTarget(state: EditorState, target: SelectionTarget): EditorState {
   return {
@@ -127,8 +137,8 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
       return tapPlan(state, action.target);
     case "setMovingEnd":
       return setMovingEnd(state, action.movingEnd);
-    case "setMeasuredEnd":
-      return { ...state, selection: { ...state.selection, measuredEnd: action.measuredEnd } };
+    case "focusField":
+      return focusField(state, action.name);
     case "setGeometry":
       return pushGeometry(state, action.geometry);
     case "setDraft":
