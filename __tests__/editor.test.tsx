@@ -85,6 +85,16 @@ describe("Draw a room", () => {
     ]);
   });
 
+  test("a wall lists its openings, so that one can be selected without the plan", async () => {
+    await openScreen();
+    await pressControl("Add a window");
+    await pressControl("Back to the wall");
+
+    await pressControl(/^1\.20\sm × 1\.20\sm$/);
+
+    expect(screen.getByLabelText("Sill height")).toBeOnTheScreen();
+  });
+
   test("a removed window is not saved", async () => {
     await openScreen();
     await pressControl("Add a window");

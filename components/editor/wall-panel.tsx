@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import EditorLengthField from "@/components/editor/editor-length-field";
 import FieldPair from "@/components/editor/field-pair";
+import OpeningList from "@/components/editor/opening-list";
 import { useDescribeEditError } from "@/components/editor/use-describe-edit-error";
 import type { RoomEditor } from "@/components/editor/use-room-editor";
 import { AppText } from "@/components/ui/app-text";
@@ -128,6 +129,7 @@ export default function WallPanel({ editor }: { editor: RoomEditor }) {
       </View>
       {/* The key clears the error after a change of the selection or the room. */}
       <AddOpeningButtons key={`${side.id}:${history.length}`} editor={editor} side={side} />
+      <OpeningList editor={editor} side={side} />
       <AppText variant="secondary">{t("editor.wall.hint")}</AppText>
     </View>
   );

@@ -37,6 +37,10 @@ export function findSelectedOpening(
   return openings.find(({ id }) => id === openingId);
 }
 
+export function listSideOpenings({ openings }: RoomGeometry, side: RoomSide): Opening[] {
+  return openings.filter(({ wallId }) => side.walls.some(({ id }) => id === wallId));
+}
+
 /** Returns the side within toleranceM of point, with the opening that it has at that point. */
 export function findTargetAt(
   geometry: RoomGeometry,
@@ -50,7 +54,7 @@ export function findTargetAt(
   );
   if (!side) return null;
   const opening = findNearest(
-    geometry.openings.filter(({ wallId }) => side.walls.some(({ id }) => id === wallId)),
+    listSideOpenings(geometry, side),
     (candidate) => computeDistanceToSegment(point, getOpeningSegment(geometry, candidate)),
     Math.hypot(computeDistanceToSegment(point, side), toleranceM / 3),
   );

@@ -1,4 +1,5 @@
 import { DEMO_IDS } from "@/dev/demo/ids";
+import { openNewFloor } from "@/e2e/support/floors";
 import { dragPointer, getCenter, startDrag } from "@/e2e/support/pointer";
 import type { Scenario } from "@/e2e/support/scenarios";
 
@@ -14,6 +15,8 @@ export const drawAndCorrectRooms: Scenario = async ({ app, t, captureState }) =>
   await app.pressControl(t("editor.add.window"));
   await captureState("editor-window");
   await app.pressControl(t("editor.opening.done"));
+  await app.getText(t("editor.wall.hint")).scrollIntoViewIfNeeded();
+  await captureState("editor-wall-openings");
   await app.pressControl(t("editor.wall.previous"));
   await app.pressControl(t("editor.add.door"));
   await app.enterText(t("editor.fields.fromLeft"), "0,4");
@@ -44,6 +47,11 @@ export const drawAndCorrectRooms: Scenario = async ({ app, t, captureState }) =>
 };
 
 export const arrangeFloor: Scenario = async ({ app, page, t, captureState }) => {
+  await openNewFloor({ app, page, t }, "Boathouse");
+  await app.openRoute(`${new URL(page.url()).pathname}/arrange`);
+  await captureState("arrange-empty");
+  await app.pressControl(t("common.close"));
+
   await app.loadDemoData();
   await app.openRoute(`/floors/${DEMO_IDS.lakeHouseGround}/arrange`);
   await captureState("arrange-rooms");

@@ -22,6 +22,7 @@ export default function ArrangeScreen() {
       message={t("arrange.empty.message")}
     >
       <PillButton
+        icon="pencil-outline"
         label={t("floors.drawRoom")}
         onPress={() => router.replace(`/floors/${floorId}/draw`)}
       />
