@@ -1,15 +1,14 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import FloorArranger from "@/components/arrange/floor-arranger";
+import DrawRoomButton from "@/components/editor/draw-room-button";
 import { MessageScreen, MissingRecordScreen } from "@/components/ui/message-screen";
-import { PillButton } from "@/components/ui/pill-button";
 import { findFloorStack } from "@/database/floor-stack";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
 export default function ArrangeScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { floorId } = useLocalSearchParams<{ floorId: string }>();
   const stack = useDatabaseQuery(findFloorStack, floorId);
   if (!stack) return <MissingRecordScreen />;
@@ -21,11 +20,7 @@ export default function ArrangeScreen() {
       title={t("arrange.empty.title")}
       message={t("arrange.empty.message")}
     >
-      <PillButton
-        icon="pencil-outline"
-        label={t("floors.drawRoom")}
-        onPress={() => router.replace(`/floors/${floorId}/draw`)}
-      />
+      <DrawRoomButton floorId={floorId} />
     </MessageScreen>
   );
 }

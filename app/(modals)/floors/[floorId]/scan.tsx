@@ -1,15 +1,14 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import DrawRoomButton from "@/components/editor/draw-room-button";
 import ScanFlow from "@/components/scan/scan-flow";
 import { MessageScreen, MissingRecordScreen } from "@/components/ui/message-screen";
-import { PillButton } from "@/components/ui/pill-button";
 import { findFloor } from "@/database/floors";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
 
 export default function ScanScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { floorId } = useLocalSearchParams<{ floorId: string }>();
   const { roomScanner } = useServices();
   const floor = useDatabaseQuery(findFloor, floorId);
@@ -23,11 +22,7 @@ export default function ScanScreen() {
       title={t("floors.noLidar.title")}
       message={t("floors.noLidar.message")}
     >
-      <PillButton
-        icon="pencil-outline"
-        label={t("floors.drawRoom")}
-        onPress={() => router.replace(`/floors/${floorId}/draw`)}
-      />
+      <DrawRoomButton floorId={floorId} />
     </MessageScreen>
   );
 }

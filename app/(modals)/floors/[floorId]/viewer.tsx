@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import DrawRoomButton from "@/components/editor/draw-room-button";
 import { MessageScreen, MissingRecordScreen } from "@/components/ui/message-screen";
 import { PillButton } from "@/components/ui/pill-button";
 import ModelViewer from "@/components/viewer/model-viewer";
@@ -26,12 +27,7 @@ function NoRoomsScreen({ floorId }: { floorId: string }) {
           onPress={() => router.replace(`/floors/${floorId}/scan`)}
         />
       )}
-      <PillButton
-        icon="pencil-outline"
-        variant={canScan ? "secondary" : "primary"}
-        label={t("floors.drawRoom")}
-        onPress={() => router.replace(`/floors/${floorId}/draw`)}
-      />
+      <DrawRoomButton floorId={floorId} variant={canScan ? "secondary" : "primary"} />
     </MessageScreen>
   );
 }
