@@ -1,6 +1,6 @@
 import { EditError } from "@/domain/editor/edit-error";
 import { LENGTH_EPSILON_M } from "@/domain/editor/limits";
-import { doOpeningsOverlap, getWall } from "@/domain/editor/openings";
+import { countOverlaps, getWall } from "@/domain/editor/openings";
 import { clamp } from "@/domain/geometry/intervals";
 import { computeLength, projectPoint } from "@/domain/geometry/segments";
 import type { Opening, RoomGeometry, RoomWall, Segment } from "@/domain/geometry/types";
@@ -24,12 +24,6 @@ function fitOpening(opening: Opening, previousWall: RoomWall, wall: RoomWall): O
     offsetM: clamp(offsetM, 0, lengthM - widthM),
     sillM: Math.min(opening.sillM, wall.heightM - heightM),
   };
-}
-
-function countOverlaps(openings: readonly Opening[]): number {
-  return openings.flatMap((opening, index) =>
-    openings.slice(index + 1).filter((other) => doOpeningsOverlap(opening, other)),
-  ).length;
 }
 
 /**

@@ -55,3 +55,22 @@ test("a sill that lifts the window above the wall is rejected", () => {
     "openingAboveWall",
   );
 });
+
+describe("a window above a door", () => {
+  const door = { ...opening, id: "door", kind: "door", offsetM: 0, sillM: 0, heightM: 2 };
+  const transom = { ...opening, sillM: 2.1, heightM: 0.3 };
+  const moveAboveDoor = () =>
+    moveOpening({ ...emptyRoom, openings: [door, transom] }, transom, 0, "start");
+
+  test("it can be moved there", () => {
+    expect(moveAboveDoor().openings[1].offsetM).toBe(0);
+  });
+
+  test("it cannot be lowered into the door", () => {
+    const geometry = moveAboveDoor();
+
+    expect(
+      attemptEdit(() => setOpeningElevation(geometry, geometry.openings[1], { sillM: 1.8 })).error,
+    ).toBe("openingsOverlap");
+  });
+});

@@ -1,12 +1,8 @@
 import { EditError } from "@/domain/editor/edit-error";
 import { MIN_OPENING_SIZE_M } from "@/domain/editor/limits";
 import type { SegmentEnd } from "@/domain/editor/sides";
-import {
-  type Interval,
-  clamp,
-  computeOverlap,
-  subtractIntervals,
-} from "@/domain/geometry/intervals";
+import { getHeightInterval, getOpeningInterval } from "@/domain/floor-plan/wall-openings";
+import { clamp, computeOverlap, subtractIntervals } from "@/domain/geometry/intervals";
 import { computeLength, getPointAlong } from "@/domain/geometry/segments";
 import type {
   DoorSwing,
@@ -67,16 +63,23 @@ export function getCornerSegment(
     : { start: jambs.end, end: wall.end };
 }
 
-function getInterval({ offsetM, widthM }: Opening): Interval {
-  return { from: offsetM, to: offsetM + widthM };
+/** False for openings above each other, such as a door and its transom window. */
+function doOpeningsOverlap(a: Opening, b: Opening): boolean {
+  return (
+    a.wallId === b.wallId &&
+    computeOverlap(getOpeningInterval(a), getOpeningInterval(b)) > FIT_TOLERANCE_M &&
+    computeOverlap(getHeightInterval(a), getHeightInterval(b)) > FIT_TOLERANCE_M
+  );
 }
 
-export function doOpeningsOverlap(a: Opening, b: Opening): boolean {
-  return a.wallId === b.wallId && computeOverlap(getInterval(a), getInterval(b)) > FIT_TOLERANCE_M;
+export function countOverlaps(openings: readonly Opening[]): number {
+  return openings.flatMap((opening, index) =>
+    openings.slice(index + 1).filter((other) => doOpeningsOverlap(opening, other)),
+  ).length;
 }
 
 function listFreeSpans({ openings }: RoomGeometry, wall: RoomWall): WallSpan[] {
-  const occupied = openings.filter(({ wallId }) => wallId === wall.id).map(getInterval);
+  const occupied = openings.filter(({ wallId }) => wallId === wall.id).map(getOpeningInterval);
   const free = subtractIntervals({ from: 0, to: computeLength(wall) }, occupied);
   return free.map(({ from, to }) => ({ wall, offsetM: from, widthM: to - from }));
 }
@@ -118,8 +121,18 @@ export function removeOpening(geometry: RoomGeometry, opening: Opening): RoomGeo
   return { ...geometry, openings: geometry.openings.filter(({ id }) => id !== opening.id) };
 }
 
-function replaceOpening(geometry: RoomGeometry, opening: Opening): RoomGeometry {
-  const openings = geometry.openings.map((other) => (other.id === opening.id ? opening : other));
+/** Rejects only new overlaps, because a scan may already contain some. */
+function updateOpening(
+  geometry: RoomGeometry,
+  opening: Opening,
+  changes: Partial<Opening>,
+): RoomGeometry {
+  const openings = geometry.openings.map((other) =>
+    other.id === opening.id ? { ...opening, ...changes } : other,
+  );
+  if (countOverlaps(openings) > countOverlaps(geometry.openings)) {
+    throw new EditError("openingsOverlap", `Opening id=${opening.id} would overlap another`);
+  }
   return { ...geometry, openings };
 }
 
@@ -145,14 +158,7 @@ export function moveOpening(
   }
   const widthM = Math.min(opening.widthM, lengthM);
   const offsetM = wallEnd === "start" ? distanceM : lengthM - widthM - distanceM;
-  const movedOpening = { ...opening, widthM, offsetM: clamp(offsetM, 0, lengthM - widthM) };
-  const overlappedOpening = geometry.openings.find(
-    (other) => other.id !== opening.id && doOpeningsOverlap(other, movedOpening),
-  );
-  if (overlappedOpening) {
-    throw new EditError("openingsOverlap", `id=${opening.id} overlaps id=${overlappedOpening.id}`);
-  }
-  return replaceOpening(geometry, movedOpening);
+  return updateOpening(geometry, opening, { widthM, offsetM: clamp(offsetM, 0, lengthM - widthM) });
 }
 
 /** Keeps the distance from fixedEnd, as far as the wall's length allows. */
@@ -178,7 +184,7 @@ export function setOpeningElevation(
   if (heightM > maxHeightM + FIT_TOLERANCE_M) {
     throw new EditError("openingAboveWall", `heightM=${heightM} exceeds ${maxHeightM}`);
   }
-  return replaceOpening(geometry, { ...opening, sillM, heightM: Math.min(heightM, maxHeightM) });
+  return updateOpening(geometry, opening, { sillM, heightM: Math.min(heightM, maxHeightM) });
 }
 
 export function setDoorSwing(
@@ -186,7 +192,7 @@ export function setDoorSwing(
   door: Opening,
   swing: DoorSwing,
 ): RoomGeometry {
-  return replaceOpening(geometry, { ...door, swing });
+  return updateOpening(geometry, door, { swing });
 }
 
 /** Returns the index of swing in DOOR_SWINGS, or -1 if it is null. */
