@@ -46,6 +46,18 @@ export function findCompany(database: Database, companyId: string): Company | un
   return database.select().from(companies).where(eq(companies.id, companyId)).get();
 }
 
+export function offersTrade(
+  database: Database,
+  companyId: string,
+  category: TradeCategory,
+): boolean {
+  return findCompany(database, companyId)?.trades.includes(category) ?? false;
+}
+
+export function deleteCompanyRow(database: Database, companyId: string): void {
+  database.delete(companies).where(eq(companies.id, companyId)).run();
+}
+
 /** A category that was never fetched still lists the companies known from their other trades. */
 export function loadCachedDirectory(database: Database, category: TradeCategory): CachedDirectory {
   const rows = database

@@ -99,6 +99,26 @@ export function findPreviousInquiry(database: Database, buildingId?: string): In
     .get();
 }
 
+/** Returns a draft that has the same values as job. */
+export function findMatchingDraft(
+  database: Database,
+  job: Pick<Inquiry, "buildingId" | "tradeCategory" | "description" | "declinedCompanyIds">,
+): Inquiry | undefined {
+  return database
+    .select()
+    .from(inquiries)
+    .where(
+      and(
+        eq(inquiries.status, "draft"),
+        eq(inquiries.buildingId, job.buildingId),
+        eq(inquiries.tradeCategory, job.tradeCategory),
+        eq(inquiries.description, job.description),
+        eq(inquiries.declinedCompanyIds, job.declinedCompanyIds),
+      ),
+    )
+    .get();
+}
+
 /** Returns the ids of the inquiries whose status the server can still change. */
 export function listOpenInquiryIds(database: Database): string[] {
   return database
@@ -119,7 +139,9 @@ export function countUnfinishedInquiries(
   const rows = database
     .select({ status: inquiries.status, inquiryCount: count() })
     .from(inquiries)
-    .where(inArray(inquiries.status, UNFINISHED_STATUSES))
+    .where(
+      and(inArray(inquiries.status, UNFINISHED_STATUSES), eq(inquiries.isMissingOnServer, false)),
+    )
     .groupBy(inquiries.status)
     .all();
   return Object.fromEntries(rows.map(({ status, inquiryCount }) => [status, inquiryCount]));

@@ -1,3 +1,4 @@
+import { deleteCompanyRow } from "@/database/companies";
 import { findInquiry, updateInquiry, type InquiryWithPhotos } from "@/database/inquiries";
 import { setUploadState } from "@/database/inquiry-photos";
 import { markInquirySent } from "@/database/inquiry-queue";
@@ -47,6 +48,10 @@ function returnToDraft(
     hasUnconfirmedAttempt: inquiry.hasUnconfirmedAttempt && code !== "validation_failed",
     updatedAt: getCurrentInstant(),
   });
+  // Otherwise the form would accept the cached company again while offline.
+  if (inquiry.companyId && fieldErrors.some((error) => error.code === "company_unavailable")) {
+    deleteCompanyRow(database, inquiry.companyId);
+  }
 }
 
 async function submitInquiry(

@@ -4,6 +4,7 @@ import {
   createInquiry,
   deleteInquiryRow,
   findInquiry,
+  findMatchingDraft,
   updateDraft,
   type InquiryWithPhotos,
 } from "@/database/inquiries";
@@ -16,6 +17,7 @@ import {
   type InquiryInput,
   type InquiryStep,
 } from "@/domain/trades/inquiry-form";
+import { toSendableText } from "@/domain/trades/sendable-text";
 import { UserFacingError } from "@/services/errors";
 import type { Services } from "@/services/services";
 import { deleteWithFiles } from "@/services/storage/stored-files";
@@ -49,7 +51,7 @@ export function saveDraft(
   const floor = input.floorId ? findFloor(database, input.floorId) : undefined;
   const fields = {
     ...normalizeInquiryInput(input),
-    floorLabel: floor?.label ?? null,
+    floorLabel: floor ? toSendableText(floor.label) : null,
     draftStep: step,
   };
   if (findInquiry(database, id)) updateDraft(database, id, fields);
@@ -62,7 +64,10 @@ export function sendDraft(services: Services, inquiryId: string): void {
   void getInquiryQueue(services).flush();
 }
 
-/** Copies a declined inquiry into a draft without a company, and returns the draft's id. */
+/**
+ * Copies a declined inquiry into a draft without a company, and returns the draft's id. A repeated
+ * call returns the same id while that draft is unsent.
+ */
 export function copyDeclinedInquiry(services: Services, inquiry: InquiryWithPhotos): string {
   const id = createId();
   const draft = {
@@ -75,6 +80,9 @@ export function copyDeclinedInquiry(services: Services, inquiry: InquiryWithPhot
     declinedCompanyIds: inquiry.declinedCompanyIds.concat(inquiry.companyId ?? []),
     draftStep: "contact" as const,
   };
+  const existingDraft = findMatchingDraft(services.database, draft);
+  if (existingDraft) return existingDraft.id;
+
   const photoPaths = inquiry.photos
     .filter(({ uploadState }) => uploadState !== "failed")
     .map(({ path }) => path);

@@ -1,4 +1,5 @@
 import { loadCachedDirectory } from "@/database/companies";
+import { countUnfinishedInquiries } from "@/database/inquiries";
 import { SAMPLE_COMPANIES } from "@/dev/fakes/sample-companies";
 import { createSentInquiry, createTestDraft, getTestInquiry } from "@/dev/testing/test-inquiries";
 import { createTestServices } from "@/dev/testing/test-services";
@@ -21,6 +22,15 @@ describe("refreshDirectory", () => {
     backend.companies = [SAMPLE_COMPANIES.isarquell];
 
     await refreshDirectory(services, "plumbing");
+
+    expect(listCachedNames("plumbing")).toEqual(["Isarquell Sanitär"]);
+  });
+
+  test("a company that the server refuses leaves the cache", async () => {
+    await refreshDirectory(services, "plumbing");
+    backend.companies = [SAMPLE_COMPANIES.isarquell];
+
+    await createSentInquiry(services, { companyId: SAMPLE_COMPANIES.funke.id });
 
     expect(listCachedNames("plumbing")).toEqual(["Isarquell Sanitär"]);
   });
@@ -80,6 +90,15 @@ describe("refreshOpenInquiries", () => {
     await refreshOpenInquiries(services);
 
     expect(getTestInquiry(services, inquiry.id)).toEqual({ ...inquiry, isMissingOnServer: true });
+  });
+
+  test("an inquiry that the server has deleted no longer counts as open", async () => {
+    await createSentInquiry(services);
+    backend.inquiries = [];
+
+    await refreshOpenInquiries(services);
+
+    expect(countUnfinishedInquiries(services.database)).toEqual({});
   });
 
   test("an overtaken response does not move the status back", async () => {

@@ -4,7 +4,7 @@ import { NO_SELECTION, type StepProps } from "@/components/trades/form/step-prop
 import { DropdownInput } from "@/components/ui/dropdown-input";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { listBuildings } from "@/database/buildings";
-import { findCompany } from "@/database/companies";
+import { offersTrade } from "@/database/companies";
 import { listFloors } from "@/database/floors";
 import { TRADE_CATEGORIES, type TradeCategory } from "@/domain/trades/companies";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -26,7 +26,7 @@ export default function SiteStep({
   function selectTrade(tradeCategory: TradeCategory): void {
     trade.field.onChange(tradeCategory);
     const companyId = getValues("companyId");
-    if (!companyId || findCompany(database, companyId)?.trades.includes(tradeCategory)) return;
+    if (!companyId || offersTrade(database, companyId, tradeCategory)) return;
     setValue("companyId", null);
     setValue("companyName", null);
   }

@@ -3,13 +3,12 @@ import type { TFunction } from "i18next";
 import { useEffect, useState } from "react";
 import { useForm, type FieldErrors, type FieldPath, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { offersTrade } from "@/database/companies";
 import type { Inquiry } from "@/database/schema/inquiries";
 import type { RejectionReason } from "@/domain/trades/inquiries";
-import {
-  createInquirySchema,
-  describeRejection,
-  type InquiryFormValues,
-} from "@/domain/trades/inquiry-form";
+import { describeRejection, type InquiryFormValues } from "@/domain/trades/inquiry-form";
+import { createInquirySchema } from "@/domain/trades/inquiry-schema";
+import { useServices } from "@/hooks/use-services";
 
 function createServerErrors(
   t: TFunction,
@@ -28,10 +27,14 @@ export function useInquiryForm(
   draft: Inquiry | undefined,
 ): UseFormReturn<InquiryFormValues> {
   const { t } = useTranslation();
+  const { database } = useServices();
   const [serverErrors] = useState(() => createServerErrors(t, draft?.rejectionReasons ?? []));
-  const isCompanyRequired = Boolean(draft?.declinedCompanyIds.length);
+  const schema = createInquirySchema(t, {
+    isCompanyRequired: Boolean(draft?.declinedCompanyIds.length),
+    isCompanyListed: (companyId) => !draft || offersTrade(database, companyId, draft.tradeCategory),
+  });
   const form = useForm<InquiryFormValues>({
-    resolver: zodResolver(createInquirySchema(t, isCompanyRequired)),
+    resolver: zodResolver(schema),
     defaultValues: initialValues,
     errors: serverErrors,
   });
