@@ -12,6 +12,7 @@ import {
 import { createTestBuilding, createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { pickInquiryInput } from "@/domain/trades/inquiry-form";
+import { recoverPendingPhotos, withPendingTarget } from "@/services/photos/pending-photos";
 import { deletePhoto } from "@/services/photos/photos";
 import { buildFilePath, getFileUri, storeFiles } from "@/services/storage/stored-files";
 import { copyDeclinedInquiry, saveDraft } from "@/services/trades/inquiries";
@@ -144,6 +145,18 @@ describe("photos", () => {
     );
   });
 
+  test("a photo taken while Android ended the app is added to its draft", async () => {
+    const id = createTestDraft(services, { buildingId });
+    void withPendingTarget(services, { inquiry: { id, buildingId } }, () => new Promise(() => {}));
+    services.mediaPicker.setPendingImages([
+      { name: "pipe.jpg", content: renderPicture("boiler", 40) },
+    ]);
+
+    await recoverPendingPhotos(services);
+
+    expect(getInquiry(id).photos).toHaveLength(1);
+  });
+
   test("an unreadable image does not stop the next one", async () => {
     const inquiry = getInquiry(createTestDraft(services));
     const images = await pickImageFiles("not an image", renderPicture("boiler", 80));
@@ -186,6 +199,13 @@ test("the copy of a declined inquiry excludes its company and its past dates", a
     preferredDates: ["2099-01-01"],
     photos: [{ uploadState: "pending" }],
   });
+});
+
+test("copying a declined inquiry twice creates one draft", async () => {
+  const inquiry = getInquiry(await createSentInquiry(services));
+  const draftId = copyDeclinedInquiry(services, inquiry);
+
+  expect(copyDeclinedInquiry(services, inquiry)).toBe(draftId);
 });
 
 test("a finished inquiry becomes a repair on the day of its appointment", async () => {

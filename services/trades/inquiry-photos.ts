@@ -22,6 +22,11 @@ import {
 
 type PhotoOwner = Pick<Inquiry, "id" | "buildingId">;
 
+/** The draft that receives the images of an open picker. */
+export interface InquiryPhotoTarget {
+  inquiry: PhotoOwner;
+}
+
 function buildPhotoRow(inquiry: PhotoOwner): NewInquiryPhoto {
   const id = createId();
   return {

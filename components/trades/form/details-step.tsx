@@ -1,4 +1,4 @@
-import { useController } from "react-hook-form";
+import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import PhotoPicker from "@/components/photos/photo-picker";
@@ -6,12 +6,14 @@ import type { StepProps } from "@/components/trades/form/step-props";
 import { DateInput } from "@/components/ui/date-input";
 import { RemovableThumbnail } from "@/components/ui/removable-thumbnail";
 import { SelectionField } from "@/components/ui/selection-field";
-import { getToday, type CalendarDate } from "@/domain/dates";
+import type { CalendarDate } from "@/domain/dates";
 import { MAX_PHOTO_COUNT } from "@/domain/trades/inquiries";
 import { MAX_PREFERRED_DATE_COUNT } from "@/domain/trades/inquiry-form";
 import { useAction } from "@/hooks/use-action";
 import { useImagePicker } from "@/hooks/use-image-picker";
 import { useServices } from "@/hooks/use-services";
+import { useToday } from "@/hooks/use-today";
+import { withPendingTarget } from "@/services/photos/pending-photos";
 import {
   addInquiryImages,
   removeInquiryPhoto,
@@ -25,9 +27,12 @@ function PhotoField({ draft, onBusyChange }: Pick<StepProps, "draft" | "onBusyCh
   const photoCount = draft.photos.length;
 
   const [addNewPhotos, isAdding] = useAction(async () => {
-    const images = await selectImages({ maxCount: MAX_PHOTO_COUNT - photoCount });
+    const inquiry = { id: draft.id, buildingId: draft.buildingId };
+    const images = await withPendingTarget(services, { inquiry }, () =>
+      selectImages({ maxCount: MAX_PHOTO_COUNT - photoCount }),
+    );
     onBusyChange(true);
-    await addInquiryImages(services, draft, images).finally(() => onBusyChange(false));
+    await addInquiryImages(services, inquiry, images).finally(() => onBusyChange(false));
   });
   const [selectPhotos] = useAction((photoIds: string[]) =>
     selectBuildingPhotos(services, draft, photoIds),
@@ -75,11 +80,9 @@ function PhotoField({ draft, onBusyChange }: Pick<StepProps, "draft" | "onBusyCh
 /** Shows the chosen dates, and one empty input while there is room for another. */
 function PreferredDateFields({ form: { control } }: Pick<StepProps, "form">) {
   const { t } = useTranslation();
-  const {
-    field: { value: dates, onChange },
-    fieldState,
-  } = useController({ control, name: "preferredDates" });
-  const today = getToday();
+  const { value: dates, onChange } = useController({ control, name: "preferredDates" }).field;
+  const { errors } = useFormState({ control });
+  const today = useToday();
 
   function replaceDate(index: number, replacement: CalendarDate[]): void {
     onChange([...dates.slice(0, index), ...replacement, ...dates.slice(index + 1)]);
@@ -94,7 +97,7 @@ function PreferredDateFields({ form: { control } }: Pick<StepProps, "form">) {
         value={date}
         minimumDate={today}
         hint={date ? undefined : t("inquiries.form.datesHint")}
-        error={date && date < today ? fieldState.error?.message : undefined}
+        error={errors.preferredDates?.[index]?.message}
         onChange={(chosenDate) => replaceDate(index, [chosenDate])}
         onClear={() => replaceDate(index, [])}
       />
