@@ -22,7 +22,10 @@ export function markInquirySent(database: Database, inquiryId: string, remoteId:
   });
 }
 
-/** Returns the ids of the queued inquiries and of the sent ones with pending photos, oldest first. */
+/**
+ * Returns the ids of the queued inquiries, then those of the sent ones with pending photos, each
+ * oldest first. A stalled upload thus cannot delay an inquiry that the server does not have yet.
+ */
 export function listUndeliveredInquiryIds(database: Database): string[] {
   const idsWithPendingPhotos = database
     .select({ id: inquiryPhotos.inquiryId })
@@ -37,7 +40,7 @@ export function listUndeliveredInquiryIds(database: Database): string[] {
         and(isNotNull(inquiries.remoteId), inArray(inquiries.id, idsWithPendingPhotos)),
       ),
     )
-    .orderBy(inquiries.createdAt)
+    .orderBy(isNotNull(inquiries.remoteId), inquiries.createdAt)
     .all()
     .map(({ id }) => id);
 }

@@ -1,3 +1,4 @@
+import { createId } from "@/database/ids";
 import { resetQueuedInquiries } from "@/database/inquiry-queue";
 import { createErrorResponse } from "@/dev/fakes/http-responses";
 import {
@@ -138,7 +139,7 @@ describe("sending", () => {
   });
 
   test("a validation error returns the inquiry to draft, at the step of its field", async () => {
-    const id = await createSentInquiry(services, { companyId: "deactivated" });
+    const id = await createSentInquiry(services, { companyId: createId() });
 
     expect(getInquiry(id)).toMatchObject({
       status: "draft",
@@ -252,6 +253,16 @@ describe("photos", () => {
     expect(uploadSpy.mock.calls.map(([upload]) => upload.photoKey)).toEqual([
       getInquiry(id).photos[1].id,
     ]);
+  });
+
+  test("a new inquiry goes before the pending photos of an older one", async () => {
+    jest.spyOn(backend, "serveUpload").mockReturnValue(createErrorResponse("unavailable"));
+    await createSentInquiry(services, { photoCount: 1, createdAt: "2026-01-01T00:00:00.000Z" });
+    httpClient.requestLog.length = 0;
+
+    await createSentInquiry(services);
+
+    expect(httpClient.requestLog[0]).toBe("POST /inquiries");
   });
 
   test("a rejected photo never returns a sent inquiry to draft", async () => {
