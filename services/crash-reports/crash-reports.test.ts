@@ -1,3 +1,4 @@
+import { createErrorResponse } from "@/dev/fakes/http-responses";
 import { createTestServices } from "@/dev/testing/test-services";
 import { buildCrashReport } from "@/services/crash-reports/build-crash-report";
 import { reportRenderError, startCrashReporting } from "@/services/crash-reports/crash-reports";
@@ -87,6 +88,19 @@ describe("after the opt-in", () => {
     await waitUntilIdle();
 
     expect(listReportedTypes()).toEqual(["TypeError"]);
+  });
+
+  test.each([
+    ["validation_failed", 0],
+    ["rate_limited", 1],
+  ])("code=%s leaves %i pending reports", async (code, expectedCount) => {
+    jest.spyOn(services.httpClient, "sendRequest").mockResolvedValue(createErrorResponse(code));
+
+    await reportRenderError(services, new Error("Failed"));
+
+    expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toHaveLength(
+      expectedCount,
+    );
   });
 
   test("opting out stops a report that is about to be sent", async () => {

@@ -1,7 +1,7 @@
 import { createId } from "@/database/ids";
 import { buildCrashReport } from "@/services/crash-reports/build-crash-report";
 import type { DeviceServices } from "@/services/device/device-services";
-import { joinUri, type FileStore } from "@/services/device/file-store";
+import { discardFile, joinUri, type FileStore } from "@/services/device/file-store";
 import type { Services } from "@/services/services";
 import { loadSettings } from "@/services/settings/settings";
 import { isOnline } from "@/services/trades/connectivity";
@@ -32,8 +32,9 @@ async function sendReport(
   urisInFlight.add(uri);
   try {
     const report = JSON.parse(await fileStore.readText(uri));
-    if (settings.getState().crashReports && (await postCrashReport(httpClient, report)))
-      fileStore.remove(uri);
+    if (!settings.getState().crashReports) return;
+    const { outcome } = await postCrashReport(httpClient, report);
+    if (outcome === "success" || outcome === "rejected") fileStore.remove(uri);
   } catch {
     // The crash or a full disk truncated the file.
     fileStore.remove(uri);
@@ -81,5 +82,5 @@ export function startCrashReporting(services: CrashServices): () => void {
 
 /** Called while the setting is off, so that a later opt-in sends nothing from before it. */
 export function discardPendingReports(fileStore: FileStore): void {
-  fileStore.remove(getReportDirectory(fileStore));
+  discardFile(fileStore, getReportDirectory(fileStore));
 }

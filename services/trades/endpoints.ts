@@ -1,6 +1,6 @@
 import type { TradeCategory } from "@/domain/trades/companies";
 import type { HttpClient, PhotoUpload } from "@/services/device/http-client";
-import { readApiResult, type ApiResult } from "@/services/trades/api-result";
+import { readApiResult, readEmptyResult, type ApiResult } from "@/services/trades/api-result";
 import type {
   CompanyResponse,
   CrashReportRequest,
@@ -73,13 +73,10 @@ export function fetchInquiryStatus(
   return readApiResult(response, inquiryStatusSchema);
 }
 
-/** Resolves to true if the server stored the report. It carries no device id. */
-export async function postCrashReport(
+/** The request carries no device id. */
+export function postCrashReport(
   httpClient: HttpClient,
   body: CrashReportRequest,
-): Promise<boolean> {
-  const response = await httpClient
-    .sendRequest({ method: "POST", path: "/crash", body })
-    .catch(() => null);
-  return response?.status === 204;
+): Promise<ApiResult<null>> {
+  return readEmptyResult(httpClient.sendRequest({ method: "POST", path: "/crash", body }));
 }
