@@ -6,6 +6,7 @@ test.each([
   ["Ring 1, 1010 Wien", "1010"],
   ["Seestrasse 9, CH-8002 Zürich, Schweiz", "8002"],
   ["12345 Main St, Austin TX 78701", "78701"],
+  ["Unit 4, 12345 Main St, Austin TX 78701", "78701"],
   ["12345 Main St, Apt 1204", null],
   ["Seeweg 4, Starnberg", null],
 ])("%j has the postal code %s", (address, expectedCode) => {

@@ -1,5 +1,5 @@
-/** A number at the start of an address is a house number. */
-const FIVE_DIGIT_PATTERN = /[\s,-](\d{5})\b/;
+/** The last such number: an earlier one, or one at the start, is a house or post office box number. */
+const FIVE_DIGIT_PATTERN = /^[\s\S]*[\s,-](\d{5})\b/;
 /** Four digits count only between a separator and a town, unlike an apartment number. */
 const FOUR_DIGIT_PATTERN = /[,\n]\s*(?:[A-Z]{1,2}-)?(\d{4})\s+[^\d,]+(?:,[^\d,]+)?$/;
 
