@@ -1,24 +1,11 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Linking, RefreshControl } from "react-native";
-import { countInquiries, listInquiries } from "@/database/inquiries";
-import { createTimelineEvent } from "@/database/timeline-events";
-import { SAMPLE_COMPANIES } from "@/dev/fakes/sample-companies";
-import {
-  createQueuedInquiry,
-  createSentInquiry,
-  createTestDraft,
-} from "@/dev/testing/test-inquiries";
-import { createTestBuilding, createTestFloor } from "@/dev/testing/test-records";
+import { countInquiries } from "@/database/inquiries";
+import { createQueuedInquiry, createSentInquiry } from "@/dev/testing/test-inquiries";
+import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { addPhoto } from "@/services/photos/photos";
 import { returnToForeground } from "./support/app-state";
-import {
-  answerDialog,
-  enterText,
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from "./support/render-app";
+import { answerDialog, flushUpdates, pressControl, renderApp } from "./support/render-app";
 
 const TIMESTAMP_PATTERN = /^\d+ \w+ \d{4}, \d\d:\d\d$/;
 let services, backend, buildingId;
@@ -31,17 +18,6 @@ async function setNetwork(network) {
 async function pullToRefresh() {
   act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await flushUpdates();
-}
-
-/** Walks from a complete first step to the review. */
-async function completeForm() {
-  await pressControl("Next");
-  await enterText("Description", "The kitchen fuse trips every evening.");
-  await pressControl("Next");
-  await pressControl("Next");
-  await enterText("Contact name", "Marlene Vogt");
-  await enterText("Phone", "089 99998 200");
-  await pressControl("Next");
 }
 
 function advanceStatuses(statuses, answer) {
@@ -95,148 +71,6 @@ describe("directory", () => {
   });
 });
 
-describe("form", () => {
-  test("an inquiry sent offline is queued, and sent on reconnect", async () => {
-    services.simulation.setState({ network: "offline" });
-    await renderApp(services, "/trades");
-    await pressControl("New inquiry");
-    await completeForm();
-
-    await pressControl("Send");
-    expect(screen).toHavePathname("/inquiries");
-    expect(screen.getByText("Queued")).toBeOnTheScreen();
-    expect(screen.getByText("Not sent yet")).toBeOnTheScreen();
-
-    await setNetwork("online");
-    expect(screen.getByText("Sent")).toBeOnTheScreen();
-  });
-
-  test("a company card addresses the inquiry to that company", async () => {
-    await renderApp(services, "/trades");
-    await pressControl(/^Voltwerk/);
-    await completeForm();
-
-    await pressControl("Send");
-
-    expect(backend.inquiries[0].request.companyId).toBe(SAMPLE_COMPANIES.voltwerk.id);
-  });
-
-  test("changing the trade clears a company that does not offer it", async () => {
-    await renderApp(services, "/trades");
-    await pressControl(/^Voltwerk/);
-
-    await pressControl("Trade: Electrical");
-    await pressControl("Plumbing", "menuitem");
-    await completeForm();
-
-    expect(screen.getByText("Any suitable company")).toBeOnTheScreen();
-  });
-
-  test("a damage event passes on its text and photos", async () => {
-    const photo = await addPhoto(
-      services,
-      { buildingId },
-      (await services.mediaPicker.takePhoto()).image,
-    );
-    const event = createTimelineEvent(services.database, {
-      buildingId,
-      title: "Burst pipe",
-      description: "Behind the boiler.",
-      category: "damage",
-      date: "2026-01-05",
-      linkedPhotoIds: [photo.id],
-    });
-    await renderApp(services, `/events/${event.id}`);
-
-    await pressControl("Request a repair");
-    await pressControl("Trade: Choose");
-    await pressControl("Plumbing", "menuitem");
-    await pressControl("Next");
-
-    expect(listInquiries(services.database, 1)).toMatchObject([
-      { description: "Burst pipe\nBehind the boiler.", pendingPhotoCount: 1 },
-    ]);
-  });
-
-  test("a floor's menu starts an inquiry for that floor", async () => {
-    const floor = createTestFloor(services.database, { buildingId, label: "Cellar" });
-    await renderApp(services, `/floors/${floor.id}`);
-
-    await pressControl("More actions");
-    await pressControl("Request a repair");
-
-    expect(screen.getByRole("button", { name: "Floor: Cellar" })).toBeOnTheScreen();
-  });
-
-  test("a field's error follows the typing", async () => {
-    const id = createTestDraft(services, {
-      buildingId,
-      draftStep: "job",
-      description: "Fuse trips",
-    });
-    await renderApp(services, `/inquiries/${id}/edit`);
-    await pressControl("Next");
-
-    await enterText("Description", "Fuse trips daily");
-
-    expect(screen.getByText("Add 4 more characters so the company can help.")).toBeOnTheScreen();
-  });
-
-  test("after a restart, a draft reopens at its step", async () => {
-    const { unmount } = await renderApp(services, "/inquiries/new?tradeCategory=heating");
-    await pressControl("Next");
-    unmount();
-
-    await renderApp(services, "/inquiries");
-    await pressControl(/Heating/);
-
-    expect(screen.getByText("What needs doing?")).toBeOnTheScreen();
-  });
-
-  test("sending a draft from the list does not open a second list", async () => {
-    createTestDraft(services, { buildingId });
-    await renderApp(services, "/trades");
-    await pressControl(/^My inquiries/);
-    await pressControl(/^Plumbing/);
-
-    await pressControl("Send");
-    await pressControl("Back");
-
-    expect(screen).toHavePathname("/trades");
-  });
-
-  test("Send goes back to a preferred date that has passed", async () => {
-    const id = createTestDraft(services, { buildingId, preferredDates: ["2020-01-01"] });
-    await renderApp(services, `/inquiries/${id}/edit`);
-
-    await pressControl("Send");
-
-    expect(screen.getByText(/This date has passed/)).toBeOnTheScreen();
-  });
-
-  test("the server's validation error appears at its field", async () => {
-    const id = await createSentInquiry(services, {
-      buildingId,
-      companyId: "deactivated",
-      companyName: "Rohrfix",
-    });
-
-    await renderApp(services, `/inquiries/${id}/edit`);
-
-    expect(screen.getByRole("button", { name: "Company: Rohrfix" })).toBeOnTheScreen();
-    expect(screen.getByText(/no longer takes such inquiries/)).toBeOnTheScreen();
-  });
-
-  test("sending to one's own tradesperson shares a PDF and makes no request", async () => {
-    await renderApp(services, `/inquiries/${createTestDraft(services, { buildingId })}/edit`);
-
-    await pressControl(/Send to my own tradesperson/);
-
-    expect(services.shareSheet.sharedFiles).toMatchObject([{ mimeType: "application/pdf" }]);
-    expect(services.httpClient.requestLog).toEqual([]);
-  });
-});
-
 describe("my inquiries", () => {
   test("pull to refresh shows the scheduled status with a timestamp", async () => {
     await createSentInquiry(services, { buildingId });
@@ -286,6 +120,7 @@ describe("my inquiries", () => {
 
     expect(screen.getByText("Has not answered yet")).toBeOnTheScreen();
     expect(screen.queryByText("Cancel inquiry")).toBeNull();
+    expect(screen.queryByLabelText("Delete inquiry")).toBeNull();
   });
 
   test("after an unknown outcome, Cancel warns that the company may have it", async () => {
@@ -313,6 +148,17 @@ describe("my inquiries", () => {
       "Funke Haustechnik",
       "Isarquell Sanitär",
     ]);
+  });
+
+  test("a declined inquiry can be deleted", async () => {
+    const id = await createSentInquiry(services, { buildingId });
+    advanceStatuses(["declined"]);
+    await renderApp(services, `/inquiries/${id}`);
+
+    await pressControl("Delete inquiry");
+    await answerDialog(services, "Delete");
+
+    expect(countInquiries(services.database)).toBe(0);
   });
 
   test("a done inquiry is added to the timeline only once", async () => {

@@ -5,6 +5,7 @@ import RefreshNotice from "@/components/trades/refresh-notice";
 import ShareInquiryRow from "@/components/trades/share-inquiry-row";
 import StatusChip from "@/components/trades/status-chip";
 import StatusHistory from "@/components/trades/status-history";
+import { useDeleteAction } from "@/components/trades/use-delete-action";
 import { useInquiryRefresh } from "@/components/trades/use-inquiry-refresh";
 import { useMainAction } from "@/components/trades/use-main-action";
 import { PillButton } from "@/components/ui/pill-button";
@@ -17,9 +18,11 @@ export default function InquiryDetail({ inquiry }: { inquiry: InquiryWithPhotos 
   const { t } = useTranslation();
   const { failure, onRefresh, isRefreshing } = useInquiryRefresh(inquiry.id);
   const mainAction = useMainAction(inquiry);
+  const deleteAction = useDeleteAction(inquiry);
   return (
     <ScreenContainer
       navigation="back"
+      actions={deleteAction ? [deleteAction] : undefined}
       overline={joinLabels(inquiry.buildingName, inquiry.floorLabel)}
       title={t(`trades.categories.${inquiry.tradeCategory}`)}
       titleAccessory={<StatusChip status={inquiry.status} />}

@@ -47,6 +47,7 @@ export function useMainAction(
   switch (inquiry.status) {
     case "draft":
       return {
+        icon: "create-outline",
         label: t("common.edit"),
         onPress: () => router.navigate(`/inquiries/${inquiry.id}/edit`),
       };

@@ -127,7 +127,7 @@ export default {
     title: "Diese Anfrage zurückziehen?",
     message: "Sie wurde nicht gesendet und wird von diesem Gerät entfernt.",
     unconfirmedMessage:
-      "Der Betrieb hat sie vielleicht schon und ruft Sie an. Sie wird nur von diesem Gerät entfernt.",
+      "Vielleicht hat der Betrieb sie schon erhalten und meldet sich bei Ihnen. Sie wird nur von diesem Gerät entfernt.",
     keep: "Behalten",
     tooLate: "Nicht zurückgezogen: Das Senden hat inzwischen begonnen.",
   },
@@ -135,6 +135,14 @@ export default {
     action: "Entwurf löschen",
     title: "Diesen Entwurf löschen?",
     message: "Der Text und die dafür aufgenommenen Fotos werden entfernt.",
+    unconfirmedMessage:
+      "Die Anfrage wurde vielleicht schon gesendet, der Betrieb könnte sich also melden. Sie wird nur von diesem Gerät entfernt.",
+  },
+  deleteClosed: {
+    action: "Anfrage löschen",
+    title: "Diese Anfrage löschen?",
+    message:
+      "Sie wird samt den dafür aufgenommenen Fotos von diesem Gerät entfernt. Ihre Chronik und die Kopie des Betriebs bleiben erhalten.",
   },
   empty: {
     title: "Noch keine Anfragen",
@@ -162,7 +170,7 @@ export default {
       "Dieser Betrieb nimmt solche Anfragen nicht mehr an. Wählen Sie einen anderen.",
     invalidCharacter:
       "Der Text enthält ein Zeichen, das sich nicht senden lässt. Bitte geben Sie ihn neu ein.",
-    rejected: "Nicht angenommen: {{message}}",
+    rejected: "Vom Server zurückgewiesen: {{message}}",
     returnedToDraft:
       "Eine Anfrage wurde nicht gesendet. Korrigieren Sie sie unter „Meine Anfragen“.",
   },

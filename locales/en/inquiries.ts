@@ -114,8 +114,8 @@ export default {
     showInTimeline: "Show in timeline",
   },
   refresh: {
-    offline: "Offline. You see the last known status.",
-    unreachable: "The server isn’t answering. You see the last known status.",
+    offline: "Offline. Showing the last known status.",
+    unreachable: "The server isn’t answering. Showing the last known status.",
   },
   cancel: {
     action: "Cancel inquiry",
@@ -130,6 +130,14 @@ export default {
     action: "Delete draft",
     title: "Delete this draft?",
     message: "Its text and the photos taken for it are removed.",
+    unconfirmedMessage:
+      "It may have been sent before, so the company may call you. It is only removed from this phone.",
+  },
+  deleteClosed: {
+    action: "Delete inquiry",
+    title: "Delete this inquiry?",
+    message:
+      "It is removed from this phone, with the photos taken for it. Your timeline and the company’s copy stay.",
   },
   empty: {
     title: "No inquiries yet",

@@ -86,7 +86,11 @@ export default function InquiryForm({
   const [confirmDeletion] = useAction(async () => {
     const isConfirmed = await confirm({
       title: t("inquiries.deleteDraft.title"),
-      message: t("inquiries.deleteDraft.message"),
+      message: t(
+        draft?.hasUnconfirmedAttempt
+          ? "inquiries.deleteDraft.unconfirmedMessage"
+          : "inquiries.deleteDraft.message",
+      ),
     });
     if (!isConfirmed) return;
     deleteInquiry(services, inquiryId);
