@@ -13,6 +13,7 @@ import type {
 } from "@/services/trades/api-types";
 import type { FakeFileStore } from "./file-store";
 import { createErrorResponse, createJsonResponse } from "./http-responses";
+import { listFieldErrors } from "./request-validation";
 import { SAMPLE_COMPANIES } from "./sample-companies";
 
 type ServerStatus = InquiryStatusResponse["status"];
@@ -27,7 +28,7 @@ interface ReceivedInquiry {
   photos: Map<string, Uint8Array>;
 }
 
-/** The trade server's routes, in memory. It ignores postal codes and field lengths. */
+/** The trade server's routes, in memory. It validates by the OpenAPI file, and ignores postal codes. */
 export interface FakeBackend {
   companies: CompanyResponse[];
   inquiries: ReceivedInquiry[];
@@ -101,6 +102,9 @@ export function createFakeBackend(fileStore: FakeFileStore): FakeBackend {
   }
 
   function receiveInquiry(deviceId: string, request: InquiryRequest): HttpResponse {
+    const fieldErrors = listFieldErrors("InquiryRequest", request);
+    if (fieldErrors.length > 0) return createErrorResponse("validation_failed", fieldErrors);
+
     const previousInquiry = backend.inquiries.find(
       (inquiry) => inquiry.deviceId === deviceId && inquiry.request.id === request.id,
     );
@@ -117,14 +121,18 @@ export function createFakeBackend(fileStore: FakeFileStore): FakeBackend {
     return createJsonResponse<InquiryCreatedResponse>(201, { remoteId, status: "sent" });
   }
 
+  function receiveCrashReport(report: CrashReportRequest): HttpResponse {
+    const fieldErrors = listFieldErrors("CrashReportRequest", report);
+    if (fieldErrors.length > 0) return createErrorResponse("validation_failed", fieldErrors);
+    backend.crashReports.push(report);
+    return { status: 204, text: "" };
+  }
+
   function serveRequest(request: HttpRequest): HttpResponse {
     const [route, category] = request.path.split("?category=");
     if (route === "/companies")
       return createJsonResponse(200, listCompanies(category as TradeCategory));
-    if (route === "/crash") {
-      backend.crashReports.push(request.body as CrashReportRequest);
-      return { status: 204, text: "" };
-    }
+    if (route === "/crash") return receiveCrashReport(request.body as CrashReportRequest);
 
     const deviceId = request.headers?.["X-Device-Id"];
     if (!deviceId) return createErrorResponse("validation_failed");
@@ -137,9 +145,10 @@ export function createFakeBackend(fileStore: FakeFileStore): FakeBackend {
     const { photoKey, uri } = upload;
     const photos = findOwnedInquiry(upload)?.photos;
     if (!photos) return createErrorResponse("not_found");
-    if (!photos.has(photoKey) && photos.size >= MAX_PHOTO_COUNT)
-      return createErrorResponse("conflict");
-    photos.set(photoKey, fileStore.readBytesSync(uri));
+    if (!photos.has(photoKey)) {
+      if (photos.size >= MAX_PHOTO_COUNT) return createErrorResponse("conflict");
+      photos.set(photoKey, fileStore.readBytesSync(uri));
+    }
     return createJsonResponse<PhotoUploadResponse>(201, { photoKey });
   }
 
