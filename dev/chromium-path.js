@@ -1,6 +1,11 @@
 const which = require("which");
 
-const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const COMMAND_NAMES = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
+];
 
 /** @returns {string} CHROMIUM_PATH, or the first Chromium on PATH. */
 function findChromiumPath() {
