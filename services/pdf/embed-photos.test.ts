@@ -1,3 +1,4 @@
+import { writeCacheFile } from "@/dev/fakes/cache-files";
 import { storeTestPhoto } from "@/dev/testing/test-property";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
@@ -18,7 +19,9 @@ test.each([
   [50, 900],
   [200, 450],
 ])("each of %d photos is downscaled to %d px", async (photoCount, expectedSidePx) => {
-  const resizeToJpeg = jest.spyOn(services.imageProcessor, "resizeToJpeg");
+  const resizeToJpeg = jest
+    .spyOn(services.imageProcessor, "resizeToJpeg")
+    .mockImplementation(async () => ({ uri: writeCacheFile(services.fileStore, "a.jpg", "JPEG") }));
 
   await embedPhotos(services, Array(photoCount).fill(photoUri));
 
