@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useCameraDocument } from "@/hooks/use-camera-document";
 import { useServices } from "@/hooks/use-services";
@@ -13,6 +13,7 @@ export function usePendingPhotoRecovery(): void {
   const services = useServices();
   const { showError, showSuccess } = useToast();
   const { resumeCapture } = useCameraDocument();
+  const hasStartedRef = useRef(false);
 
   async function recoverCameraResults(): Promise<void> {
     const photoCount = await recoverPendingPhotos(services);
@@ -22,8 +23,9 @@ export function usePendingPhotoRecovery(): void {
     if (document) router.navigate(`/documents/${document.id}/edit`);
   }
 
-  const startRecovery = useEffectEvent(() => recoverCameraResults().catch(showError));
   useEffect(() => {
-    void startRecovery();
-  }, []);
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
+    recoverCameraResults().catch(showError);
+  });
 }

@@ -3,8 +3,9 @@ import type { PickedImage } from "@/services/device/media-picker";
 import { addHandoverPhotos, type PhotoSubject } from "@/services/handover/handover-photos";
 import { addPhotos, type PhotoTarget } from "@/services/photos/photos";
 import type { Services } from "@/services/services";
+import { addInquiryImages, type InquiryPhotoTarget } from "@/services/trades/inquiry-photos";
 
-type PendingTarget = PhotoTarget | PhotoSubject;
+type PendingTarget = PhotoTarget | PhotoSubject | InquiryPhotoTarget;
 
 function getTargetUri(fileStore: FileStore): string {
   return joinUri(fileStore.cacheDirectory, "pending-photo-target.json");
@@ -41,6 +42,8 @@ export async function recoverPendingPhotos(services: Services): Promise<number> 
   const target: PendingTarget = JSON.parse(targetJson);
   if ("handoverId" in target) {
     await addHandoverPhotos(services, target, images);
+  } else if ("inquiry" in target) {
+    await addInquiryImages(services, target.inquiry, images);
   } else {
     const { errors } = await addPhotos(services, target, images);
     if (errors.length > 0) throw errors[0];
