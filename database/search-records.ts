@@ -5,6 +5,7 @@ import { matchOptionalValues } from "@/database/query-parts";
 import { buildings } from "@/database/schema/buildings";
 import { documents } from "@/database/schema/documents";
 import { floors } from "@/database/schema/floors";
+import { maintenanceTasks } from "@/database/schema/maintenance-tasks";
 import { notes } from "@/database/schema/notes";
 import { photos } from "@/database/schema/photos";
 import { rooms } from "@/database/schema/rooms";
@@ -35,6 +36,7 @@ export type SearchRecord =
   | (BaseRecord<"room"> & { floorLabel: string })
   | DatedRecord<"document", DocumentCategory>
   | (DatedRecord<"event", EventCategory> & { description: string })
+  | (BaseRecord<"task"> & { dueDate: CalendarDate })
   | (BaseRecord<"note"> & { floorLabel: string })
   | (BaseRecord<"photo"> & { path: string });
 
@@ -118,6 +120,20 @@ export function searchEvents(database: Database, search: DatedSearch, limit: num
     .limit(limit)
     .all();
   return { records, matchCount: countRows(database, timelineEvents, condition) };
+}
+
+/** Tasks are few, so they are matched in memory. */
+export function searchTasks(database: Database, query: string, limit: number): SearchPage {
+  const isMatch = createSearchMatcher(query);
+  const { id, title, notes: taskNotes, dueDate } = maintenanceTasks;
+  const matches = database
+    .select({ kind: sql<"task">`'task'`, id, title, buildingName, taskNotes, dueDate })
+    .from(maintenanceTasks)
+    .innerJoin(buildings, eq(buildings.id, maintenanceTasks.buildingId))
+    .orderBy(dueDate)
+    .all()
+    .filter((task) => isMatch(`${task.title} ${task.taskNotes ?? ""}`));
+  return { records: matches.slice(0, limit), matchCount: matches.length };
 }
 
 export function searchNotes(database: Database, query: string, limit: number): SearchPage {

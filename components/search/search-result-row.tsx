@@ -4,6 +4,7 @@ import { DOCUMENT_ICONS } from "@/components/documents/document-thumbnail";
 import { EVENT_ICONS } from "@/components/timeline/event-icons";
 import { ListRow } from "@/components/ui/list-row";
 import { StoredImage } from "@/components/ui/stored-image";
+import { DUE_ITEM_ICONS } from "@/components/upkeep/upkeep-icons";
 import type { SearchRecord } from "@/database/search-records";
 import type { Formatters } from "@/domain/formatters";
 import { joinLabels } from "@/domain/labels";
@@ -49,6 +50,12 @@ function describeRecord(
           createExcerpt(record.description, query),
         ),
         value: formatOptionalAmount(record.amountMinor, record.currency, language),
+      };
+    case "task":
+      return {
+        href: `/tasks/${id}`,
+        icon: DUE_ITEM_ICONS.task,
+        subtitle: joinLabels(formatDate(record.dueDate), buildingName),
       };
     case "note":
       return {

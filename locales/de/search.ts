@@ -12,13 +12,14 @@ export default {
     room: "Räume",
     document: "Dokumente",
     event: "Ereignisse",
+    task: "Wartungsaufgaben",
     note: "Notizen",
     photo: "Fotos",
   },
   start: {
     title: "Alles wiederfinden",
     message:
-      "Durchsuchen Sie Gebäude, Räume, Dokumente, Ereignisse, Notizen und Bildunterschriften.",
+      "Durchsuchen Sie Gebäude, Räume, Dokumente, Ereignisse, Aufgaben, Notizen und Bildunterschriften.",
   },
   noMatches: {
     title: "Nichts gefunden",

@@ -10,12 +10,13 @@ export default {
     room: "Rooms",
     document: "Documents",
     event: "Events",
+    task: "Upkeep tasks",
     note: "Notes",
     photo: "Photos",
   },
   start: {
     title: "Find anything",
-    message: "Search buildings, rooms, documents, events, notes and photo captions.",
+    message: "Search buildings, rooms, documents, events, tasks, notes and photo captions.",
   },
   noMatches: { title: "Nothing found", message: "Check the spelling, or try fewer words." },
 };

@@ -6,6 +6,7 @@ import { updateTimelineEvent } from "@/database/timeline-events";
 import { createTestDocument, createTestEvent } from "@/dev/testing/test-documents";
 import { createTestBuilding, createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
+import { createTestTask } from "@/dev/testing/test-tasks";
 import {
   buildResultItems,
   INITIAL_GROUP_SIZE,
@@ -61,6 +62,12 @@ test.each(["%", "_", "'", '"', "\\", "?"])("%s matches only itself", (character)
   createTestDocument(database, { buildingId, title: "a b" });
 
   expect(findRecords(character)).toMatchObject([{ id: expected.id }]);
+});
+
+test("a task is found by its title and notes", () => {
+  const { id } = createTestTask(database, { buildingId, title: "Gutters", notes: "Long ladder" });
+
+  expect(findRecords("gutter ladder")).toMatchObject([{ kind: "task", id }]);
 });
 
 test("a query of 100 words stays within SQLite's limits", () => {

@@ -7,6 +7,7 @@ import {
   searchNotes,
   searchPhotos,
   searchRooms,
+  searchTasks,
   type SearchPage,
   type SearchRecord,
 } from "@/database/search-records";
@@ -46,6 +47,7 @@ export function loadSearchGroups(
     { kind: "room", ...searchRooms(database, query, getLimit("room")) },
     { kind: "document", ...searchDocuments(database, documentSearch, getLimit("document")) },
     { kind: "event", ...searchEvents(database, eventSearch, getLimit("event")) },
+    { kind: "task", ...searchTasks(database, query, getLimit("task")) },
     { kind: "note", ...searchNotes(database, query, getLimit("note")) },
     { kind: "photo", ...searchPhotos(database, query, getLimit("photo")) },
   ];
