@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import DocumentRow from "@/components/documents/document-row";
-import { HandoverEventSection } from "@/components/handover/handover-event-links";
+import { HandoverEventSection } from "@/components/handover/handover-event-section";
 import { AppText } from "@/components/ui/app-text";
 import { FigureCard } from "@/components/ui/labeled-value";
 import { ScreenContainer } from "@/components/ui/screen-container";
