@@ -27,3 +27,9 @@ jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
+// The test renderer creates no native views, so a sheet's scroll view has no handle to register.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+// The dropdown picker reads the deprecated SafeAreaView for its modal mode, which the app never uses.
+Object.defineProperty(require("react-native"), "SafeAreaView", {
+  get: () => require("react-native-safe-area-context").SafeAreaView,
+});
