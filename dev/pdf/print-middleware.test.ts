@@ -11,7 +11,7 @@ const metroMiddleware = jest.fn();
 beforeEach(() => jest.clearAllMocks());
 
 /** Calls the middleware with a request of the local preview, modified by changes. */
-async function handleRequest(changes = {}) {
+async function callMiddleware(changes = {}) {
   const request = Object.assign(Readable.from(["<p>Report</p>"]), {
     method: "POST",
     url: PRINT_ENDPOINT_PATH,
@@ -26,7 +26,7 @@ async function handleRequest(changes = {}) {
 }
 
 test("the local preview gets the PDF of its HTML", async () => {
-  expect(await handleRequest()).toEqual({ status: 200, body: "PDF of <p>Report</p>" });
+  expect(await callMiddleware()).toEqual({ status: 200, body: "PDF of <p>Report</p>" });
 });
 
 test.each([
@@ -35,18 +35,18 @@ test.each([
   ["a client without Sec-Fetch-Site", { headers: {} }],
   ["another host", { socket: { remoteAddress: "192.0.2.7" } }],
 ])("%s is refused", async (_, changes) => {
-  expect(await handleRequest(changes)).toMatchObject({ status: 403 });
+  expect(await callMiddleware(changes)).toMatchObject({ status: 403 });
   expect(printHtml).not.toHaveBeenCalled();
 });
 
 test("a print failure is answered with its message", async () => {
   printHtml.mockRejectedValueOnce(new Error("Chromium not found"));
 
-  expect(await handleRequest()).toEqual({ status: 500, body: "Error: Chromium not found" });
+  expect(await callMiddleware()).toEqual({ status: 500, body: "Error: Chromium not found" });
 });
 
 test("another path is passed to Metro", async () => {
-  await handleRequest({ url: "/symbolicate" });
+  await callMiddleware({ url: "/symbolicate" });
 
   expect(metroMiddleware).toHaveBeenCalledTimes(1);
 });

@@ -36,7 +36,7 @@ function countFloorSamples(segment: Segment, leftDistance: number, outline: Poin
 }
 
 /** A wall of a structure can face either of its rooms, so the outline decides its direction. */
-function orientTowardsRoom(segment: Segment, outline: Point[]): Segment {
+function orientTowardRoom(segment: Segment, outline: Point[]): Segment {
   const leftCount = countFloorSamples(segment, SIDE_PROBE_DISTANCE_M, outline);
   const rightCount = countFloorSamples(segment, -SIDE_PROBE_DISTANCE_M, outline);
   return rightCount > leftCount ? { start: segment.end, end: segment.start } : segment;
@@ -44,7 +44,7 @@ function orientTowardsRoom(segment: Segment, outline: Point[]): Segment {
 
 function readWall(element: CapturedElement, index: number, outline: Point[]): CapturedWall {
   const [, heightM, depthM] = element.dimensions;
-  const centerLine = orientTowardsRoom(getElementSegment(element), outline);
+  const centerLine = orientTowardRoom(getElementSegment(element), outline);
   const start = getPointAlong(centerLine, 0, depthM / 2);
   const end = getPointAlong(centerLine, computeLength(centerLine), depthM / 2);
   return { centerLine, face: { id: getWallId(index), start, end, heightM } };

@@ -88,16 +88,22 @@ describe("walls", () => {
   });
 
   test("enclose two rooms at any offset along their shared wall", () => {
-    const meters = (min, max) => fc.integer({ min, max }).map((centimeters) => centimeters / 100);
+    const createLengthArbitrary = (min, max) =>
+      fc.integer({ min, max }).map((centimeters) => centimeters / 100);
     fc.assert(
-      fc.property(meters(0, 38), meters(-100, 100), meters(200, 400), (gap, offset, depthM) => {
-        const rooms = [
-          buildRectangle("a", [0, 0, 4, 3]),
-          buildRectangle("b", [4 + gap, offset, 2, depthM]),
-        ];
+      fc.property(
+        createLengthArbitrary(0, 38),
+        createLengthArbitrary(-100, 100),
+        createLengthArbitrary(200, 400),
+        (gap, offset, depthM) => {
+          const rooms = [
+            buildRectangle("a", [0, 0, 4, 3]),
+            buildRectangle("b", [4 + gap, offset, 2, depthM]),
+          ];
 
-        expect(findUncoveredPoints(buildFloorGeometry(rooms))).toEqual([]);
-      }),
+          expect(findUncoveredPoints(buildFloorGeometry(rooms))).toEqual([]);
+        },
+      ),
       { seed: 1, numRuns: 300 },
     );
   });

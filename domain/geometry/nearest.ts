@@ -1,13 +1,13 @@
 /** Returns the first item with the smallest distance, or null if none is within maxDistance. */
 export function findNearest<T>(
   items: readonly T[],
-  getDistance: (item: T) => number,
+  measureDistance: (item: T) => number,
   maxDistance: number,
 ): T | null {
   let nearest: T | null = null;
   let nearestDistance = maxDistance;
   for (const item of items) {
-    const distance = getDistance(item);
+    const distance = measureDistance(item);
     if (distance < nearestDistance) {
       nearest = item;
       nearestDistance = distance;
