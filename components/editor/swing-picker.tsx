@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-
 import { AppText } from "@/components/ui/app-text";
 import { TapTarget } from "@/components/ui/tap-target";
 import { DOOR_SWINGS, getSwingIndex } from "@/domain/editor/openings";
+import { convertToDegrees } from "@/domain/geometry/angles";
 import type { DoorSwing } from "@/domain/geometry/types";
 import { useColors } from "@/hooks/use-colors";
 
@@ -24,7 +24,7 @@ function SwingSymbol({
   wallAngle: number;
   color: string;
 }) {
-  const degrees = Math.round((-wallAngle * 180) / Math.PI);
+  const degrees = Math.round(convertToDegrees(-wallAngle));
   const scaleX = swing.hinge === "start" ? 1 : -1;
   const scaleY = swing.side === "left" ? 1 : -1;
   return (

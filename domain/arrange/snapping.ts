@@ -1,4 +1,5 @@
 // These functions run on the UI thread during a drag. A worklet must be defined above its callers.
+import { convertToRadians } from "@/domain/geometry/angles";
 import { composePlacements, transformSegment } from "@/domain/geometry/placements";
 import {
   addPoints,
@@ -45,9 +46,9 @@ interface SnapMatch {
 }
 
 /** A feature snaps to a guide whose direction differs by at most 8°. */
-const MIN_SNAP_COSINE = Math.cos((8 * Math.PI) / 180);
+const MIN_SNAP_COSINE = Math.cos(convertToRadians(8));
 const ROTATION_STEP = Math.PI / 4;
-const MAX_ROTATION_SNAP_ANGLE = (4 * Math.PI) / 180;
+const MAX_ROTATION_SNAP_ANGLE = convertToRadians(4);
 /** The second guide must cross the first at 30° or more to fix the position along it. */
 const MIN_CROSSING_SINE = 0.5;
 

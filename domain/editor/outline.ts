@@ -1,6 +1,7 @@
 import { MIN_ROOM_AREA_M2 } from "@/domain/capture/scan-quality";
 import { EditError } from "@/domain/editor/edit-error";
 import { LENGTH_EPSILON_M, MAX_WALL_LENGTH_M, MIN_WALL_LENGTH_M } from "@/domain/editor/limits";
+import { convertToRadians } from "@/domain/geometry/angles";
 import { addPoints, computeDistance, rotatePoint } from "@/domain/geometry/points";
 import {
   computeArea,
@@ -36,7 +37,7 @@ export function traceWalls(steps: readonly WallStep[]): Segment[] {
   let heading = 0;
   return steps.map(({ turnDegrees, lengthM }) => {
     const start = corner;
-    heading += (turnDegrees * Math.PI) / 180;
+    heading += convertToRadians(turnDegrees);
     corner = roundPoint(addPoints(start, rotatePoint({ x: lengthM, y: 0 }, heading)));
     return { start, end: corner };
   });

@@ -8,13 +8,14 @@ import {
   projectOntoAxis,
   type WallAxis,
 } from "@/domain/floor-plan/wall-axis";
+import { convertToRadians } from "@/domain/geometry/angles";
 import { findNeighbors } from "@/domain/geometry/neighbors";
 import { computeDotProduct } from "@/domain/geometry/points";
 import type { Point } from "@/domain/geometry/types";
 import { WALL_COVERAGE_DISTANCE_M } from "@/domain/geometry/wall-coverage";
 
 const MAX_GAP_M = 0.5;
-const MIN_PARALLEL_COSINE = Math.cos((10 * Math.PI) / 180);
+const MIN_PARALLEL_COSINE = Math.cos(convertToRadians(10));
 
 /** Returns the quadrilateral between two open edges that face away from each other, or null. */
 function findGap(edge: WallAxis, other: WallAxis): Point[] | null {

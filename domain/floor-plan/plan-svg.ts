@@ -13,6 +13,7 @@ import {
 import { computeScaleBar, type ScaleBar } from "@/domain/floor-plan/scale-bar";
 import type { FloorGeometry, PlanAnnotationOptions, PlanText } from "@/domain/floor-plan/types";
 import type { Formatters } from "@/domain/formatters";
+import { convertToDegrees } from "@/domain/geometry/angles";
 import { html } from "@/domain/pdf/html";
 
 const colors = colorsByScheme.light;
@@ -41,7 +42,7 @@ function renderText(text: PlanText, viewport: PlanViewport): string {
   const { color, isBold } = TEXT_STYLES[text.layer];
   const { x, y } = convertPlanToView(text.position, viewport);
   const fontSize = text.fontSizeM * viewport.scale;
-  const degrees = (-text.rotation * 180) / Math.PI;
+  const degrees = convertToDegrees(-text.rotation);
   const transform = `translate(${x.toFixed(2)} ${y.toFixed(2)}) rotate(${degrees.toFixed(1)})`;
   return `<text transform="${transform}" y="${(fontSize * BASELINE_OFFSET_EM).toFixed(2)}" text-anchor="middle" font-size="${fontSize.toFixed(2)}" font-weight="${isBold ? 700 : 500}" fill="${colors[color]}">${html`${text.text}`.markup}</text>`;
 }

@@ -5,11 +5,12 @@ import {
   type WallAxis,
 } from "@/domain/floor-plan/wall-axis";
 import { MAX_SHARED_THICKNESS_M } from "@/domain/floor-plan/wall-thickness";
+import { convertToRadians } from "@/domain/geometry/angles";
 import type { Interval } from "@/domain/geometry/intervals";
 import { computeDotProduct } from "@/domain/geometry/points";
 import type { Opening } from "@/domain/geometry/types";
 
-const MIN_PARALLEL_COSINE = Math.cos((6 * Math.PI) / 180);
+const MIN_PARALLEL_COSINE = Math.cos(convertToRadians(6));
 const MIN_MATCH_LENGTH_M = 0.05;
 /** Rooms from one AR session line up to about this distance. */
 const MAX_MISALIGNMENT_M = 0.15;

@@ -5,6 +5,7 @@ import { formatMtextContent } from "@/domain/export/dxf/mtext";
 import { formatDecimal } from "@/domain/export/format-decimal";
 import { createTextBuffer, type TextBuffer } from "@/domain/export/text-buffer";
 import type { PlanArc, PlanText } from "@/domain/floor-plan/types";
+import { convertToDegrees } from "@/domain/geometry/angles";
 import type { Point, Segment } from "@/domain/geometry/types";
 
 /** The first record of the BLOCK_RECORD table, which owns every entity. */
@@ -47,7 +48,7 @@ function formatPoints(space: ModelSpace, points: Point[]): string {
 }
 
 function formatDegrees(radians: number): string {
-  return formatDecimal((radians * 180) / Math.PI);
+  return formatDecimal(convertToDegrees(radians));
 }
 
 /** Adds a closed polyline, and a solid fill below it if fillLayer is given. */
