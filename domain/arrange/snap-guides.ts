@@ -1,8 +1,8 @@
 import type { SnapFeatures, SnapGuides } from "@/domain/arrange/snapping";
 import { getOpeningSegment } from "@/domain/editor/openings";
-import { getParallelSegment, reverseSegment } from "@/domain/editor/segment-transforms";
 import { PARTITION_THICKNESS_M } from "@/domain/floor-plan/wall-thickness";
 import { listEdges } from "@/domain/geometry/polygons";
+import { getParallelSegment, reverseSegment } from "@/domain/geometry/segment-transforms";
 import { computeLength, getPointAlong } from "@/domain/geometry/segments";
 import type { RoomGeometry, Segment } from "@/domain/geometry/types";
 

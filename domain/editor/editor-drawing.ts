@@ -1,4 +1,3 @@
-import { getParallelSegment, reverseSegment } from "@/domain/editor/segment-transforms";
 import { addDimension, addDimensions } from "@/domain/floor-plan/dimensions";
 import { findLabelBox } from "@/domain/floor-plan/label-space";
 import { buildPlanDrawing } from "@/domain/floor-plan/plan-drawing";
@@ -8,6 +7,7 @@ import { EXTERIOR_WALL_THICKNESS_M } from "@/domain/floor-plan/wall-thickness";
 import { computeBounds, expandBounds, getBoundsCenter } from "@/domain/geometry/bounds";
 import { offsetSegments } from "@/domain/geometry/clipping";
 import { computeArea, computeSignedArea, listEdges } from "@/domain/geometry/polygons";
+import { getParallelSegment, reverseSegment } from "@/domain/geometry/segment-transforms";
 import { computeDistanceToSegment } from "@/domain/geometry/segments";
 import type { Bounds, Point, Segment } from "@/domain/geometry/types";
 import { roundArea } from "@/domain/units";

@@ -1,10 +1,10 @@
 import { getCornerSegment, getOpeningSegment, listSolidSegments } from "@/domain/editor/openings";
 import { type WallStep, traceWalls } from "@/domain/editor/outline";
-import { getParallelSegment } from "@/domain/editor/segment-transforms";
 import { type Selection, findSelectedOpening, getSelectedSide } from "@/domain/editor/selection";
 import type { SegmentEnd } from "@/domain/editor/sides";
 import type { WallInput } from "@/domain/editor/wall-input";
 import { EXTERIOR_WALL_THICKNESS_M } from "@/domain/floor-plan/wall-thickness";
+import { getParallelSegment } from "@/domain/geometry/segment-transforms";
 import type { RoomGeometry, Segment } from "@/domain/geometry/types";
 
 /** The mark on the part of the plan that the fields below it change. */

@@ -7,10 +7,10 @@ import {
   computeSlideDistance,
 } from "@/domain/editor/moving-sides";
 import { validateOutline, validateWallLength } from "@/domain/editor/outline";
-import { translateSegment } from "@/domain/editor/segment-transforms";
 import { type RoomSide, type SegmentEnd, listSides } from "@/domain/editor/sides";
 import { addPoints, movePoint } from "@/domain/geometry/points";
 import { listEdges } from "@/domain/geometry/polygons";
+import { translateSegment } from "@/domain/geometry/segment-transforms";
 import { computeDirection, computeLength } from "@/domain/geometry/segments";
 import type { Point, RoomGeometry, RoomWall } from "@/domain/geometry/types";
 
