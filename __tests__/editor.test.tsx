@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
-
 import { findFloor } from "@/database/floors";
 import { findRoom, listRooms } from "@/database/rooms";
-import { parseSyntheticRoom } from "@/dev/testing/room-geometries";
+import { buildParsedRoom } from "@/dev/testing/room-records";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { createShapeDraft } from "@/domain/editor/room-draft";
@@ -142,7 +141,7 @@ describe("Draw a room", () => {
 });
 
 describe("Correct room", () => {
-  const parsedRoom = parseSyntheticRoom();
+  const parsedRoom = buildParsedRoom();
   let room;
 
   beforeEach(() => {

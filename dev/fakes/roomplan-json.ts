@@ -1,3 +1,4 @@
+import { IDENTITY_PLACEMENT } from "@/domain/geometry/placements";
 import type { OpeningKind, Placement, Point } from "@/domain/geometry/types";
 
 export interface OpeningSpecification {
@@ -74,7 +75,6 @@ export interface CapturedStructureJson extends ElementListsJson {
 }
 
 const FLOOR_ELEVATION_M = -1.4;
-const IDENTITY_PLACEMENT: Placement = { x: 0, y: 0, rotation: 0 };
 const OPENING_EXTENTS: Record<OpeningKind, { sillM: number; heightM: number }> = {
   door: { sillM: 0, heightM: 2 },
   opening: { sillM: 0, heightM: 2.1 },

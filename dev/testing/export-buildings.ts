@@ -1,3 +1,4 @@
+import { buildRectangleOutline } from "@/dev/fakes/roomplan-json";
 import type { ExportBuilding, WriterOptions } from "@/domain/export/export-model";
 import { PARTITION_THICKNESS_M } from "@/domain/floor-plan/wall-thickness";
 import { createFormatters } from "@/domain/formatters";
@@ -22,12 +23,7 @@ export const WRITER_OPTIONS: WriterOptions = {
 
 /** A rectangle with a door in the middle of each side wall, a window, a sofa and a table. */
 export function buildFurnishedRoom(id: string, widthM = 4, depthM = 3): RoomRecord {
-  const outline = [
-    { x: 0, y: 0 },
-    { x: widthM, y: 0 },
-    { x: widthM, y: depthM },
-    { x: 0, y: depthM },
-  ];
+  const outline = buildRectangleOutline(widthM, depthM);
   const door = {
     kind: "door",
     offsetM: depthM / 2 - 0.45,

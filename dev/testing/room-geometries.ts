@@ -1,15 +1,7 @@
-import { type RoomSpecification, buildRectangleOutline } from "@/dev/fakes/roomplan-json";
-import { buildParsedRoom } from "@/dev/testing/room-records";
-import type { ParsedRoom } from "@/domain/capture/types";
 import { type RoomSide, listSides } from "@/domain/editor/sides";
 import { findNearest } from "@/domain/geometry/nearest";
 import { computeDistanceToSegment } from "@/domain/geometry/segments";
 import type { Point, RoomGeometry } from "@/domain/geometry/types";
-
-/** Parses a synthetic scan. The default outline is 4 × 3 m, with a corner at the origin. */
-export function parseSyntheticRoom(specification: Partial<RoomSpecification> = {}): ParsedRoom {
-  return buildParsedRoom({ outline: buildRectangleOutline(4, 3), ...specification });
-}
 
 export function getSideAt(geometry: RoomGeometry, x: number, y: number): RoomSide {
   const side = findNearest(

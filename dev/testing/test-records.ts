@@ -2,9 +2,13 @@ import { createBuilding } from "@/database/buildings";
 import type { Database } from "@/database/database";
 import { createFloor } from "@/database/floors";
 import { createId } from "@/database/ids";
+import { createRoom } from "@/database/rooms";
 import type { Building, NewBuilding } from "@/database/schema/buildings";
 import type { Floor, NewFloor } from "@/database/schema/floors";
-import { rooms, type NewRoom, type Room } from "@/database/schema/rooms";
+import type { NewRoom, Room } from "@/database/schema/rooms";
+import { buildRectangleOutline } from "@/dev/fakes/roomplan-json";
+import { IDENTITY_PLACEMENT } from "@/domain/geometry/placements";
+import { listEdges } from "@/domain/geometry/polygons";
 
 export function createTestBuilding(
   database: Database,
@@ -22,12 +26,7 @@ export function createTestFloor(database: Database, values: Partial<NewFloor> = 
 /** Creates a drawn room of 4 × 3 m, and a floor unless values names one. */
 export function createTestRoom(database: Database, values: Partial<NewRoom> = {}): Room {
   const heightM = 2.5;
-  const outline = [
-    { x: 0, y: 0 },
-    { x: 4, y: 0 },
-    { x: 4, y: 3 },
-    { x: 0, y: 3 },
-  ];
+  const outline = buildRectangleOutline(4, 3);
   const room: NewRoom = {
     name: "Study",
     roomType: "office",
@@ -35,17 +34,12 @@ export function createTestRoom(database: Database, values: Partial<NewRoom> = {}
     areaM2: 12,
     heightM,
     outline,
-    walls: outline.map((start, index) => ({
-      id: createId(),
-      start,
-      end: outline[(index + 1) % outline.length],
-      heightM,
-    })),
+    walls: listEdges(outline).map((edge) => ({ id: createId(), ...edge, heightM })),
     openings: [],
     furniture: [],
-    placement: { x: 0, y: 0, rotation: 0 },
+    placement: IDENTITY_PLACEMENT,
     ...values,
     floorId: values.floorId ?? createTestFloor(database).id,
   };
-  return database.insert(rooms).values(room).returning().get();
+  return createRoom(database, room);
 }

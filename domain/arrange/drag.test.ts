@@ -1,6 +1,6 @@
 import fc from "fast-check";
-
-import { formatCorners, parseSyntheticRoom } from "@/dev/testing/room-geometries";
+import { formatCorners } from "@/dev/testing/room-geometries";
+import { buildRoomRecord } from "@/dev/testing/room-records";
 import {
   buildFloorScene,
   buildRoomsScene,
@@ -17,14 +17,12 @@ import { createShapeDraft } from "@/domain/editor/room-draft";
 import { buildFloorGeometry } from "@/domain/floor-plan/floor-geometry";
 import { IDENTITY_PLACEMENT } from "@/domain/geometry/placements";
 import { computeArea } from "@/domain/geometry/polygons";
-import { measureGeometry } from "@/domain/rooms";
 
 const ORIGIN = { x: 0, y: 0 };
 const SNAP_TOLERANCE_M = 0.3;
 
 function createRoom(id, { placement = IDENTITY_PLACEMENT, ...specification } = {}) {
-  const geometry = measureGeometry(parseSyntheticRoom(specification).geometry);
-  return { ...geometry, id, name: id, roomType: "other", isEstimate: false, placement };
+  return { ...buildRoomRecord(id, specification), placement };
 }
 
 function dragFirstShape(

@@ -1,8 +1,8 @@
-import { parseSyntheticRoom } from "@/dev/testing/room-geometries";
+import { buildParsedRoom } from "@/dev/testing/room-records";
 import { setCeilingHeight } from "@/domain/editor/ceiling-height";
 import { attemptEdit } from "@/domain/editor/edit-error";
 
-const { geometry } = parseSyntheticRoom();
+const { geometry } = buildParsedRoom();
 
 test("a knee wall keeps its height when the ceiling rises", () => {
   const [firstWall, ...otherWalls] = geometry.walls;

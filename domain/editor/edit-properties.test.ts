@@ -1,6 +1,5 @@
 import fc from "fast-check";
-
-import { parseSyntheticRoom } from "@/dev/testing/room-geometries";
+import { buildParsedRoom } from "@/dev/testing/room-records";
 import { setCeilingHeight } from "@/domain/editor/ceiling-height";
 import { attemptEdit } from "@/domain/editor/edit-error";
 import { mirrorRoom } from "@/domain/editor/mirror-room";
@@ -21,7 +20,7 @@ import { computeDirection, computeLength } from "@/domain/geometry/segments";
 const RUN_OPTIONS = { seed: 3, numRuns: 200 };
 const TOLERANCE_M = 1e-6;
 
-const angledScan = parseSyntheticRoom({
+const angledScan = buildParsedRoom({
   outline: [
     { x: 0, y: 0 },
     { x: 1.5, y: 0 },

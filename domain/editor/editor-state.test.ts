@@ -1,10 +1,11 @@
-import { formatCorners, parseSyntheticRoom } from "@/dev/testing/room-geometries";
+import { formatCorners } from "@/dev/testing/room-geometries";
+import { buildParsedRoom } from "@/dev/testing/room-records";
 import { createEditorState, reduceEditorState } from "@/domain/editor/editor-state";
 import { DOOR_SWINGS } from "@/domain/editor/openings";
 import { createStoredRoomDraft } from "@/domain/editor/room-draft";
 import { findTargetAt } from "@/domain/editor/selection";
 
-const { geometry } = parseSyntheticRoom({
+const { geometry } = buildParsedRoom({
   openings: [{ kind: "door", wallIndex: 0, offsetM: 2.5, widthM: 1 }],
 });
 const tapAt = (x, y) => ({ type: "tapPlan", target: findTargetAt(geometry, { x, y }, 0.5) });

@@ -1,7 +1,7 @@
-import { parseSyntheticRoom } from "@/dev/testing/room-geometries";
+import { buildParsedRoom } from "@/dev/testing/room-records";
 import { joinSplitWalls } from "@/domain/editor/join-split-walls";
 
-const { geometry } = parseSyntheticRoom({
+const { geometry } = buildParsedRoom({
   outline: [
     { x: 0, y: 0 },
     { x: 1, y: 0 },

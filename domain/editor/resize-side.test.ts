@@ -1,10 +1,11 @@
-import { formatCorners, getSideAt, parseSyntheticRoom } from "@/dev/testing/room-geometries";
+import { formatCorners, getSideAt } from "@/dev/testing/room-geometries";
+import { buildParsedRoom } from "@/dev/testing/room-records";
 import { attemptEdit } from "@/domain/editor/edit-error";
 import { getOpeningSegment, getWall } from "@/domain/editor/openings";
 import { resizeSide } from "@/domain/editor/resize-side";
 
 const toPoints = (pairs) => pairs.map(([x, y]) => ({ x, y }));
-const createRoom = (specification?) => parseSyntheticRoom(specification).geometry;
+const createRoom = (specification?) => buildParsedRoom(specification).geometry;
 const formatEnds = ({ start, end }) => formatCorners([start, end]);
 
 function resizeBottomWall(room, lengthM, movingEnd = "end") {
