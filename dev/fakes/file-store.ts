@@ -1,6 +1,11 @@
 import { Buffer } from "buffer";
 import SparkMD5 from "spark-md5";
-import { toFilePath, type FileEntry, type FileStore } from "@/services/device/file-store";
+import {
+  sumFileSizes,
+  toFilePath,
+  type FileEntry,
+  type FileStore,
+} from "@/services/device/file-store";
 import type { Simulation } from "./environment";
 
 export interface FakeFileStore extends FileStore {
@@ -72,6 +77,7 @@ export function createFakeFileStore(
     cacheDirectory: "file:///cache/",
     exists: (uri) => files.has(toFilePath(uri)),
     getSize: (uri) => files.get(toFilePath(uri))?.length ?? 0,
+    getDirectorySize: (directoryUri) => sumFileSizes(listFiles(directoryUri)),
     readText: async (uri) => Buffer.from(readBytesSync(uri)).toString("utf8"),
     readBytes: async (uri) => readBytesSync(uri),
     readBase64: async (uri) => Buffer.from(readBytesSync(uri)).toString("base64"),

@@ -79,6 +79,7 @@ function injectFileFaults(fileStore: FakeFileStore, { enterStep }: FaultInjector
     },
     exists: wrapAtomicStep(fileStore.exists),
     getSize: wrapAtomicStep(fileStore.getSize),
+    getDirectorySize: wrapAtomicStep(fileStore.getDirectorySize),
     listFiles: wrapAtomicStep(fileStore.listFiles),
     listDirectories: wrapAtomicStep(fileStore.listDirectories),
     computeChecksum: wrapAtomicStep(fileStore.computeChecksum),

@@ -14,7 +14,10 @@ export interface FileStore {
   cacheDirectory: string;
   /** True for a file, false for a directory. */
   exists(uri: string): boolean;
+  /** Returns 0 for a missing file. */
   getSize(uri: string): number;
+  /** Sums natively, which is much faster than listFiles. Returns 0 for a missing directory. */
+  getDirectorySize(directoryUri: string): number;
   readText(uri: string): Promise<string>;
   readBytes(uri: string): Promise<Uint8Array>;
   readBase64(uri: string): Promise<string>;

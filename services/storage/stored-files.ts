@@ -1,12 +1,6 @@
 import type { Database } from "@/database/database";
 import { listReferencedPaths } from "@/database/file-references";
-import {
-  discardFile,
-  joinUri,
-  sumFileSizes,
-  type FileEntry,
-  type FileStore,
-} from "@/services/device/file-store";
+import { discardFile, joinUri, type FileEntry, type FileStore } from "@/services/device/file-store";
 import { UserFacingError } from "@/services/errors";
 import type { Services } from "@/services/services";
 
@@ -91,5 +85,5 @@ export function removeUnreferencedFiles(services: Services): void {
 
 /** Returns the size of the database and all stored files. */
 export function measureUsedBytes({ fileStore, dataDirectory }: Services): number {
-  return sumFileSizes(fileStore.listFiles(dataDirectory));
+  return fileStore.getDirectorySize(dataDirectory);
 }

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
+import { File } from "expo-file-system";
 import { joinUri } from "@/services/device/file-store";
 import { createNativeFileStore } from "./file-store";
 
@@ -44,13 +45,22 @@ jest.mock("expo-file-system", () => {
       return this.stats?.isFile() ?? false;
     }
     get size() {
-      return this.stats.size;
+      return this.stats?.size ?? null;
     }
     get parentDirectory() {
       return new Directory(nodePath.dirname(this.uri));
     }
     write(content) {
       nodeFs.writeFileSync(this.path, content);
+    }
+    // Like Android's "rw" mode, this creates a missing file.
+    open() {
+      nodeFs.appendFileSync(this.path, "");
+      return {
+        readBytes: (byteCount) =>
+          new Uint8Array(nodeFs.readFileSync(this.path)).slice(0, byteCount),
+        close: () => undefined,
+      };
     }
     copy(target) {
       nodeFs.copyFileSync(this.path, target.path, nodeFs.constants.COPYFILE_EXCL);
@@ -104,4 +114,36 @@ test("listDirectories returns only the direct subdirectories", () => {
   fileStore.write(getUri("b.txt"), "b");
 
   expect(fileStore.listDirectories(rootUri)).toEqual(["first"]);
+});
+
+test("a missing file has size 0", () => {
+  expect(fileStore.getSize(getUri("missing"))).toBe(0);
+});
+
+test("readHeader returns the first bytes", () => {
+  fileStore.write(getUri("file"), new Uint8Array([1, 2, 3]));
+
+  expect([...fileStore.readHeader(getUri("file"), 2)]).toEqual([1, 2]);
+});
+
+test("readHeader does not create a missing file", () => {
+  expect(() => fileStore.readHeader(getUri("missing"), 2)).toThrow();
+
+  expect(fileStore.exists(getUri("missing"))).toBe(false);
+});
+
+test("copying a missing file keeps the target", () => {
+  fileStore.write(getUri("target"), "abc");
+
+  expect(() => fileStore.copy(getUri("missing"), getUri("target"))).toThrow();
+
+  expect(fileStore.getSize(getUri("target"))).toBe(3);
+});
+
+test("a partial write fails with ENOSPC", () => {
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(function (content) {
+    fs.writeFileSync(this.path, content.slice(0, 1));
+  });
+
+  expect(() => fileStore.write(getUri("file"), new Uint8Array(3))).toThrow(/ENOSPC/);
 });

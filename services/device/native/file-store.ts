@@ -9,6 +9,22 @@ function prepareTarget(uri: string): File {
   return file;
 }
 
+/** On Android, opening a missing file creates it. */
+function getExistingFile(uri: string): File {
+  const file = new File(uri);
+  if (!file.exists) throw new Error(`No file exists at uri=${uri}.`);
+  return file;
+}
+
+function writeFile(uri: string, content: string | Uint8Array): void {
+  const file = prepareTarget(uri);
+  file.write(content);
+  // Android writes bytes with one system call, which stops without an error when the disk fills.
+  if (typeof content !== "string" && file.size !== content.length) {
+    throw new Error(`ENOSPC: wrote ${file.size} of ${content.length} bytes to uri=${uri}.`);
+  }
+}
+
 function listDirectory(directory: Directory, pathPrefix: string): FileEntry[] {
   return directory
     .list()
@@ -24,12 +40,17 @@ export function createNativeFileStore(): FileStore {
     documentDirectory: Paths.document.uri,
     cacheDirectory: Paths.cache.uri,
     exists: (uri) => new File(uri).exists,
-    getSize: (uri) => new File(uri).size,
+    // The declared type omits the null that both platforms return for a missing file.
+    getSize: (uri) => new File(uri).size ?? 0,
+    getDirectorySize(directoryUri) {
+      const directory = new Directory(directoryUri);
+      return directory.exists ? (directory.size ?? 0) : 0;
+    },
     readText: (uri) => new File(uri).text(),
     readBytes: (uri) => new File(uri).bytes(),
     readBase64: (uri) => new File(uri).base64(),
     readHeader(uri, byteCount) {
-      const file = new File(uri);
+      const file = getExistingFile(uri);
       const handle = file.open();
       try {
         return handle.readBytes(Math.min(byteCount, file.size));
@@ -37,9 +58,9 @@ export function createNativeFileStore(): FileStore {
         handle.close();
       }
     },
-    write: (uri, content) => prepareTarget(uri).write(content),
-    copy: (sourceUri, targetUri) => new File(sourceUri).copy(prepareTarget(targetUri)),
-    move: (sourceUri, targetUri) => new File(sourceUri).move(prepareTarget(targetUri)),
+    write: writeFile,
+    copy: (sourceUri, targetUri) => getExistingFile(sourceUri).copy(prepareTarget(targetUri)),
+    move: (sourceUri, targetUri) => getExistingFile(sourceUri).move(prepareTarget(targetUri)),
     remove(uri) {
       const directory = new Directory(uri);
       const entry = directory.exists ? directory : new File(uri);
