@@ -11,8 +11,11 @@ export function createFakeArchiver({ fileStore }: FakeEnvironment): Archiver {
   return {
     async zipDirectories(directoryUris, archiveUri, { onProgress, signal } = {}) {
       const archive = new JSZip();
-      for (const directoryUri of directoryUris) {
+      for (const [index, directoryUri] of directoryUris.entries()) {
         for (const { path } of fileStore.listFiles(directoryUri)) {
+          if (index > 0 && !path.includes("/")) {
+            throw new Error(`Android would rename path=${path} of directoryUris[${index}].`);
+          }
           archive.file(path, fileStore.readBytesSync(joinUri(directoryUri, path)));
         }
       }

@@ -61,7 +61,7 @@ function captureSnapshot(services: Services, stagingDirectory: string): Snapshot
 
   const hasStoredFiles = listStoredFiles(fileStore, dataDirectory).length > 0;
   const directoryUris = hasStoredFiles
-    ? [getFileUri(services, FILES_DIRECTORY), stagingDirectory]
+    ? [stagingDirectory, getFileUri(services, FILES_DIRECTORY)]
     : [stagingDirectory];
   return {
     createdAt: getCurrentInstant(),

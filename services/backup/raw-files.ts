@@ -3,7 +3,7 @@ import { EXPORT_MIME_TYPES } from "@/domain/export/export-options";
 import { createFileName } from "@/domain/file-names";
 import { assertSpaceForOperation } from "@/services/backup/free-space";
 import type { DeviceServices } from "@/services/device/device-services";
-import { joinUri, sumFileSizes } from "@/services/device/file-store";
+import { joinUri } from "@/services/device/file-store";
 import { createExportFile, type ExportFile } from "@/services/export/export-cache";
 import type { Localization } from "@/services/settings/localization";
 import { getDataRoot } from "@/services/storage/data-directory";
@@ -27,11 +27,11 @@ export function createRawFilesArchive(
         fileStore,
         formatters,
         "backup",
-        sumFileSizes(fileStore.listFiles(dataRoot)),
+        fileStore.getDirectorySize(dataRoot),
       );
       const stagingDirectory = joinUri(outputDirectory, "staging");
       fileStore.write(joinUri(stagingDirectory, "README.txt"), t("backup.recovery.readme"));
-      await archiver.zipDirectories([dataRoot, stagingDirectory], uri, {
+      await archiver.zipDirectories([stagingDirectory, dataRoot], uri, {
         onProgress: tracker.reportStepFraction,
         signal: control?.signal,
       });

@@ -11,7 +11,8 @@ export interface ArchiveControl {
 export interface Archiver {
   /**
    * Each entry name is relative to its directory in directoryUris. These and the parent directory
-   * of archiveUri must exist.
+   * of archiveUri must exist. Only the first directory may have files as direct children: after it
+   * has added a subdirectory, Android prefixes such a file's name with that of its directory.
    */
   zipDirectories(
     directoryUris: string[],

@@ -10,8 +10,13 @@ jest.mock("react-native-zip-archive", () => ({
   subscribe: jest.fn(),
 }));
 
+jest.mock("@/services/device/native/file-store", () => ({
+  createNativeFileStore: () => ({ getDirectorySize: () => 200, getSize: () => 100 }),
+}));
+
 const removeSubscription = jest.fn();
 beforeEach(() => {
+  jest.useFakeTimers();
   jest.resetAllMocks();
   subscribe.mockReturnValue({ remove: removeSubscription });
 });
@@ -25,13 +30,36 @@ test("URIs reach the library as decoded paths", async () => {
   expect(zip).toHaveBeenCalledWith(["/cache/pack"], "/cache/Küche 1.zip", 0);
 });
 
-test("progress events reach the listener", async () => {
+test("the progress of zipDirectories is the archive's share of the total size", async () => {
   const onProgress = jest.fn();
-  zip.mockImplementation(async () =>
+  zip.mockImplementation(async () => jest.advanceTimersToNextTimer());
+
+  await createNativeArchiver().zipDirectories(["file:///a", "file:///b"], "file:///a.zip", {
+    onProgress,
+  });
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
+});
+
+test("a failure stops the progress timer", async () => {
+  const onProgress = jest.fn();
+  zip.mockRejectedValue(new Error("unable to zip"));
+  await expect(
+    createNativeArchiver().zipDirectories(["file:///a"], "file:///a.zip", { onProgress }),
+  ).rejects.toThrow();
+
+  jest.runOnlyPendingTimers();
+
+  expect(onProgress).not.toHaveBeenCalled();
+});
+
+test("the progress events of unzipArchive reach the listener", async () => {
+  const onProgress = jest.fn();
+  unzip.mockImplementation(async () =>
     subscribe.mock.calls[0][0]({ progress: 0.5, filePath: "/a.zip" }),
   );
 
-  await createNativeArchiver().zipDirectories(["file:///a"], "file:///a.zip", { onProgress });
+  await createNativeArchiver().unzipArchive("file:///a.zip", "file:///a", { onProgress });
 
   expect(onProgress).toHaveBeenCalledWith(0.5);
 });
