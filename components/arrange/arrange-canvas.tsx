@@ -7,7 +7,7 @@ import SceneLayers from "@/components/arrange/scene-layers";
 import { RotationHandle, ShapeLabel } from "@/components/arrange/shape-overlays";
 import type { Arrangement } from "@/components/arrange/use-arrangement";
 import { useShapeDrag } from "@/components/arrange/use-shape-drag";
-import { DotGrid } from "@/components/floor-plan/dot-grid";
+import DotGrid from "@/components/floor-plan/dot-grid";
 import { usePlanViewport } from "@/components/floor-plan/use-plan-viewport";
 import {
   type MovableShape,

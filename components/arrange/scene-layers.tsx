@@ -2,7 +2,7 @@ import { DashPathEffect, Group, Path, Points } from "@shopify/react-native-skia"
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 
 import type { Arrangement } from "@/components/arrange/use-arrangement";
-import { PlanLayers } from "@/components/floor-plan/plan-layers";
+import PlanLayers from "@/components/floor-plan/plan-layers";
 import type { ThemePalette } from "@/constants/tokens";
 import type { MovableShape } from "@/domain/arrange/arrange-scene";
 import { type DragPosition, getCurrentPlacement, listGuideEnds } from "@/domain/arrange/drag";

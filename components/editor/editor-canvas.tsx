@@ -5,9 +5,9 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import HighlightLayer from "@/components/editor/highlight-layer";
-import { DotGrid } from "@/components/floor-plan/dot-grid";
+import DotGrid from "@/components/floor-plan/dot-grid";
 import PlanLabels from "@/components/floor-plan/plan-labels";
-import { PlanLayers } from "@/components/floor-plan/plan-layers";
+import PlanLayers from "@/components/floor-plan/plan-layers";
 import { usePlanViewport } from "@/components/floor-plan/use-plan-viewport";
 import { AppText } from "@/components/ui/app-text";
 import { MeasuredView } from "@/components/ui/measured-view";

@@ -14,7 +14,7 @@ export function buildDotGridPath({ width, height }: ViewSize): string {
   return dots.join("");
 }
 
-export function DotGrid({ width, height, color }: ViewSize & { color: string }) {
+export default function DotGrid({ width, height, color }: ViewSize & { color: string }) {
   const path = buildDotGridPath({ width, height });
   if (path === "") return null;
   return (

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { DotGrid } from "@/components/floor-plan/dot-grid";
+import DotGrid from "@/components/floor-plan/dot-grid";
 import PlanLabels from "@/components/floor-plan/plan-labels";
-import { PlanLayers } from "@/components/floor-plan/plan-layers";
+import PlanLayers from "@/components/floor-plan/plan-layers";
 import PlanScaleBar from "@/components/floor-plan/plan-scale-bar";
 import { usePlanViewport } from "@/components/floor-plan/use-plan-viewport";
 import { AppText } from "@/components/ui/app-text";

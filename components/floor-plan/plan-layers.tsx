@@ -37,7 +37,11 @@ function Hairline({
 }
 
 /** Draws the shapes of drawing in metres, y up. The enclosing Group maps them to the canvas. */
-export function PlanLayers({ drawing, colors, scale }: LayerProps & { drawing: PlanDrawing }) {
+export default function PlanLayers({
+  drawing,
+  colors,
+  scale,
+}: LayerProps & { drawing: PlanDrawing }) {
   return (
     <Group>
       {buildPlanPaths(drawing).map(({ data, fill, stroke }, index) => (

@@ -2,7 +2,7 @@ import { Canvas, Fill } from "@shopify/react-native-skia";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DotGrid } from "@/components/floor-plan/dot-grid";
+import DotGrid from "@/components/floor-plan/dot-grid";
 import { AppText } from "@/components/ui/app-text";
 import { FilterChips } from "@/components/ui/choice-chips";
 import { MeasuredView } from "@/components/ui/measured-view";
