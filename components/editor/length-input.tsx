@@ -15,7 +15,7 @@ export default function LengthInput(inputProps: LabeledTextInputProps) {
       autoComplete="off"
       autoCorrect={false}
       maxLength={MAX_TEXT_LENGTH}
-      returnKeyType="done"
+      enterKeyHint="done"
       {...inputProps}
     />
   );

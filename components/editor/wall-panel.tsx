@@ -99,7 +99,7 @@ export default function WallPanel({ editor }: { editor: RoomEditor }) {
           editor={editor}
           name="wallLength"
           trailing={swapEndButton}
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={handleSubmitLength}
         />

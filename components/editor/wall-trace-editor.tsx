@@ -73,7 +73,7 @@ export default function WallTraceEditor({ trace }: { trace: WallTrace }) {
           error={isAngleError ? undefined : describeEditError(error)}
           onChangeText={(lengthText) => changeInput({ lengthText })}
           autoFocus
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={submitWall}
         />

@@ -45,7 +45,7 @@ export default function FloorForm({ floor }: { floor: FloorWithBuilding }) {
         label={t("floors.name")}
         className="pt-3"
         autoFocus
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={handleSubmit(saveFloor)}
       />
     </ScreenContainer>
