@@ -1,9 +1,11 @@
 import { sql } from "drizzle-orm";
 import { MIGRATIONS } from "@/database/migrate";
 import { restartDevice } from "@/dev/testing/fault-injection";
-import { readUserData } from "@/dev/testing/test-backups";
+import { createBackupBytes, readUserData, stageBackupBytes } from "@/dev/testing/test-backups";
 import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestServices } from "@/dev/testing/test-services";
+import { activateBackup } from "@/services/backup/restore-backup";
+import { joinUri } from "@/services/device/file-store";
 import { openServices } from "@/services/services";
 import { getDataDirectory } from "@/services/storage/data-directory";
 import { getDatabaseUri, openDatabase } from "@/services/storage/database-file";
@@ -97,6 +99,56 @@ describe.each([
     expect(settings.getState().deviceId).toBe(previousServices.settings.getState().deviceId);
   });
 });
+
+test("a listing that omits the active directory still opens all data", async () => {
+  device.fileStore.listDirectories = () => [];
+
+  expect(readUserData(await openServices(device))).toEqual(readUserData(previousServices));
+});
+
+test.each([
+  ["empty", ""],
+  ["corrupt", "not a database".repeat(100)],
+])("the replaced data is kept if the restored database is %s", async (_name, content) => {
+  const services = await openServices(device);
+  const backup = await stageBackupBytes(
+    services,
+    await createBackupBytes(await createTestServices()),
+  );
+  await activateBackup(services, backup);
+  services.connection.close();
+  device.fileStore.write(
+    getDatabaseUri(getDataDirectory(device.fileStore, backup.directoryName)),
+    content,
+  );
+  const expectedChecksums = listChecksums();
+
+  await expect(openServices(device)).rejects.toThrow();
+
+  expect(listChecksums()).toEqual(expectedChecksums);
+});
+
+test("an abandoned restore is removed even if the database does not open", async () => {
+  const abandonedUri = getDatabaseUri(getDataDirectory(device.fileStore, "abandoned"));
+  device.fileStore.copy(databaseUri, abandonedUri);
+  editDatabaseFile((bytes) => bytes.fill(7));
+
+  await expect(openServices(device)).rejects.toThrow();
+
+  expect(device.fileStore.exists(abandonedUri)).toBe(false);
+});
+
+test.each([0, 2 * PAGE_BYTES])(
+  "a migration snapshot truncated to %i bytes does not replace the database",
+  async (byteCount) => {
+    device.fileStore.write(
+      joinUri(previousServices.dataDirectory, "before-migration.sqlite"),
+      device.fileStore.readHeader(databaseUri, byteCount),
+    );
+
+    expect(readUserData(await openServices(device))).toEqual(readUserData(previousServices));
+  },
+);
 
 test("an invalid setting does not reset the valid ones", async () => {
   device.settingsStore.values.set(

@@ -5,7 +5,7 @@ import { discardFile, joinUri, type FileStore } from "@/services/device/file-sto
 import { readItem, replaceItem } from "@/services/device/settings-store";
 import { createDefaultSettings } from "@/services/settings/settings";
 import { getDatabaseUri } from "@/services/storage/database-file";
-import { writePendingSettings } from "@/services/storage/directory-settings";
+import { hasCompletedStartup, writePendingSettings } from "@/services/storage/directory-settings";
 
 /** Its value is the name of the active data directory. */
 const POINTER_KEY = "dataDirectory";
@@ -39,8 +39,12 @@ function containsFiles(fileStore: FileStore, dataDirectory: string): boolean {
   );
 }
 
-/** Returns the name of the directory to use if the pointer names none of directoryNames. */
-async function resetPointer(device: DeviceServices, directoryNames: string[]): Promise<string> {
+/** Points to the only existing directory, or to a new one, and returns its name. */
+async function resetPointer(device: DeviceServices): Promise<string> {
+  const { fileStore } = device;
+  const directoryNames = fileStore
+    .listDirectories(getDataRoot(fileStore))
+    .filter((name) => containsFiles(fileStore, getDataDirectory(fileStore, name)));
   if (directoryNames.length > 1) {
     throw new Error(`The pointer names none of directoryNames=${directoryNames.join(",")}.`);
   }
@@ -54,17 +58,32 @@ async function resetPointer(device: DeviceServices, directoryNames: string[]): P
   return directoryName;
 }
 
-/** Returns the URI of the active data directory, and removes replaced and abandoned ones. */
+/** Returns the URI of the active data directory. */
 export async function resolveDataDirectory(device: DeviceServices): Promise<string> {
   const { fileStore } = device;
   const pointer = await readItem(device.settingsStore, POINTER_KEY);
-  const directoryNames = fileStore
+  // This does not depend on a listing of the root, which Android returns empty if it fails.
+  const isUsable = pointer !== "" && containsFiles(fileStore, getDataDirectory(fileStore, pointer));
+  return getDataDirectory(fileStore, isUsable ? pointer : await resetPointer(device));
+}
+
+function listInactiveDirectories(fileStore: FileStore, activeDirectory: string): string[] {
+  return fileStore
     .listDirectories(getDataRoot(fileStore))
-    .filter((name) => containsFiles(fileStore, getDataDirectory(fileStore, name)));
-  const activeName =
-    directoryNames.find((name) => name === pointer) ?? (await resetPointer(device, directoryNames));
-  for (const name of directoryNames) {
-    if (name !== activeName) discardFile(fileStore, getDataDirectory(fileStore, name));
+    .map((name) => getDataDirectory(fileStore, name))
+    .filter((directory) => directory !== activeDirectory);
+}
+
+/** Removes the unpacked backups of interrupted restores. */
+export function removeAbandonedDirectories(device: DeviceServices, activeDirectory: string): void {
+  for (const directory of listInactiveDirectories(device.fileStore, activeDirectory)) {
+    if (!hasCompletedStartup(device, directory)) discardFile(device.fileStore, directory);
   }
-  return getDataDirectory(fileStore, activeName);
+}
+
+/** Returns the URIs of the directories that were active before a restore. */
+export function listReplacedDirectories(device: DeviceServices, activeDirectory: string): string[] {
+  return listInactiveDirectories(device.fileStore, activeDirectory).filter((directory) =>
+    hasCompletedStartup(device, directory),
+  );
 }

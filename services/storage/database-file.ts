@@ -1,3 +1,4 @@
+import type { Database } from "@/database/database";
 import { assertIntegrity } from "@/database/integrity";
 import { getSchemaVersion, migrateDatabase, MIGRATIONS, type Migration } from "@/database/migrate";
 import type { DatabaseConnection } from "@/services/device/database-driver";
@@ -28,7 +29,7 @@ export function readChangeCounter(fileStore: FileStore, databaseUri: string): nu
   return new DataView(header.buffer, header.byteOffset).getUint32(CHANGE_COUNTER_OFFSET);
 }
 
-/** The rename ensures that a file named SNAPSHOT_FILE_NAME is always complete. */
+/** The rename ensures that a kill leaves no partial file named SNAPSHOT_FILE_NAME. */
 function createSnapshot(fileStore: FileStore, dataDirectory: string): void {
   const partialUri = joinUri(dataDirectory, `${SNAPSHOT_FILE_NAME}.partial`);
   try {
@@ -36,6 +37,31 @@ function createSnapshot(fileStore: FileStore, dataDirectory: string): void {
     fileStore.move(partialUri, joinUri(dataDirectory, SNAPSHOT_FILE_NAME));
   } finally {
     discardFile(fileStore, partialUri);
+  }
+}
+
+/**
+ * Nothing flushes the snapshot to the disk, so a power loss can corrupt it. It must not replace the
+ * database then, which SQLite rolls back with its own journal.
+ */
+function removeCorruptSnapshot(
+  { fileStore, databaseDriver }: DeviceServices,
+  dataDirectory: string,
+): void {
+  const snapshotUri = joinUri(dataDirectory, SNAPSHOT_FILE_NAME);
+  if (!fileStore.exists(snapshotUri)) return;
+  const snapshot = databaseDriver.open(dataDirectory, SNAPSHOT_FILE_NAME);
+  const isUsable = isIntactDatabase(snapshot.database);
+  snapshot.close();
+  if (!isUsable) fileStore.remove(snapshotUri);
+}
+
+function isIntactDatabase(database: Database): boolean {
+  try {
+    assertIntegrity(database);
+    return getSchemaVersion(database) > 0;
+  } catch {
+    return false;
   }
 }
 
@@ -50,10 +76,12 @@ function revertToSnapshot(fileStore: FileStore, dataDirectory: string): void {
 
 /** Opens, checks and migrates the database. After a failure it is closed and its file unchanged. */
 export function openDatabase(
-  { fileStore, databaseDriver }: DeviceServices,
+  device: DeviceServices,
   dataDirectory: string,
   { canCreate, migrations = MIGRATIONS }: OpenOptions,
 ): DatabaseConnection {
+  const { fileStore, databaseDriver } = device;
+  removeCorruptSnapshot(device, dataDirectory);
   revertToSnapshot(fileStore, dataDirectory);
   if (!canCreate && !fileStore.exists(getDatabaseUri(dataDirectory))) {
     throw new Error(`The database file is missing in dataDirectory=${dataDirectory}.`);

@@ -28,6 +28,11 @@ export function hasPendingSettings({ fileStore }: DeviceServices, dataDirectory:
   return fileStore.exists(joinUri(dataDirectory, PENDING_FILE_NAME));
 }
 
+/** A directory without a completed start-up holds nothing that the user entered on this phone. */
+export function hasCompletedStartup({ fileStore }: DeviceServices, dataDirectory: string): boolean {
+  return fileStore.exists(joinUri(dataDirectory, FALLBACK_FILE_NAME));
+}
+
 export async function applyPendingSettings(
   device: DeviceServices,
   dataDirectory: string,
