@@ -8,10 +8,11 @@ import { createTestServices } from "@/dev/testing/test-services";
 import { createTestTask, requestTestReminders } from "@/dev/testing/test-tasks";
 import { getToday, toLocalDate } from "@/domain/dates";
 import { addDays } from "@/domain/upkeep/schedule";
+import { RECONCILIATION_DEBOUNCE_MS } from "@/hooks/use-reminders";
 import { createBackup } from "@/services/backup/create-backup";
 import { activateBackup, stageBackup } from "@/services/backup/restore-backup";
 import { getLocalization } from "@/services/settings/localization";
-import { returnToForeground } from "./support/app-state";
+import { emitAppState, returnToForeground } from "./support/app-state";
 import {
   answerDialog,
   enterText,
@@ -239,8 +240,29 @@ describe("notifications", () => {
 
     await pressControl("Delete");
     await answerDialog(services, "Delete");
+    await flushUpdates(RECONCILIATION_DEBOUNCE_MS);
 
     expect(scheduler.listPending()).toEqual([]);
+  });
+
+  test("leaving the app right after deleting the task cancels them", async () => {
+    await renderApp(services, `/tasks/${task.id}`);
+    await pressControl("Delete");
+    await answerDialog(services, "Delete");
+
+    await emitAppState("background");
+
+    expect(scheduler.listPending()).toEqual([]);
+  });
+
+  test("a write that changes no due item does not schedule them again", async () => {
+    await renderApp(services);
+    const scheduleNotification = jest.spyOn(scheduler, "scheduleNotification");
+
+    createTestBuilding(services.database);
+    await flushUpdates(2 * RECONCILIATION_DEBOUNCE_MS);
+
+    expect(scheduleNotification).not.toHaveBeenCalled();
   });
 
   test("deleting the building cancels them", async () => {
@@ -249,6 +271,7 @@ describe("notifications", () => {
     await pressControl("Delete building");
     expect(services.dialogPresenter.getOpenDialog().message).toContain("1 upkeep task");
     await answerDialog(services, "Delete");
+    await flushUpdates(RECONCILIATION_DEBOUNCE_MS);
 
     expect(scheduler.listPending()).toEqual([]);
   });

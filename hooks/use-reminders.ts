@@ -1,17 +1,19 @@
 import { useRouter } from "expo-router";
+import isEqual from "fast-deep-equal";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
 import { listDueItems } from "@/database/due-items";
-import { getDueItemPath } from "@/domain/upkeep/due-items";
+import { getDueItemPath, type DueItem } from "@/domain/upkeep/due-items";
 import { parseReminderId } from "@/domain/upkeep/reminders";
-import { subscribeToForeground } from "@/hooks/foreground";
-import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
 import { useToast } from "@/hooks/use-toast";
 import { UserFacingError } from "@/services/errors";
 import { promptForReminderPermission, reconcileReminders } from "@/services/upkeep/reminders";
 
+/** Forms that autosave write on every keystroke, and reading all due items can take a frame. */
+export const RECONCILIATION_DEBOUNCE_MS = 500;
 const SCHEDULING_ERROR = new UserFacingError("upkeep.schedulingFailed");
 
 /**
@@ -23,15 +25,39 @@ export function useReminders(): void {
   const services = useServices();
   const { showError } = useToast();
   const { language } = useSettings();
-  const dueItems = useDatabaseQuery(listDueItems);
 
   useEffect(() => {
-    function startReconciliation(): void {
-      reconcileReminders(services).catch(() => showError(SCHEDULING_ERROR));
+    let reconciledItems: DueItem[];
+    let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function startReconciliation(items = listDueItems(services.database)): void {
+      reconciledItems = items;
+      reconcileReminders(services, items).catch(() => showError(SCHEDULING_ERROR));
     }
+
+    function flushPendingWrites(): void {
+      if (debounceTimer === undefined) return;
+      clearTimeout(debounceTimer);
+      debounceTimer = undefined;
+      const items = listDueItems(services.database);
+      if (!isEqual(items, reconciledItems)) startReconciliation(items);
+    }
+
     startReconciliation();
-    return subscribeToForeground(startReconciliation);
-  }, [services, showError, dueItems, language]);
+    const unsubscribeFromWrites = services.connection.subscribe(() => {
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(flushPendingWrites, RECONCILIATION_DEBOUNCE_MS);
+    });
+    // Timers do not fire in the background.
+    const appStateSubscription = AppState.addEventListener("change", (appState) =>
+      appState === "active" ? startReconciliation() : flushPendingWrites(),
+    );
+    return () => {
+      clearTimeout(debounceTimer);
+      unsubscribeFromWrites();
+      appStateSubscription.remove();
+    };
+  }, [services, showError, language]);
 
   useEffect(
     () =>

@@ -34,11 +34,13 @@ async function applyReminders(services: Services, items: DueItem[]): Promise<voi
 }
 
 /**
- * Makes the system's notifications match the database. It never prompts. The database is read
- * before this returns, and overlapping calls apply in call order.
+ * Makes the system's notifications match items, the due items of all buildings. It never prompts.
+ * The database is not read after this returns, and overlapping calls apply in call order.
  */
-export async function reconcileReminders(services: Services): Promise<void> {
-  const items = listDueItems(services.database);
+export async function reconcileReminders(
+  services: Services,
+  items: DueItem[] = listDueItems(services.database),
+): Promise<void> {
   const previousRun = latestRuns.get(services.notificationScheduler);
   const run = Promise.allSettled([previousRun]).then(() => applyReminders(services, items));
   latestRuns.set(services.notificationScheduler, run);
