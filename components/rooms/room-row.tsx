@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
+import { useDeleteRoom } from "@/components/rooms/use-delete-room";
 import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { SwipeToDelete } from "@/components/ui/swipe-to-delete";
@@ -9,7 +9,6 @@ import { ROOM_COLOR_NAMES } from "@/domain/floor-plan/plan-style";
 import { formatRoomSize } from "@/domain/floor-plan/room-size";
 import { joinLabels } from "@/domain/labels";
 import { useColors } from "@/hooks/use-colors";
-import { useDeleteRoom } from "@/hooks/use-delete-room";
 import { useFormatters } from "@/hooks/use-formatters";
 
 interface RoomRowProps {

@@ -7,10 +7,10 @@ import {
   LowCoverageMessage,
   PermissionMessage,
 } from "@/components/scan/scan-messages";
+import { useScanCancelGuard } from "@/components/scan/use-scan-cancel-guard";
+import { useScanStore } from "@/components/scan/use-scan-store";
 import { colorsByScheme } from "@/constants/tokens";
 import type { Floor } from "@/database/schema/floors";
-import { useScanCancelGuard } from "@/hooks/use-scan-cancel-guard";
-import { useScanStore } from "@/hooks/use-scan-store";
 import { useServices } from "@/hooks/use-services";
 import type { ScanStore } from "@/services/scan/scan-store";
 

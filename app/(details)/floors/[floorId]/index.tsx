@@ -2,11 +2,11 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import FloorPlan from "@/components/floor-plan/floor-plan";
 import EmptyFloor from "@/components/floors/empty-floor";
 import FloorFooter from "@/components/floors/floor-footer";
 import FloorMenu from "@/components/floors/floor-menu";
+import { useImportScan } from "@/components/floors/use-import-scan";
 import NotesAndPhotosStrip from "@/components/photos/notes-and-photos-strip";
 import RoomRow from "@/components/rooms/room-row";
 import { LabeledValue } from "@/components/ui/labeled-value";
@@ -18,7 +18,6 @@ import { findFloor } from "@/database/floors";
 import { listRooms } from "@/database/rooms";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useImportScan } from "@/hooks/use-import-scan";
 import { useServices } from "@/hooks/use-services";
 
 export default function FloorDetailScreen() {

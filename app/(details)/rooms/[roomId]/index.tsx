@@ -1,10 +1,10 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import FloorPlan from "@/components/floor-plan/floor-plan";
 import NotesAndPhotosStrip from "@/components/photos/notes-and-photos-strip";
 import RoomFigures from "@/components/rooms/room-figures";
+import { useDeleteRoom } from "@/components/rooms/use-delete-room";
 import { LabeledValue } from "@/components/ui/labeled-value";
 import { ListRow } from "@/components/ui/list-row";
 import { MissingRecordScreen } from "@/components/ui/message-screen";
@@ -17,7 +17,6 @@ import { findRoom } from "@/database/rooms";
 import { joinLabels } from "@/domain/labels";
 import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
-import { useDeleteRoom } from "@/hooks/use-delete-room";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/hooks/use-services";
