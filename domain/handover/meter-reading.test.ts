@@ -13,13 +13,15 @@ test.each([
   ["18,204.5", 18_204_500],
   [" 18 204,5 ", 18_204_500],
   ["00412,338", 412_338],
+  ["018.204,5", 18_204_500],
+  ["008 204", 8_204_000],
   ["0.204", 204],
   ["0", 0],
 ])("%j has the single value %i", (text, expectedReading) => {
   expect(parseUnambiguousReading(text)).toBe(expectedReading);
 });
 
-test.each(["18.204", "18,204"])("%j has a decimal and an integer candidate", (text) => {
+test.each(["18.204", "18,204", "018.204"])("%j has a decimal and an integer candidate", (text) => {
   expect(parseReading(text).candidates).toEqual([18_204, 18_204_000]);
   expect(parseUnambiguousReading(text)).toBeNull();
 });

@@ -16,6 +16,8 @@ interface ParsedReading {
 
 const FRACTION_DIGIT_COUNT = 3;
 export const READING_SCALE = 10 ** FRACTION_DIGIT_COUNT;
+/** A meter's display pads with zeros, which must not hide that "018.204" can have a group mark. */
+const ZERO_PADDING_PATTERN = /^0+(?=[1-9]\d?\D)/;
 
 /** Heating has no unit, since its meters count kWh, MWh or dimensionless allocator units. */
 export const METER_UNITS: Record<MeterKind, string> = {
@@ -30,7 +32,7 @@ export const METER_UNITS: Record<MeterKind, string> = {
 /** Reads text with either decimal mark. The app's language never decides between two candidates. */
 export function parseReading(text: string): ParsedReading {
   if (text.trim() === "") return { candidates: [] };
-  const interpretations = listDecimalInterpretations(text);
+  const interpretations = listDecimalInterpretations(text.trim().replace(ZERO_PADDING_PATTERN, ""));
   if (interpretations.length === 0) return { candidates: [], error: "notANumber" };
 
   const candidates: number[] = [];
