@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import DocumentImportPanel from "@/components/documents/document-import-panel";
 import DocumentRow from "@/components/documents/document-row";
+import { useDeleteDocument } from "@/components/documents/use-delete-document";
+import { useDocumentPage } from "@/components/documents/use-document-page";
 import { AppText } from "@/components/ui/app-text";
 import { FilterChips } from "@/components/ui/choice-chips";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
@@ -17,8 +19,6 @@ import type { Building } from "@/database/schema/buildings";
 import type { StoredDocument } from "@/database/schema/documents";
 import { DOCUMENT_CATEGORIES, type DocumentCategory } from "@/domain/documents";
 import { insertYearHeadings } from "@/domain/year-sections";
-import { useDeleteDocument } from "@/hooks/use-delete-document";
-import { useDocumentPage } from "@/hooks/use-document-page";
 import { useFormatters } from "@/hooks/use-formatters";
 
 export default function DocumentList({ building }: { building: Building }) {

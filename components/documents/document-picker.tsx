@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import DocumentThumbnail from "@/components/documents/document-thumbnail";
+import { useDocumentPage } from "@/components/documents/use-document-page";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { CheckboxRow } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
@@ -11,7 +12,6 @@ import {
   type SelectionProps,
 } from "@/components/ui/selection-panel";
 import { joinLabels } from "@/domain/labels";
-import { useDocumentPage } from "@/hooks/use-document-page";
 import { useFormatters } from "@/hooks/use-formatters";
 
 /** A searchable list that selects among a building's documents, inside a SelectionPanel. */

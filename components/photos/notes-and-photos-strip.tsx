@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
+import { useAddPhotos } from "@/components/photos/use-add-photos";
 import { AddTile } from "@/components/ui/add-tile";
 import { AppText } from "@/components/ui/app-text";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -8,7 +9,6 @@ import { StoredImage } from "@/components/ui/stored-image";
 import { TapTarget } from "@/components/ui/tap-target";
 import { listAttachments, type Attachment } from "@/database/attachments";
 import { useAction } from "@/hooks/use-action";
-import { useAddPhotos } from "@/hooks/use-add-photos";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { usePageLimit } from "@/hooks/use-page-limit";
 import { usePhotoLabel } from "@/hooks/use-photo-label";

@@ -2,13 +2,13 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import PhotoPicker from "@/components/photos/photo-picker";
+import { useAddPhotos } from "@/components/photos/use-add-photos";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { RemovableThumbnail } from "@/components/ui/removable-thumbnail";
 import { SelectionField, type RecordFieldProps } from "@/components/ui/selection-field";
 import { toggleSelectedId } from "@/components/ui/selection-panel";
 import { listPhotos } from "@/database/photos";
 import { useAction } from "@/hooks/use-action";
-import { useAddPhotos } from "@/hooks/use-add-photos";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { usePhotoLabel } from "@/hooks/use-photo-label";
 

@@ -29,13 +29,7 @@ interface AmountInputProps extends FieldFrameProps {
 }
 
 /** An amount and its currency. On blur it shows the parsed amount, or why the text is not one. */
-export function AmountInput({
-  value,
-  onChange,
-  error,
-  className,
-  ...inputProps
-}: AmountInputProps) {
+function AmountInput({ value, onChange, error, className, ...inputProps }: AmountInputProps) {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const [isEditing, setIsEditing] = useState(false);
