@@ -15,6 +15,8 @@ export const SIGNATURE_PAD_SIZE = { width: 1000, height: 600 };
 export const SIGNATURE_STROKE_WIDTH = 8;
 /** Taps and accidental touches stay below this total length. */
 const MIN_SIGNATURE_LENGTH = 150;
+/** Limits the magnification, which would turn a small or flat signature into a bar. */
+const MIN_VIEW_BOX_HEIGHT = SIGNATURE_PAD_SIZE.height / 2;
 
 export function findPendingParty(signatures: Signatures): Party | undefined {
   return PARTIES.find((party) => !signatures[party]);
@@ -49,11 +51,11 @@ export function buildSignaturePath(strokes: Stroke[]): string {
     .join("");
 }
 
-/** Returns the SVG viewBox that crops the pad to strokes. */
+/** Returns the SVG viewBox that crops the pad to strokes, with their lowest point at the bottom. */
 export function computeSignatureViewBox(strokes: Stroke[]): string {
   const { minX, minY, maxX, maxY } = computeBounds(strokes.flat());
   const margin = SIGNATURE_STROKE_WIDTH;
-  return [minX - margin, minY - margin, maxX - minX + 2 * margin, maxY - minY + 2 * margin].join(
-    " ",
-  );
+  const width = maxX - minX + 2 * margin;
+  const height = Math.max(maxY - minY + 2 * margin, MIN_VIEW_BOX_HEIGHT);
+  return [minX - margin, maxY + margin - height, width, height].join(" ");
 }
