@@ -58,16 +58,19 @@ export default function SignatureForm({ handover, party }: { handover: Handover;
         },
       ]}
       footer={
-        <PillButton
-          label={t("handover.signing.confirm")}
-          isBusy={isLeaving}
-          onPress={confirmSignature}
-        />
+        // In the footer, the pad is always fully visible and no scroll view competes for a stroke.
+        <>
+          <SignaturePad strokes={strokes} setStrokes={setStrokes} />
+          <PillButton
+            label={t("handover.signing.confirm")}
+            isBusy={isLeaving}
+            onPress={confirmSignature}
+          />
+        </>
       }
     >
       <View className="gap-3">
-        <SignaturePad strokes={strokes} setStrokes={setStrokes} />
-        <AppText variant="secondary">{t("handover.signing.statement")}</AppText>
+        <AppText>{t("handover.signing.statement")}</AppText>
         {summary !== "" && <NoticeBanner icon="clipboard-outline" message={summary} />}
         <PillButton
           variant="secondary"

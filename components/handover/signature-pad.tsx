@@ -37,7 +37,7 @@ export default function SignaturePad({ strokes, setStrokes }: SignaturePadProps)
     ]);
   }
 
-  // Without a minimum distance, the pan activates before the scroll view around the pad can.
+  // The default minimum distance would drop the start of each stroke.
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
