@@ -26,7 +26,7 @@ function AttachmentTile({ attachment, scope }: { attachment: Attachment; scope: 
     return (
       <TapTarget
         aria-label={getPhotoLabel(attachment)}
-        onPress={() => router.push({ pathname: "/photos/[photoId]", params })}
+        onPress={() => router.navigate({ pathname: "/photos/[photoId]", params })}
         className="ml-2.5"
       >
         <StoredImage path={attachment.path} className="min-h-[72px] w-[72px] grow rounded-2xl" />
@@ -35,7 +35,7 @@ function AttachmentTile({ attachment, scope }: { attachment: Attachment; scope: 
   }
   return (
     <TapTarget
-      onPress={() => router.push(`/notes/${attachment.id}`)}
+      onPress={() => router.navigate(`/notes/${attachment.id}`)}
       className="ml-2.5 min-h-[72px] w-[184px] rounded-2xl border border-border bg-room-living px-3 py-2"
     >
       <AppText numberOfLines={3} style={{ fontSize: 13, lineHeight: 18 }}>
@@ -86,7 +86,7 @@ export default function NotesAndPhotosStrip(scope: StripScope) {
                 icon="create-outline"
                 title={t("notes.note")}
                 label={t("notes.add")}
-                onPress={() => router.push({ pathname: "/notes/new", params: scope })}
+                onPress={() => router.navigate({ pathname: "/notes/new", params: scope })}
               />
             ) : null}
           </View>

@@ -34,7 +34,7 @@ function PhotoDetails({ photo, positionLabel }: { photo: Photo; positionLabel: s
       </AppText>
       <TapTarget
         accessibilityHint={t("photos.editCaption")}
-        onPress={() => router.push(`/photos/${photo.id}/caption`)}
+        onPress={() => router.navigate(`/photos/${photo.id}/caption`)}
         className="min-h-11 flex-row items-center justify-between gap-3"
       >
         <AppText

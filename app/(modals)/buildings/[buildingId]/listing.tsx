@@ -19,7 +19,7 @@ export default function ListingScreen() {
   const listing = useDatabaseQuery(findListing, buildingId);
 
   function openForm(step: ListingStep): void {
-    router.push(`/buildings/${buildingId}/edit-listing?step=${step}`);
+    router.navigate(`/buildings/${buildingId}/edit-listing?step=${step}`);
   }
 
   if (!building) return <MissingRecordScreen />;
