@@ -20,7 +20,6 @@ export function useDeleteAction({ id, status, isMissingOnServer }: Inquiry): Ico
     });
     if (!isConfirmed) return;
     deleteInquiry(services, id);
-    services.haptics.playEffect("delete");
     goBack();
   });
 
