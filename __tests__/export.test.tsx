@@ -36,7 +36,7 @@ function readRoomOutline(dxf) {
   return Array.from(vertices, ([, x, y]) => [Number(x), Number(y)]).slice(0, 4);
 }
 
-test("acceptance 7: the DXF of a floor reaches the share sheet with the room outline", async () => {
+test("the DXF of a floor reaches the share sheet with the room outline", async () => {
   await openExportScreen();
 
   await pressControl(/DXF/, "radio");

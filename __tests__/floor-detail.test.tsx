@@ -35,7 +35,7 @@ const addRoom = (values = {}) =>
   createTestRoom(services.database, { floorId: floor.id, ...values });
 
 describe("Floor detail", () => {
-  test("acceptance check 6: without a depth sensor, the notice replaces Scan room", async () => {
+  test("without a depth sensor, the notice replaces Scan room", async () => {
     services.simulation.setState({ hasLidar: false });
 
     await openFloor();

@@ -57,7 +57,7 @@ async function captureFirstPage() {
 }
 
 describe("documents", () => {
-  test("acceptance check 8: a 30 MB PDF is rejected with a size message", async () => {
+  test("a 30 MB PDF is rejected with a size message", async () => {
     addInvoice("Boiler");
     addInvoice("Roof");
     const expectedFiles = listFiles();
@@ -158,7 +158,7 @@ describe("documents", () => {
   });
 });
 
-test("acceptance check 11: deleting a building removes its rows and files, and no others", async () => {
+test("deleting a building removes its rows and files, and no others", async () => {
   addInvoice("Boiler");
   const expected = { rowCounts: countRowsByTable(services.database), files: listFiles() };
   const { building } = createTestProperty(services);
