@@ -79,6 +79,11 @@ export function findHandover(database: Database, handoverId: string): Handover |
   return { ...row, photos };
 }
 
+/** moveInId is null for a handover that was not started from a move-in. */
+export function findMoveIn(database: Database, moveInId: string | null): Handover | undefined {
+  return moveInId === null ? undefined : findHandover(database, moveInId);
+}
+
 /** Returns the latest move-out that was started from moveInId. */
 export function findMoveOut(database: Database, moveInId: string): HandoverRow | undefined {
   return database

@@ -9,7 +9,7 @@ import { ButtonPair } from "@/components/ui/button-pair";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { PillButton } from "@/components/ui/pill-button";
 import { SectionHeader } from "@/components/ui/section-header";
-import { findMoveOut, type Handover } from "@/database/handovers";
+import { findMoveIn, findMoveOut, type Handover } from "@/database/handovers";
 import type { Instant } from "@/domain/dates";
 import { describeLock, getProtocolTitle } from "@/domain/handover/texts";
 import { useAction } from "@/hooks/use-action";
@@ -33,6 +33,7 @@ export default function FinishedHandover({ handover, finishedAt, pdfPath }: Fini
   const shareFile = useShareFile();
   const { formatDateTime } = useFormatters();
   const moveOut = useDatabaseQuery(findMoveOut, handover.id);
+  const relatedHandover = useDatabaseQuery(findMoveIn, handover.moveInId) ?? moveOut;
   const pdfFile = {
     title: getProtocolTitle(t, handover),
     mimeType: "application/pdf",
@@ -74,10 +75,10 @@ export default function FinishedHandover({ handover, finishedAt, pdfPath }: Fini
       )}
       <HandoverSummary handover={handover} />
       <SignatureSection handover={handover} />
-      {moveOut && (
+      {relatedHandover && (
         <>
           <SectionHeader title={t("handover.review.related")} />
-          <HandoverCard handover={moveOut} />
+          <HandoverCard handover={relatedHandover} />
         </>
       )}
     </HandoverScreenContainer>

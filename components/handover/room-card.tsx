@@ -8,43 +8,43 @@ import PhotoThumbnails from "@/components/handover/photo-thumbnails";
 import type { HandoverStepProps } from "@/components/handover/step-props";
 import { useUpdateHandover } from "@/components/handover/use-update-handover";
 import { AppText } from "@/components/ui/app-text";
-import { findHandover } from "@/database/handovers";
+import type { Handover } from "@/database/handovers";
 import { createId } from "@/database/ids";
 import { addDefect, removeItem, updateItem } from "@/domain/handover/content";
 import { CONDITION_TONES, getRoomCondition } from "@/domain/handover/findings";
 import { describeCondition, describeMoveInFindings } from "@/domain/handover/texts";
-import type { Defect, HandoverRoom } from "@/domain/handover/types";
-import { useDatabaseQuery } from "@/hooks/use-database-query";
+import type { HandoverRoom } from "@/domain/handover/types";
+
+interface RoomCardProps extends HandoverStepProps {
+  /** The finished handover that this move-out was started from. */
+  moveInHandover?: Handover;
+  room: HandoverRoom;
+  index: number;
+}
 
 function MoveInFindings({
-  moveInId,
-  text,
-  defects = [],
-}: {
-  moveInId: string;
-  text: string;
-  defects?: Defect[];
-}) {
-  const moveIn = useDatabaseQuery(findHandover, moveInId);
+  handover,
+  moveInHandover,
+  room,
+}: Pick<RoomCardProps, "handover" | "moveInHandover" | "room">) {
+  const { t } = useTranslation();
+  const text = describeMoveInFindings(t, handover.content, room);
+  if (text === "") return null;
   return (
     <View className="gap-2 rounded-2xl bg-surface px-4 py-3">
       <AppText variant="secondary">{text}</AppText>
-      {moveIn &&
-        defects.map(({ id }) => <PhotoThumbnails key={id} handover={moveIn} subjectId={id} />)}
+      {moveInHandover &&
+        room.moveIn?.defects.map(({ id }) => (
+          <PhotoThumbnails key={id} handover={moveInHandover} subjectId={id} />
+        ))}
     </View>
   );
 }
 
-export default function RoomCard({
-  handover,
-  errors,
-  room,
-  index,
-}: HandoverStepProps & { room: HandoverRoom; index: number }) {
+export default function RoomCard({ handover, moveInHandover, errors, room, index }: RoomCardProps) {
   const { t } = useTranslation();
   const { saveUpdate, saveRemoval } = useUpdateHandover(handover);
   const title = room.name.trim() || t("handover.rooms.numbered", { number: index + 1 });
-  const moveInText = describeMoveInFindings(t, room);
   return (
     <ItemCard
       title={title}
@@ -64,13 +64,7 @@ export default function RoomCard({
           onSave={(name) => saveUpdate(updateItem("rooms", room.id, { name }))}
         />
       )}
-      {handover.moveInId !== null && moveInText !== "" && (
-        <MoveInFindings
-          moveInId={handover.moveInId}
-          text={moveInText}
-          defects={room.moveIn?.defects}
-        />
-      )}
+      <MoveInFindings handover={handover} moveInHandover={moveInHandover} room={room} />
       {room.defects.map((defect, defectIndex) => (
         <DefectFields
           key={defect.id}
@@ -94,7 +88,9 @@ export default function RoomCard({
         )}
         <ChipButton
           icon="add"
-          label={t("handover.defects.add")}
+          label={t(
+            room.moveIn?.defects.length ? "handover.defects.addNew" : "handover.defects.add",
+          )}
           onPress={() => saveUpdate(addDefect(room.id, createId()))}
           className="grow"
         />

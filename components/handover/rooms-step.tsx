@@ -7,7 +7,7 @@ import { useUpdateHandover } from "@/components/handover/use-update-handover";
 import { AppText } from "@/components/ui/app-text";
 import { PillButton } from "@/components/ui/pill-button";
 import { SelectionPanel } from "@/components/ui/selection-panel";
-import { listPlanRooms } from "@/database/handovers";
+import { findMoveIn, listPlanRooms } from "@/database/handovers";
 import { createId } from "@/database/ids";
 import { addItems, createHandoverRoom } from "@/domain/handover/content";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -16,6 +16,7 @@ export default function RoomsStep({ handover, errors }: HandoverStepProps) {
   const { t } = useTranslation();
   const { saveUpdate } = useUpdateHandover(handover);
   const planRooms = useDatabaseQuery(listPlanRooms, handover.buildingId);
+  const moveInHandover = useDatabaseQuery(findMoveIn, handover.moveInId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { rooms } = handover.content;
   const inspectedCount = rooms.filter((room) => room.isInspected).length;
@@ -28,7 +29,14 @@ export default function RoomsStep({ handover, errors }: HandoverStepProps) {
           : t("handover.rooms.progress", { inspectedCount, roomCount: rooms.length })}
       </AppText>
       {rooms.map((room, index) => (
-        <RoomCard key={room.id} handover={handover} errors={errors} room={room} index={index} />
+        <RoomCard
+          key={room.id}
+          handover={handover}
+          moveInHandover={moveInHandover}
+          errors={errors}
+          room={room}
+          index={index}
+        />
       ))}
       {planRooms.length > 0 && (
         <PillButton

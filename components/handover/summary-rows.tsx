@@ -51,7 +51,7 @@ export function RoomSummary({ handover, room }: { handover: Handover; room: Hand
   return (
     <SummaryRow
       title={room.name}
-      subtitle={describeMoveInFindings(t, room)}
+      subtitle={describeMoveInFindings(t, handover.content, room)}
       trailing={
         <StatusBadge
           label={describeCondition(t, room)}

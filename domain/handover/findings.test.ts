@@ -1,5 +1,10 @@
 import { createHandoverRoom, createKeySet, createMeter } from "@/domain/handover/content";
-import { computeConsumption, countMissingKeys, getRoomCondition } from "@/domain/handover/findings";
+import {
+  computeConsumption,
+  countFindings,
+  countMissingKeys,
+  getRoomCondition,
+} from "@/domain/handover/findings";
 
 const uninspected = { isInspected: false, defects: [] };
 const intact = { isInspected: true, defects: [] };
@@ -43,4 +48,19 @@ test.each([
   expect(countMissingKeys({ ...createKeySet("key"), count, moveIn: { count: 2 } })).toBe(
     expectedCount,
   );
+});
+
+test("keys that were not counted at move-out are uncounted, not missing", () => {
+  const keys = [{ ...createKeySet("key"), count: null, moveIn: { count: 2 } }];
+
+  expect(countFindings({ rooms: [], meters: [], keys })).toMatchObject({
+    uncountedKey: 2,
+    missingKey: 0,
+  });
+});
+
+test("a meter without a reading is unread, and one that shows zero is not", () => {
+  const meters = [createMeter("unread", "gas"), { ...createMeter("new", "gas"), reading: 0 }];
+
+  expect(countFindings({ rooms: [], meters, keys: [] }).unreadMeter).toBe(1);
 });

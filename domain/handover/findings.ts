@@ -8,6 +8,19 @@ export const CONDITION_TONES = {
   newDefects: "warning",
 } as const;
 
+/** In the order of the summary. */
+export const COUNT_NAMES = [
+  "meter",
+  "key",
+  "missingKey",
+  "defect",
+  "newDefect",
+  "uninspectedRoom",
+  "unreadMeter",
+  "uncountedKey",
+] as const;
+
+type CountName = (typeof COUNT_NAMES)[number];
 type RoomCondition = keyof typeof CONDITION_TONES;
 
 /** A defect counts as new only if the room was inspected at move-in. */
@@ -29,16 +42,10 @@ export function countMissingKeys({ count, moveIn }: KeySet): number | null {
   return count === null || moveInCount === null ? null : Math.max(0, moveInCount - count);
 }
 
-export function countFindings({
-  rooms,
-  meters,
-  keys,
-}: HandoverContent): Record<
-  "meter" | "key" | "missingKey" | "defect" | "newDefect" | "uninspectedRoom",
-  number
-> {
+export function countFindings({ rooms, meters, keys }: HandoverContent): Record<CountName, number> {
   const filterRooms = (condition: RoomCondition): HandoverRoom[] =>
     rooms.filter((room) => getRoomCondition(room) === condition);
+  const uncountedKeySets = keys.filter(({ count }) => count === null);
   return {
     meter: meters.length,
     key: keys.reduce((total, keySet) => total + (keySet.count ?? 0), 0),
@@ -46,5 +53,7 @@ export function countFindings({
     defect: filterRooms("defects").flatMap((room) => room.defects).length,
     newDefect: filterRooms("newDefects").flatMap((room) => room.defects).length,
     uninspectedRoom: filterRooms("notInspected").length,
+    unreadMeter: meters.filter(({ reading }) => reading === null).length,
+    uncountedKey: uncountedKeySets.reduce((total, { moveIn }) => total + (moveIn?.count ?? 0), 0),
   };
 }

@@ -87,13 +87,10 @@ export function buildProtocolDocument(
     chapters: [
       [
         createTitle({
-          eyebrow: joinLabels(
-            formatDate(content.date),
-            content.buildingName,
-            content.address.trim(),
-          ),
+          eyebrow: joinLabels(formatDate(content.date), content.buildingName),
           title: t(`handover.protocolTitles.${kind}`),
         }),
+        createParagraph(content.address.trim()),
         createPartyTable(t, formatters, content),
         createMeterTable(tableContext),
         createKeyTable(tableContext),

@@ -85,7 +85,7 @@ export function createRoomTable(context: TableContext): PdfPart {
   return createTable(
     [
       { header: t("handover.protocol.room"), weight: 1 },
-      { header: t("handover.protocol.finding"), weight: 2.6 },
+      { header: t("handover.protocol.finding"), weight: 1.7 },
       { header: t("handover.protocol.condition"), align: "right" },
     ],
     content.rooms.map((room) => [
@@ -97,7 +97,7 @@ export function createRoomTable(context: TableContext): PdfPart {
             return room.defects.length > 1 ? `${index + 1}. ${finding}` : finding;
           })
           .join("\n"),
-        detail: describeMoveInFindings(t, room),
+        detail: describeMoveInFindings(t, content, room),
       },
       { badge: describeCondition(t, room), tone: CONDITION_TONES[getRoomCondition(room)] },
     ]),

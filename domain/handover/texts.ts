@@ -1,6 +1,11 @@
 // The wording that the screens and the PDF share, so that the parties sign what is printed.
 import type { TFunction } from "i18next";
-import { computeConsumption, countFindings, getRoomCondition } from "@/domain/handover/findings";
+import {
+  computeConsumption,
+  COUNT_NAMES,
+  countFindings,
+  getRoomCondition,
+} from "@/domain/handover/findings";
 import { formatReading } from "@/domain/handover/meter-reading";
 import { getHandoverStatus } from "@/domain/handover/signatures";
 import type {
@@ -13,15 +18,6 @@ import type {
 } from "@/domain/handover/types";
 import { joinLabels } from "@/domain/labels";
 import type { Language } from "@/domain/languages";
-
-const COUNT_NAMES = [
-  "meter",
-  "key",
-  "missingKey",
-  "defect",
-  "newDefect",
-  "uninspectedRoom",
-] as const;
 
 export function getProtocolTitle(t: TFunction, { kind, content }: HandoverRecord): string {
   return `${t(`handover.protocolTitles.${kind}`)}, ${content.tenantName.trim()}`;
@@ -40,9 +36,13 @@ export function describeCondition(t: TFunction, room: HandoverRoom): string {
 }
 
 /** Returns one line per defect of the move-in, or the remark that the room was not inspected then. */
-export function describeMoveInFindings(t: TFunction, { moveIn }: HandoverRoom): string {
-  if (!moveIn) return "";
-  if (!moveIn.isInspected) return t("handover.rooms.notInspectedAtMoveIn");
+export function describeMoveInFindings(
+  t: TFunction,
+  { moveInDate }: HandoverContent,
+  { moveIn }: HandoverRoom,
+): string {
+  if (!moveInDate) return "";
+  if (!moveIn?.isInspected) return t("handover.rooms.notInspectedAtMoveIn");
   return moveIn.defects
     .map(({ description }) => t("handover.atMoveIn", { value: description }))
     .join("\n");

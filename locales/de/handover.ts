@@ -42,7 +42,7 @@ export default {
   },
   baseline: {
     title: "Vergleichen mit",
-    none: "Ohne Einzug",
+    none: "Ohne Einzugsprotokoll",
     noneHint: "Mit einem leeren Protokoll beginnen",
     hasMoveOut: "Auszug bereits angelegt",
   },
@@ -59,6 +59,10 @@ export default {
     newDefect_other: "{{count}}\u00a0neue Mängel",
     uninspectedRoom_one: "{{count}}\u00a0Raum nicht geprüft",
     uninspectedRoom_other: "{{count}}\u00a0Räume nicht geprüft",
+    unreadMeter_one: "{{count}}\u00a0Zähler nicht abgelesen",
+    unreadMeter_other: "{{count}}\u00a0Zähler nicht abgelesen",
+    uncountedKey_one: "{{count}}\u00a0Schlüssel nicht gezählt",
+    uncountedKey_other: "{{count}}\u00a0Schlüssel nicht gezählt",
   },
   form: {
     review: "Zur Übersicht",
@@ -102,6 +106,7 @@ export default {
   },
   defects: {
     add: "Mangel erfassen",
+    addNew: "Neuen Mangel erfassen",
     numbered: "Mangel {{number}}",
     placeholder: "Was, wo und wie groß",
     actions: "Weiterverfolgen",
@@ -220,7 +225,8 @@ export default {
   },
   errors: {
     locked: "Diese Übergabe ist abgeschlossen und lässt sich nicht mehr ändern.",
-    incomplete: "Einige Angaben fehlen oder sind ungültig. Prüfen Sie die markierten Felder.",
+    incomplete:
+      "Einige Angaben fehlen oder sind ungültig. Ergänzen Sie sie vor dem Unterschreiben.",
     descriptionRequired: "Beschreiben Sie den Mangel oder entfernen Sie ihn.",
     beforeMoveIn: "Der Auszug kann nicht vor dem Einzug liegen.",
     moveInNotFinished: "Schließen Sie den Einzug ab, bevor Sie den Auszug beginnen.",

@@ -57,6 +57,10 @@ export default {
     newDefect_other: "{{count}}\u00a0new defects",
     uninspectedRoom_one: "{{count}}\u00a0room not inspected",
     uninspectedRoom_other: "{{count}}\u00a0rooms not inspected",
+    unreadMeter_one: "{{count}}\u00a0meter not read",
+    unreadMeter_other: "{{count}}\u00a0meters not read",
+    uncountedKey_one: "{{count}}\u00a0key not counted",
+    uncountedKey_other: "{{count}}\u00a0keys not counted",
   },
   form: {
     review: "Review",
@@ -99,6 +103,7 @@ export default {
   },
   defects: {
     add: "Add defect",
+    addNew: "Add new defect",
     numbered: "Defect {{number}}",
     placeholder: "What, where and how large",
     actions: "Follow up",
@@ -215,7 +220,7 @@ export default {
   },
   errors: {
     locked: "This handover is finished and can’t be changed.",
-    incomplete: "Some entries are missing or invalid. Check the marked fields.",
+    incomplete: "Some entries are missing or invalid. Complete them before signing.",
     descriptionRequired: "Describe the defect, or remove it.",
     beforeMoveIn: "The move-out can’t be before the move-in.",
     moveInNotFinished: "Finish the move-in before you start its move-out.",

@@ -10,7 +10,13 @@ import {
 } from "@/dev/testing/test-handovers";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { addDefect, setFields, updateItem } from "@/domain/handover/content";
+import {
+  addDefect,
+  addItems,
+  createHandoverRoom,
+  setFields,
+  updateItem,
+} from "@/domain/handover/content";
 import { recordSignature, startMoveOut, updateHandover } from "@/services/handover/drafts";
 import { finishHandover } from "@/services/handover/finish-handover";
 import { addHandoverPhotos } from "@/services/handover/handover-photos";
@@ -169,6 +175,20 @@ describe("the protocol", () => {
     const text = await printMoveOut(addDefect("kitchen", "burn", "Burn mark"));
 
     expect(text).toContain("Kitchen Burn mark At move-in: Cracked tile New defect");
+  });
+
+  test("says that a room added at move-out was not inspected at move-in", async () => {
+    const text = await printMoveOut(addItems("rooms", [createHandoverRoom("attic", "Attic")]));
+
+    expect(text).toContain("Attic Not inspected at move-in");
+  });
+
+  test("prints an address of the maximum length in full", async () => {
+    const address = `${"Hinterhaus ".repeat(17)}80331 München`;
+
+    const { id } = await signAndFinish(services, createTestMoveIn(services, { address }));
+
+    expect(await readProtocolText(id)).toContain(address);
   });
 
   test("prints no negative consumption", async () => {

@@ -1,7 +1,7 @@
 import { listDocuments } from "@/database/documents";
 import { findHandover } from "@/database/handovers";
 import { listPhotos } from "@/database/photos";
-import { listTimelineEvents } from "@/database/timeline-events";
+import { deleteTimelineEvent, listTimelineEvents } from "@/database/timeline-events";
 import { createPickedImage, createTestMoveIn, signAndFinish } from "@/dev/testing/test-handovers";
 import { createTestBuilding, createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
@@ -94,6 +94,12 @@ test.each([
   callService();
 
   expectUnchangedHandover();
+});
+
+test("deleting its event only unlinks a locked handover", () => {
+  deleteTimelineEvent(services.database, handover.eventId);
+
+  expect(findHandover(services.database, handover.id)).toEqual({ ...handover, eventId: null });
 });
 
 test("deleting the building deletes its locked handover and the files", async () => {
