@@ -1,7 +1,9 @@
 import { screen } from "expo-router/testing-library";
-import { findHandover } from "@/database/handovers";
+import { createHandoverPhotoRow, findHandover } from "@/database/handovers";
 import { createTestMoveIn, signAndFinish } from "@/dev/testing/test-handovers";
 import { createTestServices } from "@/dev/testing/test-services";
+import { startMoveOut } from "@/services/handover/drafts";
+import { MAX_HANDOVER_PHOTO_COUNT } from "@/services/handover/handover-photos";
 import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
 
 let services;
@@ -40,6 +42,51 @@ test("a room with findings stays if its removal is canceled", async () => {
   await answerDialog(services, "Cancel");
 
   expect(readContent().rooms.map(({ name }) => name)).toEqual(["Kitchen", "Cellar"]);
+});
+
+test("a named key set stays if its removal is canceled", async () => {
+  await renderApp(services, `/handovers/${handoverId}/edit?step=keys`);
+
+  await pressControl("Remove Key 1");
+  await answerDialog(services, "Cancel");
+
+  expect(readContent().keys).toHaveLength(1);
+});
+
+test("at the photo limit, the refusal comes before the picker opens", async () => {
+  for (let index = 0; index < MAX_HANDOVER_PHOTO_COUNT; index++) {
+    createHandoverPhotoRow(services.database, {
+      handoverId,
+      subjectId: "tile",
+      path: `${index}.jpg`,
+    });
+  }
+  await renderApp(services, `/handovers/${handoverId}/edit?step=meters`);
+
+  await pressControl("Add photo");
+
+  expect(screen.getByText("A handover holds at most 150 photos.")).toBeOnTheScreen();
+});
+
+test("a keystroke does not read the upkeep tasks", async () => {
+  await renderApp(services, `/handovers/${handoverId}/edit`);
+  services.databaseDriver.onStatement = jest.fn();
+
+  await enterText("Flat", "F");
+
+  expect(services.databaseDriver.onStatement).not.toHaveBeenCalledWith(
+    expect.stringContaining("maintenance_tasks"),
+  );
+});
+
+test("a finished move-out links to its move-in", async () => {
+  await signAndFinish(services, handoverId);
+  const moveOut = await signAndFinish(services, startMoveOut(services, handoverId).id);
+  await renderApp(services, `/handovers/${moveOut.id}`);
+
+  await pressControl(/Move-in/);
+
+  expect(screen).toHavePathname(`/handovers/${handoverId}`);
 });
 
 test("an empty pad is not accepted as a signature", async () => {

@@ -1,6 +1,6 @@
 import { useState, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import AgreementsStep from "@/components/handover/agreements-step";
 import DetailsStep from "@/components/handover/details-step";
 import KeysStep from "@/components/handover/keys-step";
@@ -15,6 +15,7 @@ import { hasAnySignature } from "@/domain/handover/signatures";
 import { HANDOVER_STEPS, type HandoverStep } from "@/domain/handover/types";
 import { hasErrors, validateContent } from "@/domain/handover/validation";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useInvalidFormToast } from "@/hooks/use-invalid-form-toast";
 import { useToast } from "@/hooks/use-toast";
 import { UserFacingError } from "@/services/errors";
 
@@ -41,6 +42,7 @@ export default function HandoverForm({
 }: HandoverFormProps) {
   const { t } = useTranslation();
   const { showError } = useToast();
+  const showInvalidFormToast = useInvalidFormToast();
   const isSigned = hasAnySignature(handover.signatures);
   const [wasSigned] = useState(isSigned);
   const [rejectedStep, setRejectedStep] = useState<HandoverStep>();
@@ -59,7 +61,9 @@ export default function HandoverForm({
   function leaveStepIfValid(leaveStep: () => void): void {
     if (hasErrors(errors)) {
       setRejectedStep(step);
-      showError(new UserFacingError("handover.errors.incomplete"));
+      // The decimal pad of iOS has no key to close it, and would cover the question about a reading.
+      Keyboard.dismiss();
+      showInvalidFormToast();
     } else {
       setRejectedStep(undefined);
       leaveStepIfSaved(leaveStep);

@@ -60,7 +60,7 @@ function KeyCard({
   index,
 }: HandoverStepProps & { keySet: KeySet; index: number }) {
   const { t } = useTranslation();
-  const { saveUpdate } = useUpdateHandover(handover);
+  const { saveUpdate, saveRemoval } = useUpdateHandover(handover);
   const { id, name, count, moveIn } = keySet;
   const title = moveIn ? name : t("handover.keys.numbered", { number: index + 1 });
   const missingCount = countMissingKeys(keySet);
@@ -78,7 +78,7 @@ function KeyCard({
           : undefined
       }
       isRemovable={!moveIn}
-      onRemove={() => saveUpdate(removeItem("keys", id))}
+      onRemove={() => saveRemoval(removeItem("keys", id), { name, hasInput: name.trim() !== "" })}
     >
       <View className="flex-row flex-wrap items-center gap-3">
         {moveIn ? (
@@ -87,6 +87,7 @@ function KeyCard({
             label={t("handover.keys.allReturned")}
             isChecked={missingCount === 0}
             onPress={() => saveChanges({ count: missingCount === 0 ? null : moveIn.count })}
+            className="grow"
           />
         ) : (
           <AutosaveTextInput

@@ -4,7 +4,7 @@ import { AddTile } from "@/components/ui/add-tile";
 import { useAction } from "@/hooks/use-action";
 import { useImagePicker } from "@/hooks/use-image-picker";
 import { useServices } from "@/hooks/use-services";
-import { addHandoverPhotos } from "@/services/handover/handover-photos";
+import { addHandoverPhotos, assertPhotoLimit } from "@/services/handover/handover-photos";
 import { withPendingTarget } from "@/services/photos/pending-photos";
 
 export default function PhotoField({ handover, subjectId }: PhotoSubjectProps) {
@@ -12,6 +12,8 @@ export default function PhotoField({ handover, subjectId }: PhotoSubjectProps) {
   const services = useServices();
   const selectImages = useImagePicker();
   const [addPhotos, isAdding] = useAction(async () => {
+    // Before the camera opens, so that no photo is taken only to be discarded.
+    assertPhotoLimit(handover.photos.length + 1);
     const subject = { handoverId: handover.id, subjectId };
     const images = await withPendingTarget(services, subject, selectImages);
     await addHandoverPhotos(services, subject, images);

@@ -23,6 +23,14 @@ export interface PhotoSubject {
   subjectId: string;
 }
 
+export function assertPhotoLimit(photoCount: number): void {
+  if (photoCount > MAX_HANDOVER_PHOTO_COUNT) {
+    throw new UserFacingError("handover.errors.tooManyPhotos", {
+      maxCount: MAX_HANDOVER_PHOTO_COUNT,
+    });
+  }
+}
+
 function addHandoverPhoto(
   services: Services,
   buildingId: string,
@@ -56,11 +64,7 @@ export async function addHandoverPhotos(
   const errors: unknown[] = [];
   try {
     const { buildingId, photos } = requireDraft(services.database, subject.handoverId);
-    if (photos.length + images.length > MAX_HANDOVER_PHOTO_COUNT) {
-      throw new UserFacingError("handover.errors.tooManyPhotos", {
-        maxCount: MAX_HANDOVER_PHOTO_COUNT,
-      });
-    }
+    assertPhotoLimit(photos.length + images.length);
     for (const image of images) {
       await addHandoverPhoto(services, buildingId, subject, image).catch((error) =>
         errors.push(error),
