@@ -1,4 +1,4 @@
-import { randomInt } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import moment from "moment";
 import type { AppDriver } from "./support/app-driver";
@@ -29,6 +29,13 @@ async function writeInquiry(app: AppDriver, t) {
   await app.enterText("Phone", "+49 (0)89 / 99998-200");
   await app.pressControl("Next");
   return description;
+}
+
+async function selectCompanyAndSend(app: AppDriver, companyName: string) {
+  await app.pressControl(/^Company: /);
+  await app.pressControl(companyName, "menuitem");
+  await app.pressControl("Next");
+  await app.pressControl("Send");
 }
 
 test("an inquiry sent offline arrives with its photos, and the appointment comes back", async ({
@@ -92,6 +99,32 @@ test("a restart before the response arrives creates no second inquiry", async ({
   expect(secondResponse.remoteId).toBe(firstResponse.remoteId);
   await expect(app.getText("Sent")).toBeVisible();
   await waitForMail(request, description);
+});
+
+test("an inquiry to a company that has left the directory can be corrected", async ({
+  app,
+  page,
+  t,
+}) => {
+  const formerCompany = {
+    id: randomUUID(),
+    name: "Rohrfix",
+    trades: ["plumbing"],
+    serviceArea: "Munich",
+    phone: null,
+  };
+  await page.route("**/companies?category=plumbing", (route) =>
+    route.fulfill({ json: [formerCompany] }),
+  );
+  await writeInquiry(app, t);
+  await app.pressControl("Back");
+  await selectCompanyAndSend(app, "Rohrfix");
+
+  await app.getText("Not sent: needs a correction").click();
+  await expect(app.getText(/no longer takes such inquiries/)).toBeVisible();
+  await selectCompanyAndSend(app, "Any suitable company");
+
+  await expect(app.getText("Sent")).toBeVisible();
 });
 
 test("an inquiry for one's own tradesperson is a PDF", async ({ app, t }) => {

@@ -101,3 +101,38 @@ export const writeInquiry: Scenario = async ({ app, page, t, captureState }) => 
   await app.pressControl(t("inquiries.photoLabel", { number: 1 }));
   await captureState("inquiries-photo");
 };
+
+export const askAnotherCompany: Scenario = async ({ app, page, t, captureState }) => {
+  await app.loadDemoData();
+  await app.openRoute(`/inquiries/${DEMO_INQUIRY_IDS.declined}`);
+  await app.pressControl(t("inquiries.deleteClosed.action"));
+  await captureState("inquiries-delete-closed");
+  await app.answerDialog(t("common.cancel"));
+  await app.pressControl(t("inquiries.detail.askAnother"));
+  await app.pressControl(t("common.next"));
+  await openField(page, t("inquiries.fields.company"));
+  await captureState("inquiries-form-another-company");
+  await app.pressControl("Farbraum Lindner", "menuitem");
+
+  for (const step of ["details", "job"] as const) {
+    await app.pressControl(t("common.back"));
+    await app.getText(t(`inquiries.steps.${step}`)).waitFor();
+  }
+  await app.getText(t("inquiries.urgencies.urgent.title")).click();
+  await app.getText(t("inquiries.form.emergencyHint")).scrollIntoViewIfNeeded();
+  await captureState("inquiries-form-urgent");
+  for (const step of ["details", "contact", "review"] as const) {
+    await app.pressControl(t("common.next"));
+    await app.getText(t(`inquiries.steps.${step}`)).waitFor();
+  }
+
+  await page.route("**/inquiries/*/photos", (route) =>
+    route.fulfill({ body: "Sign in to the Wi-Fi" }),
+  );
+  await app.pressControl(t("inquiries.form.send"));
+  const pendingPhotoNotice = app.getText(t("inquiries.delivery.pendingPhotos", { count: 1 }));
+  await pendingPhotoNotice.waitFor();
+  await captureState("inquiries-list-pending-photo");
+  await pendingPhotoNotice.click();
+  await captureState("inquiries-detail-pending-photo");
+};
