@@ -39,7 +39,7 @@ export function createFakeMediaPicker({ fileStore, simulation }: FakeEnvironment
       const [file] = selection ?? [
         { name: "photo.jpg", content: renderPicture("livingRoom", 160) },
       ];
-      return file ? { status: "picked", image: copyToCache(file) } : { status: "cancelled" };
+      return file ? { status: "picked", image: copyToCache(file) } : { status: "canceled" };
     },
     pickLibraryImages: async ({ maxCount } = {}) => takeSelection(maxCount),
     pickFiles: async ({ allowsMultiple }) => takeSelection(allowsMultiple ? undefined : 1),

@@ -11,7 +11,7 @@ export interface PickedImage extends PickedFile {
 }
 
 export type CameraResult =
-  { status: "picked"; image: PickedImage } | { status: "cancelled" } | { status: "denied" };
+  { status: "picked"; image: PickedImage } | { status: "canceled" } | { status: "denied" };
 
 export interface MediaPicker {
   /** Requests the camera permission, then opens the system camera. */

@@ -11,7 +11,7 @@ jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(),
 }));
 
-const CANCELLED_RESULT = { canceled: true, assets: null };
+const CANCELED_RESULT = { canceled: true, assets: null };
 const ASSET = { uri: "file:///cache/ImagePicker/a1.jpg", fileName: null, exif: null };
 const EXPECTED_IMAGE = { uri: ASSET.uri, name: "a1.jpg", takenAt: null };
 const picker = createNativeMediaPicker();
@@ -28,9 +28,9 @@ test("takePhoto names an unnamed photo after its URI", async () => {
 });
 
 test("takePhoto reports a cancelled camera", async () => {
-  ImagePicker.launchCameraAsync.mockResolvedValue(CANCELLED_RESULT);
+  ImagePicker.launchCameraAsync.mockResolvedValue(CANCELED_RESULT);
 
-  expect(await picker.takePhoto()).toEqual({ status: "cancelled" });
+  expect(await picker.takePhoto()).toEqual({ status: "canceled" });
 });
 
 test("takePhoto does not open the camera without the permission", async () => {
@@ -72,8 +72,8 @@ test("pickFiles returns cache copies without the reported size and type", async 
 });
 
 test("a cancelled picker returns no files", async () => {
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
-  DocumentPicker.getDocumentAsync.mockResolvedValue(CANCELLED_RESULT);
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
+  DocumentPicker.getDocumentAsync.mockResolvedValue(CANCELED_RESULT);
 
   expect(await picker.pickLibraryImages()).toEqual([]);
   expect(await picker.pickFiles({ allowsMultiple: false })).toEqual([]);
@@ -85,7 +85,7 @@ test("getPendingImages returns the pending photo", async () => {
   expect(await picker.getPendingImages()).toEqual([EXPECTED_IMAGE]);
 });
 
-test.each([null, CANCELLED_RESULT, { code: "ERR_FAILED", message: "Failed" }])(
+test.each([null, CANCELED_RESULT, { code: "ERR_FAILED", message: "Failed" }])(
   "getPendingImages returns nothing for the result %j",
   async (result) => {
     ImagePicker.getPendingResultAsync.mockResolvedValue(result);

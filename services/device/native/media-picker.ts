@@ -19,7 +19,7 @@ export function createNativeMediaPicker(): MediaPicker {
       if (!permission.granted) return { status: "denied" };
 
       const result = await ImagePicker.launchCameraAsync({ mediaTypes: "images", exif: true });
-      if (result.canceled) return { status: "cancelled" };
+      if (result.canceled) return { status: "canceled" };
       return { status: "picked", image: toPickedImage(result.assets[0]) };
     },
 
