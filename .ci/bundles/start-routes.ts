@@ -1,22 +1,15 @@
 // Starts the production iOS bundle on every route with the demo database, and once without data.
 // Arguments: the bundle runner's path, the bundle's path.
 import { spawnSync } from "node:child_process";
-import { readdirSync, writeFileSync } from "node:fs";
+import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { loadDemoData } from "@/dev/demo";
+import { getRouteUrl, listRoutePatterns } from "@/dev/testing/route-urls";
 import { createTestServices } from "@/dev/testing/test-services";
 import { getDatabaseUri } from "@/services/storage/database-file";
 import { EXPECTED_TEXTS } from "./expected-texts";
-import { getRouteUrl } from "./route-urls";
 
 const [runnerPath, bundlePath] = process.argv.slice(2);
-
-/** Returns each route's URL pattern, such as /floors/[floorId]/scan. */
-function listRoutePatterns(): string[] {
-  return readdirSync("app", { recursive: true, encoding: "utf8" })
-    .filter((filePath) => filePath.endsWith(".tsx") && !filePath.endsWith("_layout.tsx"))
-    .map((filePath) => `/${filePath.replace(/\(\w+\)\//, "").replace(/(\/?index)?\.tsx$/, "")}`);
-}
 
 function startBundle(url: string, expectedText: string, ...runnerArguments: string[]): void {
   const { status } = spawnSync(

@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import { eq } from "drizzle-orm";
 import type { Database } from "@/database/database";
 import { documents } from "@/database/schema/documents";
@@ -10,6 +11,13 @@ import { DEMO_INQUIRY_IDS } from "@/dev/demo/inquiry-statuses";
 import { DEMO_PHOTO_IDS } from "@/dev/demo/notes-and-photos";
 import { DEMO_EVENT_IDS } from "@/dev/demo/timeline";
 import { DEMO_GUTTERS_TASK_ID } from "@/dev/demo/upkeep";
+
+/** Returns each route's URL pattern, such as /floors/[floorId]/scan. */
+export function listRoutePatterns(): string[] {
+  return readdirSync("app", { recursive: true, encoding: "utf8" })
+    .filter((filePath) => filePath.endsWith(".tsx") && !filePath.endsWith("_layout.tsx"))
+    .map((filePath) => `/${filePath.replace(/\(\w+\)\//, "").replace(/(\/?index)?\.tsx$/, "")}`);
+}
 
 /** Returns the URL that opens the route with the given pattern on a record of the demo portfolio. */
 export function getRouteUrl(database: Database, pattern: string): string {
