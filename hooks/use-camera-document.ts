@@ -51,7 +51,7 @@ export function useCameraDocument(): CameraDocumentActions {
     });
   }
 
-  /** A cancelled or failed camera adds no page, and keeps the earlier ones. */
+  /** A canceled or failed camera adds no page, and keeps the earlier ones. */
   async function capturePage(): Promise<void> {
     try {
       const page = await takePhoto();

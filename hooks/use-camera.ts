@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/hooks/use-services";
 import type { PickedImage } from "@/services/device/media-picker";
 
-/** Returns a function that opens the camera. It resolves to null if cancelled or not permitted. */
+/** Returns a function that opens the camera. It resolves to null if canceled or not permitted. */
 export function useCamera(): () => Promise<PickedImage | null> {
   const { t } = useTranslation();
   const { mediaPicker, dialogPresenter, cameraPermission } = useServices();

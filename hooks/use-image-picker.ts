@@ -3,7 +3,7 @@ import { useCamera } from "@/hooks/use-camera";
 import { useServices } from "@/hooks/use-services";
 import type { PickedImage } from "@/services/device/media-picker";
 
-/** Returns a function that offers the camera and the library. It resolves to [] if cancelled. */
+/** Returns a function that offers the camera and the library. It resolves to [] if canceled. */
 export function useImagePicker(): (options?: { maxCount?: number }) => Promise<PickedImage[]> {
   const { t } = useTranslation();
   const { mediaPicker, dialogPresenter } = useServices();

@@ -65,7 +65,7 @@ def list_edge_angles(outline: Polygon) -> list[float]:
 
 
 def measure_deviation(outlines: list[Polygon], expected_outlines: list[Polygon]) -> float:
-    """Return the largest distance in metres between corresponding outlines.
+    """Return the largest distance in meters between corresponding outlines.
 
     One rotation and one translation are applied to all of outlines, so a reflection or a room
     that has moved relative to the others gives a large result.

@@ -9,7 +9,7 @@ import type { PlanDrawing } from "@/domain/floor-plan/types";
 interface LayerProps {
   /** A prop, because React context does not reach into a Skia canvas. */
   colors: ThemePalette;
-  /** Points per metre. Keeps the width of hairlines constant. */
+  /** Points per meter. Keeps the width of hairlines constant. */
   scale: DerivedValue<number>;
 }
 
@@ -36,7 +36,7 @@ function Hairline({
   );
 }
 
-/** Draws the shapes of drawing in metres, y up. The enclosing Group maps them to the canvas. */
+/** Draws the shapes of drawing in meters, y up. The enclosing Group maps them to the canvas. */
 export default function PlanLayers({
   drawing,
   colors,

@@ -8,9 +8,9 @@ import { useFormatters } from "@/hooks/use-formatters";
 const MAX_BAR_WIDTH = 100;
 
 interface PlanScaleBarProps {
-  /** Points per metre. */
+  /** Points per meter. */
   scale: DerivedValue<number>;
-  /** The scale that decides the bar's length in metres. During a pinch, the bar stretches. */
+  /** The scale that decides the bar's length in meters. During a pinch, the bar stretches. */
   layoutScale: number;
 }
 

@@ -14,7 +14,7 @@ import { applyZoom, INITIAL_ZOOM, panZoom, scaleZoom } from "@/domain/floor-plan
 
 interface PlanViewportControls {
   viewport: DerivedValue<PlanViewport>;
-  /** Points per metre. */
+  /** Points per meter. */
   scale: DerivedValue<number>;
   /** For the Skia Group around PlanLayers. */
   transform: DerivedValue<Transforms3d>;

@@ -24,7 +24,7 @@ const FURNITURE = {
 
 const ROTATIONS = { north: 0, west: Math.PI / 2, south: Math.PI, east: -Math.PI / 2 };
 
-/** Returns an item centered at x and y, whose front looks towards facing. */
+/** Returns an item centered at x and y, whose front looks toward facing. */
 export function buildObject(
   name: keyof typeof FURNITURE,
   x: number,

@@ -12,7 +12,7 @@ export interface SelectedFile {
 export interface FakeMediaPicker extends MediaPicker {
   /**
    * Sets the result of the next picker or camera; [] cancels it. Without a queued selection the
-   * camera returns a drawn picture and the pickers are cancelled.
+   * camera returns a drawn picture and the pickers are canceled.
    */
   queueSelection(files: SelectedFile[]): void;
   /** Simulates a camera result that arrived after Android destroyed the activity. */

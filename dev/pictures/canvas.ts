@@ -17,7 +17,7 @@ export interface Canvas {
   fillPolygon(vertices: Vertex[], paint: Paint, opacity?: number): void;
   fillRectangle(rectangle: Rectangle, paint: Paint, cornerRadius?: number): void;
   fillEllipse(ellipse: Ellipse, paint: Paint): void;
-  /** An ellipse that fades out towards its edge: light, shadow or a stain. */
+  /** An ellipse that fades out toward its edge: light, shadow or a stain. */
   addGlow(ellipse: Ellipse, color: number, opacity: number): void;
 }
 

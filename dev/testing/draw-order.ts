@@ -17,7 +17,7 @@ interface RayHit {
 const COPLANAR_TOLERANCE_M = 0.003;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-/** Finds where a ray from the floor leaves a solid. `run` is its horizontal travel per metre of height. */
+/** Finds where a ray from the floor leaves a solid. `run` is its horizontal travel per meter of height. */
 function findRayExit(solid: Solid, cutHeightM: number, origin: Point, run: Point): RayHit | null {
   const isSection = solid.surface === "wall" && cutHeightM <= solid.topM;
   let faceName = `${isSection ? "section" : solid.surface} top`;

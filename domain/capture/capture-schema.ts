@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-// The parts of RoomPlan's CapturedRoom JSON that the app reads. World coordinates are metres,
+// The parts of RoomPlan's CapturedRoom JSON that the app reads. World coordinates are meters,
 // right-handed, y up.
 
 const MAX_COORDINATE_M = 1000;

@@ -7,7 +7,7 @@ import { computeDistanceToSegment, computeLength, projectPoint } from "@/domain/
 import type { Opening, OpeningKind, RoomWall } from "@/domain/geometry/types";
 
 const MAX_WALL_DISTANCE_M = 0.3;
-/** RoomPlan reports slivers of a few centimetres at the ends of walls. */
+/** RoomPlan reports slivers of a few centimeters at the ends of walls. */
 const MIN_OPENING_SIZE_M = 0.05;
 
 type OpeningExtent = Pick<Opening, "offsetM" | "widthM" | "sillM" | "heightM">;
@@ -23,7 +23,7 @@ function measureOpening(
   const from = clamp(offset - width / 2, 0, computeLength(wall));
   const to = clamp(offset + width / 2, 0, computeLength(wall));
   const bottom = getElementBottom(element) - floorElevation;
-  // Rounding to millimetres removes the single-precision noise under a door.
+  // Rounding to millimeters removes the single-precision noise under a door.
   const sillM = Math.max(0, Math.round(bottom * 1000) / 1000);
   const heightM = Math.min(bottom + height, wall.heightM) - sillM;
   return { offsetM: from, widthM: to - from, sillM, heightM };

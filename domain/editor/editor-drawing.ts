@@ -66,7 +66,7 @@ function addMissingDimensions(
   }
 }
 
-/** Returns the bounds of floor, including the leaves of doors that open outwards. */
+/** Returns the bounds of floor, including the leaves of doors that open outward. */
 export function computeRoomDrawingBounds(floor: FloorGeometry): Bounds {
   const { polygons, lines } = buildPlanDrawing(floor);
   return computeBounds([

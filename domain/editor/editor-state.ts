@@ -118,7 +118,7 @@ function tapPlan(state: EditorState, target: SelectionTarget): EditorState {
   return pushGeometry(state, setDoorSwing(geometry, opening, swing));
 }
 
-/** A length that was just typed is applied again, so the end can be chosen afterwards. */
+/** A length that was just typed is applied again, so the end can be chosen afterward. */
 function setMovingEnd(state: EditorState, movingEnd: SegmentEnd): EditorState {
   const { activeInput } = state;
   const nextState = { ...state, selection: { ...state.selection, movingEnd } };

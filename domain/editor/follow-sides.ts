@@ -57,7 +57,7 @@ function followLine(wallEnd: WallEnd, line: Segment, translation: Point): Point 
   return slideEnd(wallEnd, computeSlideDistance(wallEnd.wall, line, relativeTranslation));
 }
 
-/** Where several walls meet, prefers the one that wallEnd still touches afterwards. */
+/** Where several walls meet, prefers the one that wallEnd still touches afterward. */
 function followJoinedWall(wallEnd: WallEnd, crossingMoves: readonly SideMove[]): Point | null {
   const { point } = wallEnd;
   const options = crossingMoves.flatMap(({ side, movedSide, translation }) =>

@@ -40,7 +40,7 @@ function findUncoveredPoints({ rooms, walls }) {
 }
 
 describe("walls", () => {
-  test("surround a single room with 0.16 m, outwards", () => {
+  test("surround a single room with 0.16 m, outward", () => {
     const floor = buildFloorGeometry([buildRectangle("a", [0, 0, 4, 3])]);
 
     expect(sumFootprints(floor.walls)).toBeCloseTo(4.32 * 3.32 - 12);

@@ -63,7 +63,7 @@ describe("labels", () => {
     [50, ["Kitchen and pantry"]],
     [18, ["Kitchen", "and pantry"]],
     [8, ["1"]],
-  ])("at %d points per metre the name reads %j", (scale, expectedLines) => {
+  ])("at %d points per meter the name reads %j", (scale, expectedLines) => {
     const drawing = drawRooms([{ ...kitchen, name: "Kitchen and pantry" }], { scale });
 
     expect(listTexts(drawing, "roomName")).toEqual(expectedLines);

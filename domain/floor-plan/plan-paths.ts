@@ -4,7 +4,7 @@ import { addPoints, rotatePoint } from "@/domain/geometry/points";
 import type { Point } from "@/domain/geometry/types";
 
 export interface PlanPath extends PlanPathStyle {
-  /** SVG path data in plan coordinates: metres, y up. */
+  /** SVG path data in plan coordinates: meters, y up. */
   data: string;
 }
 

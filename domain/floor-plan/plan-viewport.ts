@@ -10,11 +10,11 @@ export interface ViewSize {
   height: number;
 }
 
-/** Maps the plan (metres, y up) to a view (points, y down). x and y locate the plan's origin. */
+/** Maps the plan (meters, y up) to a view (points, y down). x and y locate the plan's origin. */
 export interface PlanViewport {
   x: number;
   y: number;
-  /** Points per metre. */
+  /** Points per meter. */
   scale: number;
 }
 

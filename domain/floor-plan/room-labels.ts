@@ -22,7 +22,7 @@ const AREA_FONT_SIZE = 10.5;
 const LABEL_PADDING = 2;
 const LINE_HEIGHT = 1.25;
 
-/** Below this many points per metre, all labels have the smaller size. */
+/** Below this many points per meter, all labels have the smaller size. */
 const COMPACT_SCALE = 24;
 const COMPACT_SIZE_FACTOR = 0.8;
 const SHRINKING_SIZE_FACTORS = [1, 0.8, 0.6, 0.4, 0.25, 0.15, 0.08];

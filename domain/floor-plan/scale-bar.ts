@@ -8,7 +8,7 @@ export interface ScaleBar {
   label: string;
 }
 
-/** Returns the longest bar of 1, 2 or 5 × 10ⁿ metres or feet that is at most maxWidth points. */
+/** Returns the longest bar of 1, 2 or 5 × 10ⁿ meters or feet that is at most maxWidth points. */
 export function computeScaleBar(scale: number, maxWidth: number, formatters: Formatters): ScaleBar {
   const isMetric = formatters.unitSystem === "metric";
   const pointsPerUnit = isMetric ? scale : scale * METERS_PER_FOOT;

@@ -2,7 +2,7 @@ import type { Formatters } from "@/domain/formatters";
 import type { Bounds, Furniture, Opening, Point, Segment } from "@/domain/geometry/types";
 import type { RoomType } from "@/domain/rooms";
 
-// Everything here is in floor coordinates: metres, y up. The ids of walls, openings and furniture
+// Everything here is in floor coordinates: meters, y up. The ids of walls, openings and furniture
 // are "<room id>/<element id>", so they are unique and stay the same between calls.
 
 export interface FloorRoom {
@@ -23,7 +23,7 @@ export interface FloorRoom {
   furniture: Furniture[];
 }
 
-/** start → end is the face towards roomIds[0], which lies to its left. The body lies to its right. */
+/** start → end is the face toward roomIds[0], which lies to its left. The body lies to its right. */
 export interface FloorWall extends Segment {
   id: string;
   thicknessM: number;
@@ -90,7 +90,7 @@ export interface PlanDrawing {
 
 export interface PlanAnnotationOptions {
   formatters: Pick<Formatters, "formatArea" | "formatLength">;
-  /** Points per metre at which the plan is shown. Sets the size of text and dimensions. */
+  /** Points per meter at which the plan is shown. Sets the size of text and dimensions. */
   scale: number;
   /** A label that does not fit its room becomes the room's number (default), or shrinks. */
   labelOverflow?: "number" | "shrink";

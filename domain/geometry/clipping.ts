@@ -15,7 +15,7 @@ export function unitePolygons(polygons: Point[][]): Point[][] {
   return unionD(polygons, [], FillRule.NonZero, PRECISION);
 }
 
-/** Moves every edge outwards by distance, or inwards if distance is negative. */
+/** Moves every edge outward by distance, or inward if distance is negative. */
 export function offsetPolygons(polygons: Point[][], distance: number): Point[][] {
   return inflatePathsD(polygons, distance, JoinType.Miter, EndType.Polygon, MITER_LIMIT, PRECISION);
 }

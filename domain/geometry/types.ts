@@ -1,4 +1,4 @@
-// Lengths are metres and angles are radians, counter-clockwise. Plans are seen from above, y up.
+// Lengths are meters and angles are radians, counter-clockwise. Plans are seen from above, y up.
 
 export interface Point {
   x: number;

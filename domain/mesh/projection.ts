@@ -87,7 +87,7 @@ function appendSolid(
   }
 }
 
-/** Lists the faces that are turned towards the camera, in the order in which to draw them. */
+/** Lists the faces that are turned toward the camera, in the order in which to draw them. */
 export function projectScene(scene: Scene, projection: Projection): ProjectedFace[] {
   "worklet";
   const { cameraDirection, projectVertex } = projection;

@@ -48,7 +48,7 @@ test("every face runs counter-clockwise about its normal", () => {
   }
 });
 
-test("the normals point outwards, so the faces enclose the prism's volume", () => {
+test("the normals point outward, so the faces enclose the prism's volume", () => {
   const volume = listLShapeFaces().reduce((sum, { vertices, normal }) => {
     const [x, y, z] = vertices[0];
     const planeOffset = x * normal[0] + y * normal[1] + z * normal[2];

@@ -38,7 +38,7 @@ def engine(database_url):
 
 @pytest.fixture
 def session_factory(engine):
-    """Transactions really commit, so that tests can exercise locks. Rows are deleted afterwards."""
+    """Transactions really commit, so that tests can exercise locks. Rows are deleted afterward."""
     yield sessionmaker(engine)
     with engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):

@@ -1,7 +1,7 @@
 export interface LayerStyle {
   /** An AutoCAD Color Index. 7 is black on a light background and white on a dark one. */
   colorIndex: number;
-  /** Hundredths of a millimetre on paper. */
+  /** Hundredths of a millimeter on paper. */
   lineweight: number;
   linetype?: "Dashed";
 }

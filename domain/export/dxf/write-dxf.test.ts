@@ -27,7 +27,7 @@ function listTexts(records, layer) {
   return listEntities(records, "MTEXT", layer).map((record) => record[1][0]);
 }
 
-test("the drawing unit is the metre", async () => {
+test("the drawing unit is the meter", async () => {
   expect(await writeDxf(buildExportBuilding([room]), WRITER_OPTIONS)).toContain(
     "$INSUNITS\n70\n6\n",
   );

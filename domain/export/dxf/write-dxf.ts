@@ -89,7 +89,7 @@ function estimateLineWidth({ text, fontSizeM }: TitleLine): number {
   return text.length * fontSizeM * CHARACTER_WIDTH_RATIO;
 }
 
-/** Returns an R2007 DXF in metres, with the floors from left to right and a title below each. */
+/** Returns an R2007 DXF in meters, with the floors from left to right and a title below each. */
 export async function writeDxf(building: ExportBuilding, options: WriterOptions): Promise<string> {
   const space = createModelSpace();
   const occupiedCorners: Point[] = [];

@@ -27,7 +27,7 @@ test("takePhoto names an unnamed photo after its URI", async () => {
   expect(await picker.takePhoto()).toEqual({ status: "picked", image: EXPECTED_IMAGE });
 });
 
-test("takePhoto reports a cancelled camera", async () => {
+test("takePhoto reports a canceled camera", async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue(CANCELED_RESULT);
 
   expect(await picker.takePhoto()).toEqual({ status: "canceled" });
@@ -71,7 +71,7 @@ test("pickFiles returns cache copies without the reported size and type", async 
   });
 });
 
-test("a cancelled picker returns no files", async () => {
+test("a canceled picker returns no files", async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
   DocumentPicker.getDocumentAsync.mockResolvedValue(CANCELED_RESULT);
 
