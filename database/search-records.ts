@@ -1,7 +1,7 @@
-import { and, count, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
-import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
 import type { Database } from "@/database/database";
 import { matchOptionalValues } from "@/database/query-parts";
+import { countRows } from "@/database/record-counts";
 import { buildings } from "@/database/schema/buildings";
 import { documents } from "@/database/schema/documents";
 import { floors } from "@/database/schema/floors";
@@ -48,10 +48,6 @@ export interface SearchPage {
 
 const buildingName = buildings.name;
 const floorLabel = floors.label;
-
-function countRows(database: Database, table: SQLiteTable, condition: SQL | undefined): number {
-  return database.select({ rowCount: count() }).from(table).where(condition).all()[0].rowCount;
-}
 
 /** Buildings are few, so they have no search_text column and are matched in memory. */
 export function searchBuildings(database: Database, query: string, limit: number): SearchPage {
