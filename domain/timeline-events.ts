@@ -4,6 +4,7 @@ import { createAmountSchema, type AmountFieldValue } from "@/domain/amount-field
 import { getToday, type CalendarDate } from "@/domain/dates";
 import type { Language } from "@/domain/languages";
 import { createTitleSchema } from "@/domain/titles";
+import { createTextSchema } from "@/domain/validation";
 
 export const EVENT_CATEGORIES = [
   "renovation",
@@ -46,13 +47,7 @@ export function createEventSchema(
       title: createTitleSchema(t),
       date: z.iso.date(),
       category: z.enum(EVENT_CATEGORIES),
-      description: z
-        .string()
-        .trim()
-        .max(
-          MAX_DESCRIPTION_LENGTH,
-          t("common.validation.tooLong", { maxLength: MAX_DESCRIPTION_LENGTH }),
-        ),
+      description: createTextSchema(t, MAX_DESCRIPTION_LENGTH),
       cost: createAmountSchema(t, language),
       linkedDocIds: z.array(z.string()),
       linkedPhotoIds: z.array(z.string()),

@@ -1,16 +1,13 @@
 import type { TFunction } from "i18next";
-import { z } from "zod";
+import type { z } from "zod";
+import { createTextSchema } from "@/domain/validation";
 
 const MAX_TITLE_LENGTH = 120;
 const FILE_EXTENSIONS_PATTERN = /(\.(pdf|jpe?g|png|hei[cf]))+$/i;
 
 /** The title of a document or an event. */
 export function createTitleSchema(t: TFunction): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, t("inputs.titleRequired"))
-    .max(MAX_TITLE_LENGTH, t("common.validation.tooLong", { maxLength: MAX_TITLE_LENGTH }));
+  return createTextSchema(t, MAX_TITLE_LENGTH).min(1, t("inputs.titleRequired"));
 }
 
 /** Returns fileName without its extension and underscores, or null if no text remains. */

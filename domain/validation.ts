@@ -3,7 +3,7 @@ import { z } from "zod";
 
 export const MAX_NAME_LENGTH = 80;
 
-function createTextSchema(t: TFunction, maxLength: number): z.ZodString {
+export function createTextSchema(t: TFunction, maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, t("common.validation.tooLong", { maxLength }));
 }
 
