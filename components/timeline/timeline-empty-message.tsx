@@ -29,7 +29,7 @@ export default function TimelineEmptyMessage({
       >
         <PillButton
           icon="add"
-          label={t("timeline.noBuildings.action")}
+          label={t("buildings.add")}
           onPress={() => router.navigate("/buildings/new")}
         />
       </EmptyListMessage>

@@ -10,7 +10,7 @@ const LONG_TITLE =
 export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) => {
   await app.openRoute("/timeline");
   await captureState("timeline-no-buildings");
-  await app.pressControl(t("timeline.noBuildings.action"));
+  await app.pressControl(t("buildings.add"));
   await app.enterText(t("buildings.form.name"), "Lake House");
   await app.pressControl(t("buildings.form.save"));
   await app.pressControl(new RegExp(`^${t("documents.title")}`));

@@ -26,7 +26,6 @@ export default {
   },
   noBuildings: {
     message: "Legen Sie zuerst ein Gebäude an. Renovierungen und Reparaturen erscheinen dann hier.",
-    action: "Gebäude hinzufügen",
   },
   noMatches: {
     title: "Keine passenden Ereignisse",

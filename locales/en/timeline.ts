@@ -23,7 +23,6 @@ export default {
   },
   noBuildings: {
     message: "Add a building first. Its renovations and repairs will appear here.",
-    action: "Add building",
   },
   noMatches: {
     title: "No matching events",
