@@ -130,6 +130,16 @@ test("a new floor gets the default label of its level", async () => {
   ]);
 });
 
+test("a new floor opens at once", async () => {
+  const building = createTestBuilding(services.database);
+  await renderApp(services, `/buildings/${building.id}`);
+
+  await pressControl("Add floor");
+  await pressControl("Ground");
+
+  expect(screen).toHavePathname(`/floors/${listFloors(services.database, building.id)[0].id}`);
+});
+
 test("with levels -1 to 5, the button is disabled and reads All levels used", async () => {
   const building = createTestBuilding(services.database);
   for (const level of FLOOR_LEVELS)

@@ -45,8 +45,9 @@ test("a second press on a closing panel adds no second floor", async ({ app, pag
     firstFloor.click();
   });
   await panel.waitFor({ state: "hidden" });
+  await app.pressControl("Back");
 
-  await expect(app.getText("Basement")).toBeVisible();
+  await expect(app.getControl(/^Basement/)).toBeVisible();
   await expect(app.getText("Floor 1")).toBeHidden();
 });
 

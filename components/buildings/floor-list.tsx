@@ -3,10 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import PlanThumbnail from "@/components/floor-plan/plan-thumbnail";
-import { ActionTile } from "@/components/ui/action-tile";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { MenuPanel } from "@/components/ui/menu-panel";
+import { PillButton } from "@/components/ui/pill-button";
 import { SectionHeader } from "@/components/ui/section-header";
 import type { FloorOverview } from "@/database/building-overviews";
 import { getDefaultFloorLabel, listUnusedLevels } from "@/domain/floors";
@@ -44,6 +46,24 @@ function FloorRow({ floor }: { floor: FloorOverview }) {
   );
 }
 
+function NoFloorsCard({ onAdd }: { onAdd: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Card className="mt-4 p-4">
+      <AppText role="heading" variant="rowTitle">
+        {t("buildings.detail.noFloorsTitle")}
+      </AppText>
+      <AppText variant="secondary">{t("buildings.detail.noFloorsMessage")}</AppText>
+      <PillButton
+        icon="add"
+        label={t("buildings.detail.addFloor")}
+        className="mt-4"
+        onPress={onAdd}
+      />
+    </Card>
+  );
+}
+
 export default function FloorList({
   buildingId,
   floors,
@@ -52,37 +72,38 @@ export default function FloorList({
   floors: FloorOverview[];
 }) {
   const { t } = useTranslation();
+  const router = useRouter();
   const services = useServices();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const unusedLevels = listUnusedLevels(floors);
   const hasUnusedLevel = unusedLevels.length > 0;
   const [addLevel] = useAction((level: number) => {
-    addFloor(services, buildingId, level);
+    const { id } = addFloor(services, buildingId, level);
     services.haptics.playEffect("save");
+    router.navigate(`/floors/${id}`);
   });
+  const openPanel = (): void => setIsPanelOpen(true);
 
   return (
     <View>
-      <SectionHeader
-        title={t("buildings.detail.floors")}
-        action={{
-          label: t(hasUnusedLevel ? "buildings.detail.addFloor" : "buildings.detail.allLevelsUsed"),
-          icon: hasUnusedLevel ? "add" : undefined,
-          disabled: !hasUnusedLevel,
-          onPress: () => setIsPanelOpen(true),
-        }}
-      />
+      {floors.length === 0 ? (
+        <NoFloorsCard onAdd={openPanel} />
+      ) : (
+        <SectionHeader
+          title={t("buildings.detail.floors")}
+          action={{
+            label: t(
+              hasUnusedLevel ? "buildings.detail.addFloor" : "buildings.detail.allLevelsUsed",
+            ),
+            icon: hasUnusedLevel ? "add" : undefined,
+            disabled: !hasUnusedLevel,
+            onPress: openPanel,
+          }}
+        />
+      )}
       {floors.map((floor) => (
         <FloorRow key={floor.id} floor={floor} />
       ))}
-      {floors.length === 0 && (
-        <ActionTile
-          icon="layers-outline"
-          title={t("buildings.detail.noFloorsTitle")}
-          subtitle={t("buildings.detail.noFloorsMessage")}
-          onPress={() => setIsPanelOpen(true)}
-        />
-      )}
       <MenuPanel
         title={t("buildings.detail.addFloor")}
         isOpen={isPanelOpen}

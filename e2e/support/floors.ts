@@ -14,10 +14,9 @@ export async function openNewFloor({ app, page, t }: FlowContext, buildingName: 
   await app.pressControl(t("buildings.add"));
   await app.enterText(t("buildings.form.name"), buildingName);
   await app.pressControl(t("buildings.form.save"));
-  await app.getControl(t("buildings.detail.addFloor")).first().click();
+  await app.pressControl(t("buildings.detail.addFloor"));
   await app.getText(t("buildings.levels.ground")).click();
   await page.getByRole("dialog").waitFor({ state: "hidden" });
-  await app.getText(t("buildings.levels.ground")).click();
   await app.getText(t("floors.empty.title")).waitFor();
 }
 

@@ -51,7 +51,7 @@ export default {
     addFloor: "Etage hinzufügen",
     allLevelsUsed: "Alle Etagen angelegt",
     noFloorsTitle: "Beginnen Sie mit einer Etage",
-    noFloorsMessage: "Jede Etage enthält ihre Räume, den Grundriss, Notizen und Fotos.",
+    noFloorsMessage: "Dort zeichnen, scannen oder importieren Sie die Räume für den Grundriss.",
     documents: "Dokumente",
     timeline: "Chronik",
     export: "Export",

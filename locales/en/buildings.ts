@@ -49,7 +49,7 @@ export default {
     addFloor: "Add floor",
     allLevelsUsed: "All levels used",
     noFloorsTitle: "Start with a floor",
-    noFloorsMessage: "Each floor holds its rooms, plan, notes and photos.",
+    noFloorsMessage: "Then draw, scan or import its rooms to get a floor plan.",
     documents: "Documents",
     timeline: "Timeline",
     export: "Export",
