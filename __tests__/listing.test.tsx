@@ -2,6 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { findListing, saveListing } from "@/database/listings";
 import { DEMO_LISTING } from "@/dev/demo/listing";
+import { createPdfBytes } from "@/dev/testing/test-documents";
 import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestServices } from "@/dev/testing/test-services";
 
@@ -112,4 +113,15 @@ test("the sale pack names what its exposé lacks", async () => {
   await renderApp(services, `/buildings/${property.building.id}/sale-pack`);
 
   expect(screen.getByText("Missing: Energy class")).toBeOnTheScreen();
+});
+
+test("a document added in the sale pack is selected", async () => {
+  await renderApp(services, `/buildings/${property.building.id}/sale-pack`);
+  services.mediaPicker.queueSelection([{ name: "Survey.pdf", content: createPdfBytes() }]);
+
+  await pressControl("Add document");
+  await pressControl(/Choose files/);
+  await pressControl("Save");
+
+  expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent(/Survey/);
 });

@@ -2,10 +2,12 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import DocumentImportPanel from "@/components/documents/document-import-panel";
 import DocumentThumbnail from "@/components/documents/document-thumbnail";
 import { AppText } from "@/components/ui/app-text";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { Icon } from "@/components/ui/icon";
+import type { IconAction } from "@/components/ui/icon-button";
 import { CheckboxRow, ListRow } from "@/components/ui/list-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { PillButton } from "@/components/ui/pill-button";
@@ -15,6 +17,7 @@ import { TaskFooter } from "@/components/ui/task-footer";
 import { listDocuments } from "@/database/documents";
 import { findListing } from "@/database/listings";
 import type { Building } from "@/database/schema/buildings";
+import type { StoredDocument } from "@/database/schema/documents";
 import { joinLabels } from "@/domain/labels";
 import type { Listing } from "@/domain/listing/listing";
 import { describeMissingFields, listMissingFields } from "@/domain/listing/missing-fields";
@@ -65,7 +68,7 @@ function GeneratedFileRows({ building, listing, isStreetHidden }: GeneratedFileR
   );
 }
 
-/** Documents are private, so none starts selected. */
+/** Documents are private, so none starts selected. One that is added here is selected. */
 export default function SaleArchiveForm({ building }: { building: Building }) {
   const buildingId = building.id;
   const { t } = useTranslation();
@@ -77,12 +80,27 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
   const documents = useDatabaseQuery(listDocuments, { buildingId }, limit);
   const listing = useDatabaseQuery(findListing, buildingId);
   const [documentIds, setDocumentIds] = useState<string[]>([]);
+  const [isImportOpen, setIsImportOpen] = useState(false);
+  const [isImporting, setIsImporting] = useState(false);
   const isStreetHidden = listing?.isStreetShown === false;
+  const isExporting = task.state.status === "running";
 
   function selectAllDocuments(): void {
     setDocumentIds(listDocuments(services.database, { buildingId }).map(({ id }) => id));
   }
 
+  function selectImportedDocuments(importedDocuments: StoredDocument[]): void {
+    const importedIds = importedDocuments.map(({ id }) => id);
+    setDocumentIds((selectedIds) => [...selectedIds, ...importedIds]);
+    if (importedIds.length === 1) router.push(`/documents/${importedIds[0]}/edit`);
+  }
+
+  const addAction: IconAction = {
+    icon: "add",
+    label: t("documents.add"),
+    disabled: isExporting,
+    onPress: () => setIsImportOpen(true),
+  };
   const selectionAction =
     documentIds.length >= documents.length
       ? { label: t("listing.saleArchive.selectNone"), onPress: () => setDocumentIds([]) }
@@ -93,6 +111,7 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
       navigation="close"
       overline={building.name}
       title={t("listing.saleArchive.title")}
+      actions={documents.length > 0 ? [addAction] : undefined}
       listHeader={
         <>
           <GeneratedFileRows
@@ -111,6 +130,13 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
               {t("listing.saleArchive.streetInDocuments")}
             </AppText>
           )}
+          <DocumentImportPanel
+            target={{ buildingId, category: "other" }}
+            isOpen={isImportOpen}
+            onClose={() => setIsImportOpen(false)}
+            onBusyChange={setIsImporting}
+            onImported={selectImportedDocuments}
+          />
         </>
       }
       data={documents}
@@ -126,7 +152,7 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
             formatByteSize(document.sizeBytes),
           )}
           isChecked={documentIds.includes(document.id)}
-          disabled={task.state.status === "running"}
+          disabled={isExporting}
           onChange={() => setDocumentIds(toggleSelectedId(documentIds, document.id))}
         />
       )}
@@ -135,11 +161,7 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
           title={t("listing.saleArchive.noDocuments.title")}
           message={t("listing.saleArchive.noDocuments.message")}
         >
-          <PillButton
-            variant="secondary"
-            label={t("listing.saleArchive.noDocuments.action")}
-            onPress={() => router.push(`/buildings/${buildingId}/documents`)}
-          />
+          <PillButton variant="secondary" {...addAction} />
         </EmptyListMessage>
       }
       footer={
@@ -147,6 +169,7 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
           <PillButton
             icon="share-outline"
             label={t("listing.saleArchive.export")}
+            disabled={isImporting}
             onPress={() =>
               exportFile((control) =>
                 createSaleArchive(services, { buildingId, documentIds }, control),

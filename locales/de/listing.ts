@@ -117,7 +117,6 @@ export default {
     noDocuments: {
       title: "Noch keine Dokumente",
       message: "Käufer fragen meist nach dem Energieausweis und den Rechnungen größerer Arbeiten.",
-      action: "Dokumente hinzufügen",
     },
     export: "Mappe exportieren",
     copyingDocuments: "Dokumente werden gesammelt",

@@ -112,7 +112,6 @@ export default {
     noDocuments: {
       title: "No documents yet",
       message: "Buyers usually ask for the energy certificate and the invoices of larger works.",
-      action: "Add documents",
     },
     export: "Export sale pack",
     copyingDocuments: "Collecting the documents",
