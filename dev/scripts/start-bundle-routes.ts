@@ -4,10 +4,10 @@ import { spawnSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { loadDemoData } from "@/dev/demo";
+import { EXPECTED_TEXTS } from "@/dev/scripts/expected-texts";
 import { getRouteUrl, listRoutePatterns } from "@/dev/testing/route-urls";
 import { createTestServices } from "@/dev/testing/test-services";
 import { getDatabaseUri } from "@/services/storage/database-file";
-import { EXPECTED_TEXTS } from "./expected-texts";
 
 const [runnerPath, bundlePath] = process.argv.slice(2);
 
