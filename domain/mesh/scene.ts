@@ -60,7 +60,7 @@ function listGroundPolygons({ footprint, surface }: Solid): GroundPolygon[] {
   }));
 }
 
-function listSolids(floor: FloorGeometry): Solid[] {
+export function listSolids(floor: FloorGeometry): Solid[] {
   return [...buildFloorMeshes(floor), ...buildCornerFillers(floor.walls)].flatMap((mesh) => {
     const wallIndex = getWallIndex(mesh, floor);
     return mesh.prisms.map((prism) => createSolid(prism, getSurface(mesh), wallIndex));
