@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { findBuilding } from "@/database/buildings";
 import { findListing, saveListing } from "@/database/listings";
 import { DEMO_LISTING } from "@/dev/demo/listing";
 import { createPdfBytes } from "@/dev/testing/test-documents";
@@ -56,6 +57,16 @@ test("a completed step is saved at once", async () => {
   await pressControl("Next");
 
   expect(findListing(services.database, property.building.id).headline).toBe("Quiet and sunny");
+});
+
+test("the year built from the energy step is saved with the building", async () => {
+  await openSavedListing();
+  await pressControl(/^Energy certificate/);
+
+  await enterText("Year built", "1908");
+  await pressControl("Save and close");
+
+  expect(findBuilding(services.database, property.building.id).yearBuilt).toBe(1908);
 });
 
 test("an error in another step brings that step back", async () => {

@@ -12,8 +12,12 @@ export function createBuilding(database: Database, building: NewBuilding): Build
   return database.insert(buildings).values(building).returning().get();
 }
 
-export function updateBuilding(database: Database, buildingId: string, input: BuildingInput): void {
-  database.update(buildings).set(input).where(eq(buildings.id, buildingId)).run();
+export function updateBuilding(
+  database: Database,
+  buildingId: string,
+  changes: Partial<BuildingInput>,
+): void {
+  database.update(buildings).set(changes).where(eq(buildings.id, buildingId)).run();
 }
 
 export function deleteBuildingRow(database: Database, buildingId: string): void {

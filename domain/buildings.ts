@@ -24,21 +24,25 @@ export interface BuildingFormValues {
   yearBuilt: string;
 }
 
-export function createBuildingSchema(t: TFunction): z.ZodType<BuildingInput, BuildingFormValues> {
+export function createYearBuiltSchema(t: TFunction): z.ZodType<number | null, string> {
   const maxYear = new Date().getFullYear() + MAX_YEARS_AHEAD;
   const isValidYear = (text: string): boolean =>
     /^\d{4}$/.test(text) && Number(text) >= MIN_YEAR_BUILT && Number(text) <= maxYear;
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => text === "" || isValidYear(text),
+      t("buildings.form.invalidYear", { minYear: MIN_YEAR_BUILT, maxYear }),
+    )
+    .transform((text) => (text === "" ? null : Number(text)));
+}
+
+export function createBuildingSchema(t: TFunction): z.ZodType<BuildingInput, BuildingFormValues> {
   return z.object({
     name: createNameSchema(t),
     addressLabel: createOptionalTextSchema(t, MAX_ADDRESS_LENGTH),
     type: z.enum(BUILDING_TYPES),
-    yearBuilt: z
-      .string()
-      .trim()
-      .refine(
-        (text) => text === "" || isValidYear(text),
-        t("buildings.form.invalidYear", { minYear: MIN_YEAR_BUILT, maxYear }),
-      )
-      .transform((text) => (text === "" ? null : Number(text))),
+    yearBuilt: createYearBuiltSchema(t),
   });
 }

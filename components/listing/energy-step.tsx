@@ -68,6 +68,12 @@ export default function EnergyStep({ control }: ListingStepProps) {
         onChange={typeField.onChange}
       />
       {typeField.value !== "unavailable" && <CertificateFields control={control} />}
+      <FormTextInput
+        control={control}
+        name="energy.yearBuilt"
+        label={t("listing.fields.yearBuilt")}
+        inputMode="numeric"
+      />
       <NoticeBanner message={t("listing.legalNotice")} />
     </>
   );

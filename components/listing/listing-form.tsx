@@ -10,14 +10,16 @@ import MediaStep from "@/components/listing/media-step";
 import OfferStep from "@/components/listing/offer-step";
 import type { ListingStepProps } from "@/components/listing/step-props";
 import { StepForm } from "@/components/ui/step-form";
+import { updateBuilding } from "@/database/buildings";
 import { listFloors } from "@/database/floors";
 import { findListing, saveListing } from "@/database/listings";
 import type { Building } from "@/database/schema/buildings";
-import { LISTING_STEPS, type Listing, type ListingStep } from "@/domain/listing/listing";
+import { LISTING_STEPS, type ListingStep } from "@/domain/listing/listing";
 import {
   createListingFormValues,
   createListingSchema,
   type ListingFormValues,
+  type ListingInput,
 } from "@/domain/listing/listing-form";
 import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -47,19 +49,27 @@ export default function ListingForm({ building, initialStep }: ListingFormProps)
   const savedListing = useDatabaseQuery(findListing, building.id);
   const floorIds = useDatabaseQuery(listFloors, building.id).map((floor) => floor.id);
   const [stepIndex, setStepIndex] = useState(LISTING_STEPS.indexOf(initialStep));
+  const initialInput = { ...(savedListing ?? { floorIds }), yearBuilt: building.yearBuilt };
   const { control, handleSubmit, getValues, reset } = useForm({
     resolver: zodResolver(createListingSchema(t, formatters)),
-    defaultValues: createListingFormValues(savedListing ?? { floorIds }, currency, formatters),
+    defaultValues: createListingFormValues(initialInput, currency, formatters),
   });
   const { leaveScreen, isLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
 
-  const [saveAndAdvance] = useAction((listing: Listing) => {
-    saveListing(database, building.id, listing);
+  function saveInput({ yearBuilt, ...listing }: ListingInput): void {
+    database.transaction((transaction) => {
+      saveListing(transaction, building.id, listing);
+      updateBuilding(transaction, building.id, { yearBuilt });
+    });
+  }
+
+  const [saveAndAdvance] = useAction((input: ListingInput) => {
+    saveInput(input);
     reset(getValues());
     setStepIndex(stepIndex + 1);
   });
-  const [saveAndClose] = useAction((listing: Listing) => {
-    saveListing(database, building.id, listing);
+  const [saveAndClose] = useAction((input: ListingInput) => {
+    saveInput(input);
     haptics.playEffect("save");
     leaveScreen();
   });

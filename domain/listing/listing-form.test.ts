@@ -4,15 +4,17 @@ import { createFormatters } from "@/domain/formatters";
 
 import { createListingFormValues, createListingSchema } from "./listing-form";
 
+const SAVED_INPUT = { ...DEMO_LISTING, yearBuilt: 1974 };
+
 function parseForm(step, changes, { language = "en", unitSystem = "metric" } = {}) {
   const formatters = createFormatters({ language, unitSystem });
-  const values = createListingFormValues(DEMO_LISTING, "EUR", formatters);
+  const values = createListingFormValues(SAVED_INPUT, "EUR", formatters);
   const schema = createListingSchema(i18n.getFixedT("en"), formatters);
   return schema.safeParse({ ...values, [step]: { ...values[step], ...changes } });
 }
 
 test.each(["en", "de"])("an unchanged form gives the saved listing in %s", (language) => {
-  expect(parseForm("offer", {}, { language }).data).toEqual(DEMO_LISTING);
+  expect(parseForm("offer", {}, { language }).data).toEqual(SAVED_INPUT);
 });
 
 test.each(["128,5", "128.5", " 128,50 "])("the living area %j is 128.5 m²", (livingArea) => {
@@ -49,4 +51,8 @@ test("an unavailable certificate discards the hidden fields", () => {
   const { data } = parseForm("energy", { certificateType: "unavailable", finalEnergy: "abc" });
 
   expect(data).toMatchObject({ finalEnergy: null, energyClass: null, certificateDate: null });
+});
+
+test("an unavailable certificate keeps the year built", () => {
+  expect(parseForm("energy", { certificateType: "unavailable" }).data.yearBuilt).toBe(1974);
 });

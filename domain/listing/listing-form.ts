@@ -6,6 +6,7 @@ import {
   createAmountSchema,
   type AmountFieldValue,
 } from "@/domain/amount-field";
+import { createYearBuiltSchema } from "@/domain/buildings";
 import { getToday, type CalendarDate } from "@/domain/dates";
 import type { Formatters } from "@/domain/formatters";
 import {
@@ -22,6 +23,11 @@ import {
 } from "@/domain/listing/quantities";
 import { describeInvalidPhone, isValidPhone } from "@/domain/phone-numbers";
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from "@/domain/validation";
+
+/** The energy step also edits yearBuilt, which is stored with the building. */
+export interface ListingInput extends Listing {
+  yearBuilt: number | null;
+}
 
 /** Grouped by form step, so that an error's path names its step. */
 export interface ListingFormValues {
@@ -47,10 +53,11 @@ interface EnergyFormValues {
   primaryEnergy: string;
   energySource: string;
   energyClass: string;
+  yearBuilt: string;
 }
 
 type StepSchema<Step extends keyof ListingFormValues> = z.ZodType<
-  Pick<Listing, keyof ListingFormValues[Step] & keyof Listing>,
+  Pick<ListingInput, keyof ListingFormValues[Step] & keyof ListingInput>,
   ListingFormValues[Step]
 >;
 
@@ -63,7 +70,7 @@ const ROOM_COUNT_RANGE = { min: 1, max: 1000 };
 const ENERGY_RANGE = { min: 0, max: 2000 };
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
-const UNAVAILABLE_CERTIFICATE: EnergyFormValues = {
+const UNAVAILABLE_CERTIFICATE: Omit<EnergyFormValues, "yearBuilt"> = {
   certificateType: "unavailable",
   certificateDate: null,
   finalEnergy: "",
@@ -76,7 +83,7 @@ const UNAVAILABLE_CERTIFICATE: EnergyFormValues = {
 export function createListingSchema(
   t: TFunction,
   formatters: Formatters,
-): z.ZodType<Listing, ListingFormValues> {
+): z.ZodType<ListingInput, ListingFormValues> {
   const offerSchema = z.object({
     offerType: z.enum(OFFER_TYPES),
     headline: createOptionalTextSchema(t, MAX_HEADLINE_LENGTH).pipe(
@@ -131,11 +138,12 @@ function createEnergySchema(t: TFunction, formatters: Formatters): StepSchema<"e
     primaryEnergy: createQuantitySchema(t, formatters, ENERGY_RANGE),
     energySource: createOptionalTextSchema(t, MAX_NAME_LENGTH),
     energyClass: createOptionalTextSchema(t, MAX_ENERGY_CLASS_LENGTH),
+    yearBuilt: createYearBuiltSchema(t),
   });
-  // The form hides the other fields for "unavailable", so their text is neither checked nor saved.
+  // "unavailable" hides the certificate's fields, so their text is neither checked nor saved.
   return z
     .transform((values: EnergyFormValues) =>
-      values.certificateType === "unavailable" ? UNAVAILABLE_CERTIFICATE : values,
+      values.certificateType === "unavailable" ? { ...values, ...UNAVAILABLE_CERTIFICATE } : values,
     )
     .pipe(certificateSchema);
 }
@@ -157,7 +165,7 @@ function createContactSchema(t: TFunction): StepSchema<"contact"> {
 
 /** A field that listing lacks starts empty. */
 export function createListingFormValues(
-  listing: Partial<Listing>,
+  listing: Partial<ListingInput>,
   defaultCurrency: string,
   formatters: Formatters,
 ): ListingFormValues {
@@ -188,6 +196,7 @@ export function createListingFormValues(
       primaryEnergy: formatInput(listing.primaryEnergy),
       energySource: listing.energySource ?? "",
       energyClass: listing.energyClass ?? "",
+      yearBuilt: listing.yearBuilt?.toString() ?? "",
     },
     contact: {
       contactName: listing.contactName ?? "",

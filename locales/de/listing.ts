@@ -62,7 +62,7 @@ export default {
     primaryEnergy: "Primärenergie",
     energySource: "Energieträger",
     energyClass: "Effizienzklasse",
-    yearBuilt: "Baujahr (beim Gebäude eintragen)",
+    yearBuilt: "Baujahr",
     contactName: "Name",
     contactPhone: "Telefon",
     contactEmail: "E-Mail",

@@ -59,7 +59,7 @@ export default {
     primaryEnergy: "Primary energy",
     energySource: "Energy source",
     energyClass: "Energy class",
-    yearBuilt: "Year built (set in the building)",
+    yearBuilt: "Year built",
     contactName: "Name",
     contactPhone: "Phone",
     contactEmail: "Email",
