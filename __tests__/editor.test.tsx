@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen, within } from "expo-router/testing-library";
 import { findFloor } from "@/database/floors";
 import { findRoom, listRooms } from "@/database/rooms";
 import { buildParsedRoom } from "@/dev/testing/room-records";
@@ -38,24 +38,47 @@ describe("Draw a room", () => {
     }
   }
 
+  async function saveWithDefaultName() {
+    await pressControl("Save room");
+    await pressControl("Room 1", "radio");
+  }
+
   test("a rectangle is saved with its typed lengths and a default name", async () => {
     await openScreen();
     await enterText("Selected wall", "420 cm");
     fireEvent(screen.getByLabelText("Selected wall"), "submitEditing");
     await enterText("Selected wall", "3,5");
     await enterText("Ceiling height", "2.7m");
-    await pressControl("Save room");
+    await saveWithDefaultName();
 
     expect(listSavedRooms()).toMatchObject([
       { name: "Room 1", areaM2: 14.7, heightM: 2.7, captureMethod: "drawn" },
     ]);
   });
 
+  test("saving an unnamed room offers names that also set its type", async () => {
+    await openScreen();
+    await pressControl("Save room");
+
+    fireEvent.press(within(screen.getByLabelText("Name the room")).getByText("Kitchen"));
+    await flushUpdates();
+
+    expect(listSavedRooms()).toMatchObject([{ name: "Kitchen", roomType: "kitchen" }]);
+  });
+
+  test("a room with a type is saved without a question", async () => {
+    await openScreen();
+    await pressControl("Bedroom", "radio");
+    await pressControl("Save room");
+
+    expect(listSavedRooms()).toMatchObject([{ name: "Bedroom" }]);
+  });
+
   test("a number without a unit is in feet if the settings say so", async () => {
     await updateSettings(services, { unitSystem: "imperial" });
     await openScreen();
     await enterText("Selected wall", "13.75");
-    await pressControl("Save room");
+    await saveWithDefaultName();
 
     expect(listSavedRooms()[0].areaM2).toBe(12.57);
   });
@@ -77,7 +100,7 @@ describe("Draw a room", () => {
     await pressControl("Add a door");
     await enterText("From the right", "0.5");
     await pressControl("Opens outwards, hinge on the right", "radio");
-    await pressControl("Save room");
+    await saveWithDefaultName();
 
     expect(listSavedRooms()[0].openings).toMatchObject([
       { kind: "door", offsetM: 0.5, swing: { hinge: "start", side: "right" } },
@@ -98,7 +121,7 @@ describe("Draw a room", () => {
     await openScreen();
     await pressControl("Add a window");
     await pressControl("Remove the window");
-    await pressControl("Save room");
+    await saveWithDefaultName();
 
     expect(listSavedRooms()[0].openings).toEqual([]);
   });
@@ -108,7 +131,7 @@ describe("Draw a room", () => {
     await addWalls(["5", "2"]);
     await enterText("Wall 3", "3");
     await pressControl("Close outline");
-    await pressControl("Save room");
+    await saveWithDefaultName();
 
     expect(listSavedRooms()[0].areaM2).toBe(8);
   });

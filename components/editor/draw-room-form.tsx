@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,13 +12,14 @@ import WallTraceEditor from "@/components/editor/wall-trace-editor";
 import RoomFields from "@/components/rooms/room-fields";
 import { ButtonPair } from "@/components/ui/button-pair";
 import { FilterChips } from "@/components/ui/choice-chips";
+import { ChoicePanel } from "@/components/ui/menu-panel";
 import { PillButton } from "@/components/ui/pill-button";
 import { listRooms } from "@/database/rooms";
 import type { Floor } from "@/database/schema/floors";
 import { ROOM_SHAPES, type RoomShape, createShapeDraft } from "@/domain/editor/room-draft";
 import { IDENTITY_PLACEMENT } from "@/domain/geometry/placements";
 import { type RoomFormValues, createRoomSchema, suggestRoomName } from "@/domain/room-names";
-import type { RoomType } from "@/domain/rooms";
+import { ROOM_TYPES, type RoomType } from "@/domain/rooms";
 import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
@@ -45,6 +47,7 @@ export default function DrawRoomForm({ floor }: { floor: Floor }) {
     createShapeDraft("rectangle", rooms[rooms.length - 1]?.heightM),
   );
   const trace = useWallTrace(editor);
+  const [isNamePanelOpen, setIsNamePanelOpen] = useState(false);
   const { shape, geometry, openSteps } = editor.draft;
 
   function getDefaultName(type: RoomType): string {
@@ -66,8 +69,8 @@ export default function DrawRoomForm({ floor }: { floor: Floor }) {
     defaultValues: { name: "", roomType: "other" },
   });
   const roomType = useWatch({ control, name: "roomType" });
-  const { isDirty } = useFormState({ control });
-  const { leaveScreen, isLeaving } = useDiscardGuard(isDirty || editor.history.length > 0);
+  const hasNameOrType = useFormState({ control }).isDirty;
+  const { leaveScreen, isLeaving } = useDiscardGuard(hasNameOrType || editor.history.length > 0);
 
   const [saveRoom, isSaving] = useAction((values: RoomFormValues) => {
     saveDrawnRoom(services, floor.id, { ...values, geometry });
@@ -85,7 +88,7 @@ export default function DrawRoomForm({ floor }: { floor: Floor }) {
       label={t("rooms.form.save")}
       disabled={editor.rejectedInputs.length > 0}
       isBusy={isSaving || isLeaving}
-      onPress={handleSubmit(saveRoom)}
+      onPress={hasNameOrType ? handleSubmit(saveRoom) : () => setIsNamePanelOpen(true)}
     />
   );
 
@@ -117,6 +120,14 @@ export default function DrawRoomForm({ floor }: { floor: Floor }) {
           </View>
         )}
       </View>
+      <ChoicePanel
+        title={t("scan.naming.title")}
+        isOpen={isNamePanelOpen}
+        onClose={() => setIsNamePanelOpen(false)}
+        options={ROOM_TYPES.map((value) => ({ value, label: getDefaultName(value) }))}
+        value={roomType}
+        onChange={(type) => saveRoom({ name: getDefaultName(type), roomType: type })}
+      />
     </EditorScreen>
   );
 }

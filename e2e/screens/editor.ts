@@ -46,6 +46,13 @@ export const drawAndCorrectRooms: Scenario = async ({ app, t, captureState }) =>
   await captureState("editor-reset");
 };
 
+export const nameDrawnRoom: Scenario = async ({ app, page, t, captureState }) => {
+  await openNewFloor({ app, page, t }, "Boathouse");
+  await app.pressControl(t("floors.draw"));
+  await app.pressControl(t("rooms.form.save"));
+  await captureState("editor-name-panel");
+};
+
 export const arrangeFloor: Scenario = async ({ app, page, t, captureState }) => {
   await openNewFloor({ app, page, t }, "Boathouse");
   await app.openRoute(`${new URL(page.url()).pathname}/arrange`);
