@@ -50,7 +50,7 @@ function GeneratedFileRows({ building, listing, isStreetHidden }: GeneratedFileR
         subtitle={isIncomplete ? describeMissingFields(t, missingFields) : listingSummary}
         trailing={isIncomplete && <Icon name="alert-circle" color="warning-text" />}
         hasChevron
-        onPress={() => router.push(`/buildings/${building.id}/listing`)}
+        onPress={() => router.navigate(`/buildings/${building.id}/listing`)}
       />
       <ListRow
         icon="grid-outline"
@@ -92,7 +92,7 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
   function selectImportedDocuments(importedDocuments: StoredDocument[]): void {
     const importedIds = importedDocuments.map(({ id }) => id);
     setDocumentIds((selectedIds) => [...selectedIds, ...importedIds]);
-    if (importedIds.length === 1) router.push(`/documents/${importedIds[0]}/edit`);
+    if (importedIds.length === 1) router.navigate(`/documents/${importedIds[0]}/edit`);
   }
 
   const addAction: IconAction = {
