@@ -3,8 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
-import { Icon } from "@/components/ui/icon";
-import { ListRow } from "@/components/ui/list-row";
+import { RadioRow } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
 import { SelectionList, SelectionPanel } from "@/components/ui/selection-panel";
 import { CURRENCY_CODES, getCurrencySymbol } from "@/domain/money";
@@ -53,12 +52,10 @@ function CurrencyList({ value, onChange }: CurrencyListProps) {
       data={codes.filter((code) => isMatch(`${names[code]} ${getCurrencyLabel(code)}`))}
       keyExtractor={(code) => code}
       renderItem={({ item: code }) => (
-        <ListRow
-          role="radio"
-          aria-checked={code === value}
+        <RadioRow
+          isSelected={code === value}
           title={getCurrencyLabel(code)}
           subtitle={names[code]}
-          trailing={code === value && <Icon name="checkmark-circle" size={24} />}
           onPress={() => selectCurrency(code)}
         />
       )}

@@ -93,6 +93,22 @@ export function CheckboxRow({ isChecked, onChange, ...rowProps }: ToggleRowProps
   );
 }
 
+interface RadioRowProps extends RowContent {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      trailing={isSelected && <Icon name="checkmark-circle" size={24} />}
+      {...rowProps}
+    />
+  );
+}
+
 export function SwitchRow({ isChecked, onChange, disabled, ...rowContent }: ToggleRowProps) {
   const colors = useColors();
   return (

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import type { ChoiceProps } from "@/components/ui/choice-chips";
-import { Icon, type IconName } from "@/components/ui/icon";
-import { ListRow } from "@/components/ui/list-row";
+import type { IconName } from "@/components/ui/icon";
+import { ListRow, RadioRow } from "@/components/ui/list-row";
 import { ModalPanel, type ModalPanelProps } from "@/components/ui/modal-panel";
 
 export interface MenuItem {
@@ -56,12 +56,10 @@ export function ChoicePanel<Value>({
   return (
     <ModalPanel {...panelProps}>
       {options.map((option) => (
-        <ListRow
+        <RadioRow
           key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
+          isSelected={option.value === value}
           title={option.label}
-          trailing={option.value === value && <Icon name="checkmark-circle" size={24} />}
           onPress={() => closeAndRun(() => onChange(option.value))}
         />
       ))}
