@@ -55,3 +55,21 @@ test("deleteAllData works while the storage is full", async () => {
 
   expect([...services.fileStore.files.keys()]).toEqual([]);
 });
+
+test("an unreadable cache directory does not stop the deletion", async () => {
+  const services = await createTestServices();
+  const { fileStore } = services;
+  const { listFiles } = fileStore;
+  const unreadableUri = joinUri(fileStore.cacheDirectory, "system/state");
+  fileStore.write(unreadableUri, "state");
+  fileStore.write(joinUri(fileStore.cacheDirectory, "picker/invoice.pdf"), "%PDF");
+  fileStore.listFiles = (directoryUri) => {
+    if (unreadableUri.startsWith(directoryUri)) throw new Error("Operation not permitted");
+    return listFiles(directoryUri);
+  };
+
+  deleteAllData(services);
+  completePendingDeletion(fileStore);
+
+  expect([...fileStore.files.keys()]).toEqual(["/cache/system/state"]);
+});

@@ -6,22 +6,43 @@ function getMarkerUri(fileStore: FileStore): string {
   return joinUri(fileStore.documentDirectory, "deletion-pending");
 }
 
+export function cancelPendingDeletion(fileStore: FileStore): void {
+  discardFile(fileStore, getMarkerUri(fileStore));
+}
+
 /** Marks all data as deleted with one empty file. Restart the app afterwards: start-up removes it. */
 export function deleteAllData({ fileStore }: DeviceServices): void {
   try {
     fileStore.write(getMarkerUri(fileStore), "");
   } catch (error) {
-    discardFile(fileStore, getMarkerUri(fileStore));
+    cancelPendingDeletion(fileStore);
     throw error;
   }
+}
+
+/** Keeps the directories, because running libraries expect theirs to exist. */
+function discardFiles(fileStore: FileStore, directoryUri: string): void {
+  try {
+    for (const { path } of fileStore.listFiles(directoryUri)) {
+      discardFile(fileStore, joinUri(directoryUri, path));
+    }
+  } catch {
+    // The system keeps directories in the cache too. An unreadable one must not block start-up.
+  }
+}
+
+/** Subdirectories are listed one by one, so that a failure skips only one of them. */
+function clearCache(fileStore: FileStore): void {
+  for (const name of fileStore.listDirectories(fileStore.cacheDirectory)) {
+    discardFiles(fileStore, joinUri(fileStore.cacheDirectory, name));
+  }
+  discardFiles(fileStore, fileStore.cacheDirectory);
 }
 
 /** Removes the marker last, so that the next start-up continues an interrupted deletion. */
 export function completePendingDeletion(fileStore: FileStore): void {
   if (!fileStore.exists(getMarkerUri(fileStore))) return;
   fileStore.remove(getDataRoot(fileStore));
-  for (const { path } of fileStore.listFiles(fileStore.cacheDirectory)) {
-    discardFile(fileStore, joinUri(fileStore.cacheDirectory, path));
-  }
+  clearCache(fileStore);
   fileStore.remove(getMarkerUri(fileStore));
 }
