@@ -1,5 +1,7 @@
 import { screen } from "expo-router/testing-library";
+import { listBuildings } from "@/database/buildings";
 import { createBackupBytes } from "@/dev/testing/test-backups";
+import { createTestDocument } from "@/dev/testing/test-documents";
 import { createQueuedInquiry, getTestInquiry } from "@/dev/testing/test-inquiries";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices, type TestServices } from "@/dev/testing/test-services";
@@ -10,6 +12,7 @@ import { answerDialog, flushUpdates, pressControl, renderApp } from "./support/r
 
 let services: TestServices;
 let backupBytes: Uint8Array;
+let lostFileBackupBytes: Uint8Array;
 let queuedInquiryId: string;
 
 beforeAll(async () => {
@@ -18,6 +21,8 @@ beforeAll(async () => {
   createTestTask(oldPhone.database, { buildingId, title: "Sweep the chimney" });
   queuedInquiryId = createQueuedInquiry(oldPhone, { buildingId });
   backupBytes = await createBackupBytes(oldPhone);
+  createTestDocument(oldPhone.database, { buildingId });
+  lostFileBackupBytes = await createBackupBytes(oldPhone);
 });
 
 beforeEach(async () => {
@@ -78,6 +83,14 @@ test("a refused backup shows its message", async () => {
   expect(screen.getByText(/This file is cut off/)).toBeOnTheScreen();
 });
 
+test("the summary counts the files that were lost before the backup", async () => {
+  await renderApp(services, "/restore");
+
+  await selectBackup("Choose backup file", lostFileBackupBytes);
+
+  expect(screen.getByText(/1 file was already missing/)).toBeOnTheScreen();
+});
+
 test("leaving the summary removes the unpacked backup", async () => {
   await renderApp(services, "/restore");
   const expectedPaths = [...services.fileStore.files.keys()];
@@ -113,6 +126,28 @@ test("a restore schedules the reminders on a phone that was never asked for the 
   await restoreBackup();
 
   expect(listReminderTitles()).toEqual(["Sweep the chimney"]);
+});
+
+test("a failed permission prompt does not stop a restore", async () => {
+  services.notificationScheduler.requestPermission = () => Promise.reject(new Error("No activity"));
+
+  await restoreBackup();
+
+  expect(listBuildings((await openServices(services)).database)).toMatchObject([
+    { name: "Old Mill" },
+  ]);
+});
+
+test("Delete all data cancels the scheduled reminders", async () => {
+  await services.notificationScheduler.requestPermission();
+  await renderApp(services, "/settings");
+  expect(listReminderTitles()).not.toEqual([]);
+
+  await pressControl("Delete all data");
+  await answerDialog(services, "Delete everything");
+  await flushUpdates();
+
+  expect(listReminderTitles()).toEqual([]);
 });
 
 test("a restore sends no queued inquiry", async () => {

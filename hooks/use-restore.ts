@@ -66,7 +66,9 @@ export function useRestore({ localization, task, hasData, onRestored }: RestoreO
   const [confirmRestore, isActivating] = useAction(async () => {
     if (!stagedBackup || (hasData && !(await confirmReplacement()))) return;
     // A new phone has not granted the permission yet. Start-up then schedules the reminders.
-    if (stagedBackup.hasReminders) await promptForReminderPermission(device, t);
+    // A failed prompt must not keep the user from their data.
+    if (stagedBackup.hasReminders)
+      await promptForReminderPermission(device, t).catch(() => undefined);
     confirmedBackupRef.current = stagedBackup;
     await activateBackup(device, stagedBackup);
     onRestored();

@@ -88,6 +88,13 @@ export default function RestoreSummary(props: RestoreSummaryProps) {
           size: formatters.formatByteSize(manifest.totalBytes),
         })}
       />
+      {manifest.lostPaths.length > 0 && (
+        <NoticeBanner
+          tone="warning"
+          icon="warning-outline"
+          message={t("backup.restore.lostFiles", { count: manifest.lostPaths.length })}
+        />
+      )}
       {warning ? <NoticeBanner tone="warning" icon="warning-outline" message={warning} /> : null}
       <CountTable {...props} />
       <AppText variant="secondary">{t("backup.restore.details")}</AppText>

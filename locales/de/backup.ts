@@ -38,6 +38,8 @@ export default {
     title: "Einspielen",
     madeAt: "Sicherung vom {{dateTime}}",
     verified: "Geprüft und intakt · {{size}}",
+    lostFiles_one: "{{count}} Datei fehlte schon beim Erstellen dieser Sicherung.",
+    lostFiles_other: "{{count}} Dateien fehlten schon beim Erstellen dieser Sicherung.",
     content: "Inhalt",
     phoneColumn: "Jetzt",
     backupColumn: "Danach",

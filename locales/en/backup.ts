@@ -35,6 +35,8 @@ export default {
     title: "Restore",
     madeAt: "Backup of {{dateTime}}",
     verified: "Checked and undamaged · {{size}}",
+    lostFiles_one: "{{count}} file was already missing when this backup was made.",
+    lostFiles_other: "{{count}} files were already missing when this backup was made.",
     content: "Content",
     phoneColumn: "Now",
     backupColumn: "Backup",

@@ -16,6 +16,7 @@ import { toEntryPath } from "@/services/backup/archive-layout";
 import { activateBackup, discardStagedBackup } from "@/services/backup/restore-backup";
 import { createExport } from "@/services/export/create-export";
 import { updateSettings } from "@/services/settings/settings";
+import { deleteAllData } from "@/services/storage/delete-all-data";
 
 let oldPhone;
 let newPhone;
@@ -87,6 +88,12 @@ test("a restore removes the replaced directory", async () => {
   await transferData();
 
   expect(newPhone.fileStore.listFiles(newPhone.dataDirectory)).toEqual([]);
+});
+
+test("an unfinished deletion does not remove the restored data", async () => {
+  deleteAllData(newPhone);
+
+  expect(readUserData(await transferData())).toEqual(readUserData(oldPhone));
 });
 
 test("a restore works under another platform's document directory", async () => {
@@ -234,6 +241,17 @@ test.each([
       return editBackup((archive) =>
         archive.file("large.pdf", new Uint8Array(2_000_000), { compression: "DEFLATE" }),
       );
+    },
+  ],
+  [
+    "a backup that fills the disk while it is unpacked",
+    "restoreSpace",
+    () => {
+      newPhone.archiver.unzipArchive = async () => {
+        newPhone.simulation.setState({ isStorageFull: true });
+        throw new Error("failed to write extracted file");
+      };
+      return createBackupBytes(oldPhone);
     },
   ],
   ["a PDF", "notBackup", () => createPdfBytes()],

@@ -25,6 +25,7 @@ import {
   getDatabaseUri,
   readChangeCounter,
 } from "@/services/storage/database-file";
+import { cancelPendingDeletion } from "@/services/storage/delete-all-data";
 import { readSettingsFile } from "@/services/storage/directory-settings";
 import { createProgressTracker, type TaskControl } from "@/services/tasks/progress-tracker";
 
@@ -80,12 +81,17 @@ async function unpackBackup(
   await tracker.startStep(t("backup.steps.unpacking"));
   const { rootPrefix, unpackedBytes } = await inspectArchive(device, archiveUri);
   assertSpaceForOperation(fileStore, formatters, "restore", unpackedBytes);
-  await archiver
-    .unzipArchive(archiveUri, outputDirectory, {
+  try {
+    await archiver.unzipArchive(archiveUri, outputDirectory, {
       onProgress: tracker.reportStepFraction,
       signal: control?.signal,
-    })
-    .catch(rethrowAsDamage);
+    });
+  } catch (error) {
+    // On iOS the error does not name a full disk as its cause.
+    const remainingBytes = unpackedBytes - fileStore.getDirectorySize(outputDirectory);
+    assertSpaceForOperation(fileStore, formatters, "restore", remainingBytes);
+    rethrowAsDamage(error);
+  }
   fileStore.remove(archiveUri);
 
   await tracker.startStep(t("backup.steps.verifying"));
@@ -137,6 +143,8 @@ export async function activateBackup(
   const changeCounter = readChangeCounter(device.fileStore, databaseUri);
   const lastBackup = { createdAt: manifest.createdAt, changeCounter };
   await activateDataDirectory(device, directoryName, { ...settings, lastBackup });
+  // A deletion that failed at start-up would otherwise remove the restored data.
+  cancelPendingDeletion(device.fileStore);
 }
 
 export function discardStagedBackup(
