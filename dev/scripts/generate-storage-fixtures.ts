@@ -1,5 +1,5 @@
 // Writes the demo data as a database and a backup of the current format and schema version.
-// The fixtures of earlier versions stay as they are.
+// It overwrites that version's fixture, so run it only while the version is unreleased.
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { loadDemoData } from "@/dev/demo";
