@@ -297,6 +297,26 @@ describe("timeline", () => {
     expect(screen.getByText("Choose a building.")).toBeOnTheScreen();
   });
 
+  test("a building's timeline lists only its own events", async () => {
+    const cityFlat = createTestBuilding(services.database, { name: "City Flat" });
+    createTestEvent(services.database, { buildingId, title: "Roof retiled" });
+    createTestEvent(services.database, { buildingId: cityFlat.id, title: "Hall painted" });
+
+    await renderApp(services, `/buildings/${buildingId}/timeline`);
+
+    expect(screen.getByText("Roof retiled")).toBeOnTheScreen();
+    expect(screen.queryByText("Hall painted")).toBeNull();
+  });
+
+  test("Back leads from a building's timeline to the building", async () => {
+    await renderApp(services, `/buildings/${buildingId}`);
+    await pressControl(/^Timeline/);
+
+    await pressControl("Back");
+
+    expect(screen).toHavePathname(`/buildings/${buildingId}`);
+  });
+
   test("the All buildings chip lifts the filter of the buildingId parameter", async () => {
     const cityFlat = createTestBuilding(services.database, { name: "City Flat" });
     createTestEvent(services.database, { buildingId, title: "Roof retiled" });

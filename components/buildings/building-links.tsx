@@ -22,7 +22,7 @@ export default function BuildingLinks({ buildingId }: { buildingId: string }) {
         icon="time-outline"
         title={t("buildings.detail.timeline")}
         subtitle={t("buildings.eventCount", { count: counts.event })}
-        onPress={() => router.dismissTo({ pathname: "/timeline", params: { buildingId } })}
+        onPress={() => router.navigate(`/buildings/${buildingId}/timeline`)}
       />
       <HandoversTile buildingId={buildingId} />
       <UpkeepTile buildingId={buildingId} />

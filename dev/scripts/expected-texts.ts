@@ -12,6 +12,7 @@ export const EXPECTED_TEXTS: Partial<Record<string, string>> = {
   "/buildings/[buildingId]/listing": "Light-filled home by the lake",
   "/buildings/[buildingId]/new-handover": "Move-out",
   "/buildings/[buildingId]/sale-pack": "Plans and areas",
+  "/buildings/[buildingId]/timeline": "New boiler installed",
   "/buildings/new": "New building",
   "/documents/[documentId]": "Oak parquet",
   "/documents/[documentId]/edit": "Valid until",

@@ -59,6 +59,8 @@ export const browseRecords: Scenario = async ({ app, page, t, captureState }) =>
   await app.pressControl(t("timeline.filters.show"));
   await app.pressControl(t("timeline.categories.other"), "radio");
   await captureState("timeline-no-matches");
+  await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}/timeline`);
+  await captureState("timeline-building");
   await app.openRoute(`/events/${DEMO_EVENT_IDS.boiler}`);
   await captureState("timeline-detail");
   await app.pressControl(t("common.edit"));
