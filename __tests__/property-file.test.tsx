@@ -297,6 +297,13 @@ describe("timeline", () => {
     expect(screen.getByText("Choose a building.")).toBeOnTheScreen();
   });
 
+  test("the form offers no choice among photos or documents if the building has none", async () => {
+    await renderApp(services, "/events/new");
+
+    expect(screen.getByText("New photo")).toBeOnTheScreen();
+    expect(screen.queryAllByRole("button", { name: /^Choose (photos|documents)/ })).toEqual([]);
+  });
+
   test("a building's timeline lists only its own events", async () => {
     const cityFlat = createTestBuilding(services.database, { name: "City Flat" });
     createTestEvent(services.database, { buildingId, title: "Roof retiled" });

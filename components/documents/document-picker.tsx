@@ -20,7 +20,6 @@ export default function DocumentPicker({ buildingId, selectedIds, onChange }: Se
   const { formatDate } = useFormatters();
   const [query, setQuery] = useState("");
   const { documents, loadNextPage } = useDocumentPage(buildingId, query);
-  const emptyReason = query === "" ? "empty" : "noMatches";
 
   return (
     <SelectionList
@@ -49,8 +48,8 @@ export default function DocumentPicker({ buildingId, selectedIds, onChange }: Se
       emptyMessage={
         <EmptyListMessage
           icon="documents-outline"
-          title={t(`documents.${emptyReason}.title`)}
-          message={t(`documents.${emptyReason}.message`)}
+          title={t("documents.noMatches.title")}
+          message={t("documents.noMatches.message")}
         />
       }
     />

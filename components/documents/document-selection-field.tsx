@@ -19,10 +19,12 @@ export default function DocumentSelectionField({ onBusyChange, ...props }: Recor
   const { formatDate } = useFormatters();
   const [isImportOpen, setIsImportOpen] = useState(false);
   const documents = useDatabaseQuery(listDocuments, { buildingId, ids: selectedIds });
+  const hasBuildingDocuments = useDatabaseQuery(listDocuments, { buildingId }, 1).length > 0;
 
   return (
     <SelectionField
       label={t("documents.title")}
+      hasRecords={hasBuildingDocuments}
       chooseAction={{ icon: "attach-outline", label: t("documents.picker.choose") }}
       picker={<DocumentPicker {...props} />}
       addAction={{

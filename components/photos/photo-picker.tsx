@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { Icon } from "@/components/ui/icon";
 import {
   SelectionList,
@@ -74,13 +73,6 @@ export default function PhotoPicker({ buildingId, selectedIds, onChange }: Selec
           ))}
         </View>
       )}
-      emptyMessage={
-        <EmptyListMessage
-          icon="images-outline"
-          title={t("inputs.photos.emptyTitle")}
-          message={t("inputs.photos.emptyMessage")}
-        />
-      }
     />
   );
 }

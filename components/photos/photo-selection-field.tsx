@@ -19,6 +19,7 @@ export default function PhotoSelectionField({ onBusyChange, ...props }: RecordFi
   const getPhotoLabel = usePhotoLabel();
   const addPhotos = useAddPhotos();
   const photos = useDatabaseQuery(listPhotos, { buildingId, ids: selectedIds });
+  const hasBuildingPhotos = useDatabaseQuery(listPhotos, { buildingId }, 1).length > 0;
 
   const [addAndSelectPhotos, isAdding] = useAction(async () => {
     const addedPhotos = await addPhotos({ buildingId });
@@ -32,6 +33,7 @@ export default function PhotoSelectionField({ onBusyChange, ...props }: RecordFi
   return (
     <SelectionField
       label={t("inputs.photos.title")}
+      hasRecords={hasBuildingPhotos}
       chooseAction={{
         icon: "images-outline",
         label: t("inputs.photos.choose"),

@@ -15,7 +15,9 @@ export interface RecordFieldProps extends SelectionProps {
 
 interface SelectionFieldProps {
   label: string;
-  /** The labels of both actions are for screen readers; the buttons show one word. */
+  /** false hides chooseAction, whose picker would be empty. */
+  hasRecords: boolean;
+  /** Side by side, the buttons show one word, and the labels are for screen readers. */
   chooseAction: Omit<IconAction, "onPress">;
   addAction: IconAction;
   /** The SelectionList that chooseAction opens. */
@@ -40,6 +42,7 @@ function SelectionButton({ text, icon, label, ...targetProps }: IconAction & { t
 /** A form field that shows the selected records as its children, and offers to choose or add more. */
 export function SelectionField({
   label,
+  hasRecords,
   chooseAction,
   addAction,
   picker,
@@ -52,12 +55,14 @@ export function SelectionField({
       <AppText variant="label">{label}</AppText>
       {children}
       <View className="flex-row flex-wrap gap-2">
-        <SelectionButton
-          text={t("inputs.choose")}
-          onPress={() => setIsPickerOpen(true)}
-          {...chooseAction}
-        />
-        <SelectionButton text={t("inputs.new")} {...addAction} />
+        {hasRecords && (
+          <SelectionButton
+            text={t("inputs.choose")}
+            onPress={() => setIsPickerOpen(true)}
+            {...chooseAction}
+          />
+        )}
+        <SelectionButton text={hasRecords ? t("inputs.new") : addAction.label} {...addAction} />
       </View>
       {isPickerOpen && (
         <SelectionPanel label={chooseAction.label} onClose={() => setIsPickerOpen(false)}>

@@ -17,8 +17,6 @@ export default {
     title: "Fotos",
     choose: "Fotos auswählen",
     addNew: "Neues Foto",
-    emptyTitle: "Noch keine Fotos",
-    emptyMessage: "Fotos, die Sie diesem Gebäude hinzufügen, erscheinen hier.",
   },
   amountErrors: {
     notANumber: "Das ist keine Zahl. Geben Sie einen Betrag wie {{example}} ein.",

@@ -16,8 +16,6 @@ export default {
     title: "Photos",
     choose: "Choose photos",
     addNew: "New photo",
-    emptyTitle: "No photos yet",
-    emptyMessage: "Photos that you add to this building appear here.",
   },
   amountErrors: {
     notANumber: "This isn’t a number. Enter an amount such as {{example}}.",

@@ -6,6 +6,7 @@ import type { StepProps } from "@/components/trades/form/step-props";
 import { DateInput } from "@/components/ui/date-input";
 import { RemovableThumbnail } from "@/components/ui/removable-thumbnail";
 import { SelectionField } from "@/components/ui/selection-field";
+import { listPhotos } from "@/database/photos";
 import type { CalendarDate } from "@/domain/dates";
 import { MAX_PHOTO_COUNT } from "@/domain/trades/inquiries";
 import { MAX_PREFERRED_DATE_COUNT } from "@/domain/trades/inquiry-form";
@@ -25,6 +26,8 @@ function PhotoField({ draft, onBusyChange }: Pick<StepProps, "draft" | "onBusyCh
   const services = useServices();
   const selectImages = useImagePicker();
   const photoCount = draft.photos.length;
+  const hasBuildingPhotos =
+    useDatabaseQuery(listPhotos, { buildingId: draft.buildingId }, 1).length > 0;
 
   const [addNewPhotos, isAdding] = useAction(async () => {
     const inquiry = { id: draft.id, buildingId: draft.buildingId };
@@ -42,6 +45,7 @@ function PhotoField({ draft, onBusyChange }: Pick<StepProps, "draft" | "onBusyCh
   return (
     <SelectionField
       label={t("inquiries.form.photos", { photoCount, maxCount: MAX_PHOTO_COUNT })}
+      hasRecords={hasBuildingPhotos}
       chooseAction={{
         icon: "images-outline",
         label: t("inputs.photos.choose"),
