@@ -304,6 +304,19 @@ describe("timeline", () => {
     expect(screen.queryAllByRole("button", { name: /^Choose (photos|documents)/ })).toEqual([]);
   });
 
+  test("a repair without a cost or a document leads to its form", async () => {
+    const event = createTestEvent(services.database, {
+      buildingId,
+      category: "repair",
+      costMinor: null,
+    });
+    await renderApp(services, `/events/${event.id}`);
+
+    await pressControl("Add cost and invoice");
+
+    expect(screen).toHavePathname(`/events/${event.id}/edit`);
+  });
+
   test("a building's timeline lists only its own events", async () => {
     const cityFlat = createTestBuilding(services.database, { name: "City Flat" });
     createTestEvent(services.database, { buildingId, title: "Roof retiled" });

@@ -72,6 +72,7 @@ export default function EventDetail({ event }: { event: EventSummary }) {
   const dateFigure = { label: t("timeline.form.date"), value: formatDate(event.date) };
   const cost = formatOptionalAmount(event.costMinor, event.currency, language);
   const hasLinks = documents.length > 0 || event.linkedPhotoIds.length > 0;
+  const isInvoiceMissing = event.category === "repair" && !cost && documents.length === 0;
 
   return (
     <ScreenContainer
@@ -108,11 +109,11 @@ export default function EventDetail({ event }: { event: EventSummary }) {
       {documents.map((document) => (
         <DocumentRow key={document.id} document={document} />
       ))}
-      {!hasLinks && (
+      {(isInvoiceMissing || !hasLinks) && (
         <PillButton
           variant="secondary"
           icon="attach-outline"
-          label={t("timeline.detail.addLinks")}
+          label={t(isInvoiceMissing ? "timeline.detail.addInvoice" : "timeline.detail.addLinks")}
           onPress={openForm}
           className="mt-5"
         />

@@ -43,7 +43,11 @@ export default {
     cost: "Kosten (optional)",
     description: "Beschreibung (optional)",
   },
-  detail: { cost: "Kosten", addLinks: "Fotos oder Dokumente verknüpfen" },
+  detail: {
+    cost: "Kosten",
+    addInvoice: "Kosten und Rechnung ergänzen",
+    addLinks: "Fotos oder Dokumente verknüpfen",
+  },
   delete: {
     title: "„{{title}}“ löschen?",
     message: "Die Dokumente und Fotos bleiben beim Gebäude.",

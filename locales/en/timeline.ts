@@ -40,7 +40,11 @@ export default {
     cost: "Cost (optional)",
     description: "Description (optional)",
   },
-  detail: { cost: "Cost", addLinks: "Link photos or documents" },
+  detail: {
+    cost: "Cost",
+    addInvoice: "Add cost and invoice",
+    addLinks: "Link photos or documents",
+  },
   delete: {
     title: "Delete “{{title}}”?",
     message: "Its documents and photos stay with the building.",
