@@ -5,6 +5,7 @@ import { findListing, saveListing } from "@/database/listings";
 import { DEMO_LISTING } from "@/dev/demo/listing";
 import { createPdfBytes } from "@/dev/testing/test-documents";
 import { createTestProperty } from "@/dev/testing/test-property";
+import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 
 import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
@@ -57,6 +58,14 @@ test("a completed step is saved at once", async () => {
   await pressControl("Next");
 
   expect(findListing(services.database, property.building.id).headline).toBe("Quiet and sunny");
+});
+
+test("a new exposé starts with the contact of the previous one", async () => {
+  storeListing({ contactName: "Eva Lang" });
+  const { id } = createTestBuilding(services.database, { name: "City Flat" });
+  await renderApp(services, `/buildings/${id}/edit-listing?step=contact`);
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Eva Lang");
 });
 
 test("the year built from the energy step is saved with the building", async () => {

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { desc, eq, isNotNull, sql } from "drizzle-orm";
 
 import type { Database } from "@/database/database";
 import { listingFloors, listingPhotos, listings } from "@/database/schema/listings";
@@ -44,6 +44,19 @@ export function findListing(database: Database, buildingId: string): Listing | u
     photoIds: listListingPhotos(database, buildingId).map((photo) => photo.id),
     floorIds: floorLinks.map((link) => link.floorId),
   };
+}
+
+/** Returns the contact that was saved last. saveListing reinserts its row, so rowid gives that order. */
+export function findLatestContact(
+  database: Database,
+): Pick<Listing, "contactName" | "contactPhone" | "contactEmail"> | undefined {
+  const { contactName, contactPhone, contactEmail } = listings;
+  return database
+    .select({ contactName, contactPhone, contactEmail })
+    .from(listings)
+    .where(isNotNull(contactName))
+    .orderBy(desc(sql`rowid`))
+    .get();
 }
 
 /** Returns the cover first. */

@@ -12,7 +12,7 @@ import type { ListingStepProps } from "@/components/listing/step-props";
 import { StepForm } from "@/components/ui/step-form";
 import { updateBuilding } from "@/database/buildings";
 import { listFloors } from "@/database/floors";
-import { findListing, saveListing } from "@/database/listings";
+import { findLatestContact, findListing, saveListing } from "@/database/listings";
 import type { Building } from "@/database/schema/buildings";
 import { LISTING_STEPS, type ListingStep } from "@/domain/listing/listing";
 import {
@@ -47,9 +47,13 @@ export default function ListingForm({ building, initialStep }: ListingFormProps)
   const { currency } = useSettings();
   const formatters = useFormatters();
   const savedListing = useDatabaseQuery(findListing, building.id);
+  const latestContact = useDatabaseQuery(findLatestContact);
   const floorIds = useDatabaseQuery(listFloors, building.id).map((floor) => floor.id);
   const [stepIndex, setStepIndex] = useState(LISTING_STEPS.indexOf(initialStep));
-  const initialInput = { ...(savedListing ?? { floorIds }), yearBuilt: building.yearBuilt };
+  const initialInput = {
+    ...(savedListing ?? { floorIds, ...latestContact }),
+    yearBuilt: building.yearBuilt,
+  };
   const { control, handleSubmit, getValues, reset } = useForm({
     resolver: zodResolver(createListingSchema(t, formatters)),
     defaultValues: createListingFormValues(initialInput, currency, formatters),
