@@ -11,6 +11,7 @@ import type { CalendarDate } from "@/domain/dates";
 import { MAX_PHOTO_COUNT } from "@/domain/trades/inquiries";
 import { MAX_PREFERRED_DATE_COUNT } from "@/domain/trades/inquiry-form";
 import { useAction } from "@/hooks/use-action";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useImagePicker } from "@/hooks/use-image-picker";
 import { useServices } from "@/hooks/use-services";
 import { useToday } from "@/hooks/use-today";
