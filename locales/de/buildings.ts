@@ -40,7 +40,7 @@ export default {
     type: "Art",
     yearBuilt: "Baujahr",
     yearPlaceholder: "Optional",
-    invalidYear: "Bitte geben Sie ein Jahr von {{minYear}} bis {{maxYear}} ein.",
+    invalidYear: "Geben Sie ein Jahr von {{minYear}} bis {{maxYear}} ein.",
     save: "Gebäude speichern",
   },
   detail: {

@@ -5,7 +5,7 @@ export default {
   add: "Dokument hinzufügen",
   count_one: "{{count}} Dokument",
   count_other: "{{count}} Dokumente",
-  defaultTitle: "Scan vom {{date}}",
+  defaultTitle: "Dokument vom {{date}}",
   validUntil: "Gültig bis {{date}}",
   expired: "Abgelaufen",
   searchLabel: "Dokumente durchsuchen",
@@ -40,7 +40,7 @@ export default {
     cameraHint: "Mehrere Seiten werden zu einem PDF",
     library: "Aus der Mediathek wählen",
     libraryHint: "Ein Dokument pro Bild",
-    files: "Dateien wählen",
+    files: "Dateien auswählen",
     filesHint: "PDF, JPEG, PNG oder HEIC, bis {{maxMegabytes}} MB",
   },
   camera: {

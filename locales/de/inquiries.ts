@@ -11,7 +11,7 @@ export default {
     "Auch Anfragen werden von diesem Gerät entfernt. Bereits gesendete bleiben beim Betrieb.",
   statuses: {
     draft: "Entwurf",
-    queued: "Im Ausgang",
+    queued: "Im Postausgang",
     sent: "Gesendet",
     accepted: "Angenommen",
     scheduled: "Termin steht",
@@ -22,7 +22,7 @@ export default {
     none: "Keine offen",
     draft_one: "{{count}} Entwurf",
     draft_other: "{{count}} Entwürfe",
-    queued: "{{count}} im Ausgang",
+    queued: "{{count}} im Postausgang",
     sent: "{{count}} gesendet",
     accepted: "{{count}} angenommen",
     scheduled: "{{count}} mit Termin",

@@ -13,7 +13,7 @@ export default {
   saveAndClose: "Speichern und schließen",
   steps: {
     offer: "Angebot",
-    media: "Fotos und Pläne",
+    media: "Fotos und Grundrisse",
     energy: "Energieausweis",
     contact: "Kontakt",
   },

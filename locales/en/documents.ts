@@ -3,7 +3,7 @@ export default {
   add: "Add document",
   count_one: "{{count}} document",
   count_other: "{{count}} documents",
-  defaultTitle: "Scan {{date}}",
+  defaultTitle: "Document of {{date}}",
   validUntil: "Valid until {{date}}",
   expired: "Expired",
   searchLabel: "Search documents",

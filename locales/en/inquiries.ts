@@ -44,7 +44,7 @@ export default {
     contactPhone: "Phone",
   },
   steps: {
-    site: "Where is the job?",
+    site: "Trade and site",
     job: "What needs doing?",
     details: "Photos and dates",
     contact: "Company and you",

@@ -55,7 +55,7 @@ test("a file name without text gets the default title", async () => {
     pickFile("_.pdf", createPdfBytes()),
   ]);
 
-  expect(documents[0].title).toMatch(/^Scan /);
+  expect(documents[0].title).toMatch(/^Document of /);
 });
 
 test("the stored path does not depend on the file name", async () => {
