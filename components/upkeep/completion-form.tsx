@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { Controller, useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -24,6 +25,7 @@ import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useInvalidFormToast } from "@/hooks/use-invalid-form-toast";
 import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
 import { useToast } from "@/hooks/use-toast";
@@ -34,6 +36,8 @@ export default function CompletionForm({ task }: { task: TaskSummary }) {
   const { formatDate, language } = useFormatters();
   const { currency } = useSettings();
   const { showSuccess } = useToast();
+  const showInvalidFormToast = useInvalidFormToast();
+  const [isAddingDocuments, setIsAddingDocuments] = useState(false);
   const previousEvent = useDatabaseQuery(listTaskCompletions, task.id).at(0);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createCompletionSchema(t, language)),
@@ -72,8 +76,8 @@ export default function CompletionForm({ task }: { task: TaskSummary }) {
         <PillButton
           icon="checkmark"
           label={t("upkeep.completion.save")}
-          isBusy={isSaving || isLeaving}
-          onPress={handleSubmit(completeTask)}
+          isBusy={isSaving || isLeaving || isAddingDocuments}
+          onPress={handleSubmit(completeTask, showInvalidFormToast)}
         />
       }
     >
@@ -112,6 +116,7 @@ export default function CompletionForm({ task }: { task: TaskSummary }) {
               buildingId={task.buildingId}
               selectedIds={field.value}
               onChange={field.onChange}
+              onBusyChange={setIsAddingDocuments}
             />
           )}
         />

@@ -24,6 +24,7 @@ import {
 import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useInvalidFormToast } from "@/hooks/use-invalid-form-toast";
 import { useRequestReminderPermission } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 
@@ -64,6 +65,7 @@ export default function TaskForm({ initialTask, isNew = false, onSave }: TaskFor
   const { t } = useTranslation();
   const { haptics } = useServices();
   const requestReminderPermission = useRequestReminderPermission();
+  const showInvalidFormToast = useInvalidFormToast();
   const buildings = useDatabaseQuery(listBuildings);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createTaskSchema(t)),
@@ -99,7 +101,7 @@ export default function TaskForm({ initialTask, isNew = false, onSave }: TaskFor
         <PillButton
           label={t("common.save")}
           isBusy={isSaving || isLeaving}
-          onPress={handleSubmit(saveTask)}
+          onPress={handleSubmit(saveTask, showInvalidFormToast)}
         />
       }
     >
