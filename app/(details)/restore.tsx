@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import RestoreSummary from "@/components/backup/restore-summary";
+import { useRestore } from "@/components/backup/use-restore";
 import { MessageScreen } from "@/components/ui/message-screen";
 import { PillButton } from "@/components/ui/pill-button";
 import { ScreenContainer } from "@/components/ui/screen-container";
@@ -9,7 +10,6 @@ import { countRowsByTable } from "@/database/integrity";
 import { useCancelableTask } from "@/hooks/use-cancelable-task";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useRestore } from "@/hooks/use-restore";
 import { useRestart } from "@/hooks/use-services";
 
 export default function RestoreScreen() {
