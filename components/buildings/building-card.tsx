@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useDeleteBuilding } from "@/components/buildings/use-delete-building";
 import PlanThumbnail from "@/components/floor-plan/plan-thumbnail";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
@@ -8,7 +9,6 @@ import { Icon } from "@/components/ui/icon";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { SwipeToDelete } from "@/components/ui/swipe-to-delete";
 import type { BuildingOverview } from "@/database/building-overviews";
-import { useDeleteBuilding } from "@/hooks/use-deletion";
 import { useFormatters } from "@/hooks/use-formatters";
 
 function CoverPlan({ building }: { building: BuildingOverview }) {

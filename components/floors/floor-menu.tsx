@@ -1,10 +1,9 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-
+import { useDeleteFloor } from "@/components/floors/use-delete-floor";
 import { useSharePlanImage } from "@/components/listing/use-share-plan-image";
 import { type MenuItem, MenuPanel } from "@/components/ui/menu-panel";
 import type { Floor } from "@/database/schema/floors";
-import { useDeleteFloor } from "@/hooks/use-deletion";
 import { useGoBack } from "@/hooks/use-go-back";
 
 interface FloorMenuProps {

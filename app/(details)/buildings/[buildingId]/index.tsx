@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import BuildingLinks from "@/components/buildings/building-links";
 import FloorList from "@/components/buildings/floor-list";
+import { useDeleteBuilding } from "@/components/buildings/use-delete-building";
 import NotesAndPhotosStrip from "@/components/photos/notes-and-photos-strip";
 import { FigureCard, type Figure } from "@/components/ui/labeled-value";
 import { MissingRecordScreen } from "@/components/ui/message-screen";
@@ -12,7 +13,6 @@ import { listFloorOverviews } from "@/database/building-overviews";
 import { findBuilding } from "@/database/buildings";
 import { joinLabels } from "@/domain/labels";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
-import { useDeleteBuilding } from "@/hooks/use-deletion";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useGoBack } from "@/hooks/use-go-back";
 
