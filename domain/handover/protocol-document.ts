@@ -87,7 +87,7 @@ export function buildProtocolDocument(
     chapters: [
       [
         createTitle({
-          eyebrow: joinLabels(formatDate(content.date), content.buildingName),
+          overline: joinLabels(formatDate(content.date), content.buildingName),
           title: t(`handover.protocolTitles.${kind}`),
         }),
         createParagraph(content.address.trim()),

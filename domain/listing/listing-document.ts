@@ -52,7 +52,7 @@ function buildOverviewParts(context: ListingDocumentContext): PdfPart[] {
     otherPhotos.length % 2 === 1 && otherPhotos.length > 1 ? PREVIEW_OPTIONS.columnCount : 0;
   return [
     createPhotoGrid(photos.slice(0, 1), COVER_OPTIONS),
-    createTitle({ eyebrow: describeOffer(context), title: listing.headline, marginTop: 22 }),
+    createTitle({ overline: describeOffer(context), title: listing.headline, marginTop: 22 }),
     createFigureCard(listKeyFigures(context)),
     createParagraph(listing.description ?? "", "body", 16),
     createPhotoGrid(otherPhotos.slice(0, previewCount), PREVIEW_OPTIONS),
@@ -118,7 +118,7 @@ function buildPlanChapter(
 ): PdfPart[] {
   const hasEstimate = rooms.some((room) => room.isEstimate);
   return [
-    createTitle({ eyebrow: t("listing.pdf.floorPlan"), title: label }),
+    createTitle({ overline: t("listing.pdf.floorPlan"), title: label }),
     createFloorPlan(rooms, PLAN_HEIGHT_FRACTION, {
       formatters,
       hasDimensions: false,

@@ -64,7 +64,7 @@ export function buildArchiveIndex(context: IndexContext): PdfDocument {
     footerText: t("listing.saleArchive.compiledOn", { date: formatters.formatDate(date) }),
     chapters: [
       [
-        createTitle({ eyebrow: subject, title }),
+        createTitle({ overline: subject, title }),
         ...buildEntryParts(
           context,
           t("listing.saleArchive.overview"),

@@ -20,7 +20,7 @@ test("every part escapes user text", async () => {
   const markup = await renderChapters(
     [
       [
-        createTitle({ eyebrow: text, title: text, figure }),
+        createTitle({ overline: text, title: text, figure }),
         createHeading(text),
         createParagraph(text),
         createFigureCard([figure]),

@@ -37,7 +37,7 @@ export function buildInquiryDocument({
   ];
   const parts = [
     createTitle({
-      eyebrow: joinLabels(t("inquiries.inquiry"), formatters.formatDate(getToday())),
+      overline: joinLabels(t("inquiries.inquiry"), formatters.formatDate(getToday())),
       title: trade,
     }),
     createParagraph(content.description),

@@ -22,7 +22,7 @@ export function buildCoverChapter(context: ReportContext): PdfPart[] {
   const hasEstimate = floors.some((floor) => floor.isEstimate);
   return [
     createTitle({
-      eyebrow: joinLabels(t("report.title"), formatters.formatDate(data.exportedAt)),
+      overline: joinLabels(t("report.title"), formatters.formatDate(data.exportedAt)),
       title: name,
     }),
     createParagraph(subtitle, "body", 4),

@@ -21,7 +21,7 @@ export function createChapterTitle(
   figure?: Figure,
 ): PdfPart {
   return createTitle({
-    eyebrow: joinLabels(data.building.name, data.building.addressLabel),
+    overline: joinLabels(data.building.name, data.building.addressLabel),
     title,
     figure,
   });

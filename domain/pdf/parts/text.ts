@@ -6,7 +6,7 @@ import type { PdfPart } from "@/domain/pdf/types";
 
 interface TitleOptions {
   /** The small uppercase line above the title. */
-  eyebrow: string;
+  overline: string;
   title: string;
   /** Shown at the right edge. */
   figure?: Figure;
@@ -16,7 +16,7 @@ interface TitleOptions {
 const FIGURE_GAP = 24;
 const MAX_LARGE_TITLE_LINE_COUNT = 2;
 
-export function createTitle({ eyebrow, title, figure, marginTop = 44 }: TitleOptions): PdfPart {
+export function createTitle({ overline, title, figure, marginTop = 44 }: TitleOptions): PdfPart {
   return ({ width }) => {
     const textWidth = figure ? width - measureFigureWidth(figure) - FIGURE_GAP : width;
     const largeTitleLines = layoutText(title, "title", textWidth);
@@ -24,7 +24,7 @@ export function createTitle({ eyebrow, title, figure, marginTop = 44 }: TitleOpt
       largeTitleLines.length > MAX_LARGE_TITLE_LINE_COUNT
         ? layoutText(title, "heading", textWidth)
         : largeTitleLines;
-    const lines = [...layoutText(eyebrow, "label", textWidth, 2), ...titleLines];
+    const lines = [...layoutText(overline, "label", textWidth, 2), ...titleLines];
     const content = html`<header class="row spread align-end">
       <div>${renderLines(lines)}</div>
       <div class="text-right">${figure ? renderLines(layoutFigure(figure, width)) : null}</div>
