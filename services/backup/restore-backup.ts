@@ -134,7 +134,7 @@ export async function stageBackup(
   }
 }
 
-/** Replaces all data with the backup. Restart the app afterwards. */
+/** Replaces all data with the backup. Restart the app afterward. */
 export async function activateBackup(
   device: DeviceServices,
   { directoryName, manifest, settings }: StagedBackup,

@@ -20,7 +20,7 @@ export function getDataDirectory(fileStore: FileStore, directoryName: string): s
 }
 
 /**
- * Switches to directoryName in one atomic write. Restart the app afterwards: start-up applies
+ * Switches to directoryName in one atomic write. Restart the app afterward: start-up applies
  * settings and removes the previous directory.
  */
 export async function activateDataDirectory(

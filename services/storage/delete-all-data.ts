@@ -10,7 +10,7 @@ export function cancelPendingDeletion(fileStore: FileStore): void {
   discardFile(fileStore, getMarkerUri(fileStore));
 }
 
-/** Marks all data as deleted with one empty file. Restart the app afterwards: start-up removes it. */
+/** Marks all data as deleted with one empty file. Restart the app afterward: start-up removes it. */
 export function deleteAllData({ fileStore }: DeviceServices): void {
   try {
     fileStore.write(getMarkerUri(fileStore), "");

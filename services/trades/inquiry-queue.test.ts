@@ -230,7 +230,7 @@ describe("retrying", () => {
       expect(countSubmissions()).toBe(1);
     });
 
-    test("the inquiry is sent afterwards", async () => {
+    test("the inquiry is sent afterward", async () => {
       await jest.advanceTimersByTimeAsync(6000);
 
       expect(getInquiry(id).status).toBe("sent");
