@@ -1,8 +1,9 @@
-import { count, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import { count, eq, getTableColumns, inArray, min, sql } from "drizzle-orm";
 import type { Database } from "@/database/database";
 import { buildings, type Building, type NewBuilding } from "@/database/schema/buildings";
 import { floors } from "@/database/schema/floors";
 import type { BuildingInput } from "@/domain/buildings";
+import type { Instant } from "@/domain/dates";
 
 export interface BuildingSummary extends Building {
   floorCount: number;
@@ -53,4 +54,12 @@ export function listBuildingSummaries(database: Database, limit: number): Buildi
     .groupBy(buildings.id)
     .orderBy(...CREATION_ORDER)
     .all();
+}
+
+/** Returns when the oldest building was created, or null if there is none. */
+export function findFirstBuildingInstant(database: Database): Instant | null {
+  return database
+    .select({ createdAt: min(buildings.createdAt) })
+    .from(buildings)
+    .all()[0].createdAt;
 }

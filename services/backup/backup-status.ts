@@ -1,5 +1,5 @@
 import moment from "moment";
-import { findFirstBuildingInstant } from "@/database/first-building";
+import { findFirstBuildingInstant } from "@/database/buildings";
 import type { Instant } from "@/domain/dates";
 import type { Services } from "@/services/services";
 import { getLocalization } from "@/services/settings/localization";
