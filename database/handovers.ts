@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, isNotNull, isNull, sql } from "drizzle-orm";
 import type { Database } from "@/database/database";
+import { matchOptionalValues } from "@/database/query-parts";
 import { floors } from "@/database/schema/floors";
 import {
   handoverPhotos,
@@ -116,5 +117,14 @@ export function listPlanRooms(database: Database, buildingId: string): PlanRoom[
     .innerJoin(floors, eq(floors.id, rooms.floorId))
     .where(eq(floors.buildingId, buildingId))
     .orderBy(floors.level, rooms.createdAt, sql`${rooms}.rowid`)
+    .all();
+}
+
+/** Returns the handovers whose finishing added one of eventIds. */
+export function listEventHandovers(database: Database, eventIds: string[]): HandoverRow[] {
+  return database
+    .select()
+    .from(handovers)
+    .where(matchOptionalValues(handovers.eventId, eventIds))
     .all();
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import HandoverCard from "@/components/handover/handover-card";
 import { SectionHeader } from "@/components/ui/section-header";
-import { listEventHandovers } from "@/database/event-handovers";
+import { listEventHandovers } from "@/database/handovers";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
 /** Renders nothing unless finishing a handover added the event. */

@@ -1,5 +1,5 @@
 import type { Database } from "@/database/database";
-import { listEventHandovers } from "@/database/event-handovers";
+import { listEventHandovers } from "@/database/handovers";
 import type { HandoverRow } from "@/database/schema/handovers";
 import {
   countTimelineEvents,
