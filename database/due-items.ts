@@ -4,9 +4,8 @@ import { matchOptionalValue, NO_LIMIT } from "@/database/query-parts";
 import { buildings } from "@/database/schema/buildings";
 import { documents } from "@/database/schema/documents";
 import { dismissedExpiries, maintenanceTasks } from "@/database/schema/maintenance-tasks";
-import type { CalendarDate } from "@/domain/dates";
+import { addDays, type CalendarDate } from "@/domain/dates";
 import { UPCOMING_DAY_COUNT, type DueItem, type DueStatus } from "@/domain/upkeep/due-items";
-import { addDays } from "@/domain/upkeep/schedule";
 
 /** The return type is inferred: Drizzle derives the subquery's columns from it. */
 function selectDueItems(database: Database, buildingId: string | undefined) {

@@ -8,10 +8,10 @@ import {
 } from "@/database/schema/maintenance-tasks";
 import { timelineEvents, type TimelineEvent } from "@/database/schema/timeline-events";
 import { createTimelineEvent } from "@/database/timeline-events";
-import type { CalendarDate } from "@/domain/dates";
+import { getDayOfMonth, type CalendarDate } from "@/domain/dates";
 import type { EventInput } from "@/domain/timeline-events";
 import type { TaskInput } from "@/domain/upkeep/maintenance-tasks";
-import { computeNextDueDate, getDayOfMonth } from "@/domain/upkeep/schedule";
+import { computeNextDueDate } from "@/domain/upkeep/schedule";
 
 export interface TaskSummary extends MaintenanceTask {
   buildingName: string;

@@ -7,6 +7,7 @@ export type CalendarDate = string;
 export type Instant = string;
 
 const CALENDAR_DATE_FORMAT = "YYYY-MM-DD";
+const DAY_MS = 86_400_000;
 
 export function getCurrentInstant(): Instant {
   return new Date().toISOString();
@@ -24,4 +25,17 @@ export function toLocalDate(calendarDate: CalendarDate): Date {
 
 export function getToday(): CalendarDate {
   return toCalendarDate(new Date());
+}
+
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(-2));
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(moment(toLocalDate(date)).add(dayCount, "days").toDate());
+}
+
+/** Negative if endDate is before startDate. Date.parse reads both as UTC, where every day has DAY_MS. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

@@ -1,9 +1,8 @@
 import type { Database } from "@/database/database";
 import { createMaintenanceTask } from "@/database/maintenance-tasks";
 import type { MaintenanceTask } from "@/database/schema/maintenance-tasks";
-import { getToday } from "@/domain/dates";
+import { addDays, getToday } from "@/domain/dates";
 import type { TaskInput } from "@/domain/upkeep/maintenance-tasks";
-import { addDays } from "@/domain/upkeep/schedule";
 import type { Services } from "@/services/services";
 import { getLocalization } from "@/services/settings/localization";
 import { promptForReminderPermission, reconcileReminders } from "@/services/upkeep/reminders";

@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
-import type { CalendarDate } from "@/domain/dates";
+import { countDaysBetween, type CalendarDate } from "@/domain/dates";
 import type { Formatters } from "@/domain/formatters";
-import { countDaysBetween } from "@/domain/upkeep/schedule";
 
 export const UPCOMING_DAY_COUNT = 30;
 

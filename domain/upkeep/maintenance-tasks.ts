@@ -1,10 +1,9 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-import { getToday, type CalendarDate } from "@/domain/dates";
+import { addDays, getToday, type CalendarDate } from "@/domain/dates";
 import type { Language } from "@/domain/languages";
 import { createEventSchema, type EventFormValues, type EventInput } from "@/domain/timeline-events";
 import { createTitleSchema } from "@/domain/titles";
-import { addDays } from "@/domain/upkeep/schedule";
 import { createOptionalTextSchema } from "@/domain/validation";
 
 export const REPEAT_MONTHS_OPTIONS = [null, 1, 2, 3, 6, 12, 24, 36, 60, 120];

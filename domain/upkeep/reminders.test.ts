@@ -1,6 +1,6 @@
 import moment from "moment";
+import { addDays } from "@/domain/dates";
 import { parseReminderId, planReminders } from "@/domain/upkeep/reminders";
-import { addDays } from "@/domain/upkeep/schedule";
 
 const NOW = new Date("2027-01-01T12:00");
 const TASK = { kind: "task", id: "gutters", dueDate: "2027-04-01", reminderLeadDays: 7 };

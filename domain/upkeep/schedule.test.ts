@@ -1,10 +1,6 @@
 import fc from "fast-check";
-import {
-  addDays,
-  computeNextDueDate,
-  countDaysBetween,
-  getDayOfMonth,
-} from "@/domain/upkeep/schedule";
+import { addDays, countDaysBetween, getDayOfMonth } from "@/domain/dates";
+import { computeNextDueDate } from "@/domain/upkeep/schedule";
 
 /** Completes the schedule on each due date, and returns the following due dates. */
 function listNextDueDates(firstDate, repeatMonths, completionCount) {

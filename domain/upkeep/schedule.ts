@@ -8,21 +8,6 @@ interface Schedule {
   repeatMonths: number | null;
 }
 
-const DAY_MS = 86_400_000;
-
-export function getDayOfMonth(date: CalendarDate): number {
-  return Number(date.slice(-2));
-}
-
-export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(moment(toLocalDate(date)).add(dayCount, "days").toDate());
-}
-
-/** Negative if endDate is before startDate. Date.parse reads both as UTC, where every day has DAY_MS. */
-export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
-}
-
 /**
  * Returns the first occurrence after both dueDate and completionDate, so missed occurrences are
  * skipped. Returns null if the schedule does not repeat.
