@@ -1,9 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { AppText } from "@/components/ui/app-text";
-import { DarkScreen } from "@/components/ui/dark-screen";
-import { ScreenFrame } from "@/components/ui/screen-frame";
-import { ZoomableImage } from "@/components/ui/zoomable-image";
+import { ImageScreen } from "@/components/ui/image-screen";
 import type { Handover } from "@/database/handovers";
 import { hasAnySignature } from "@/domain/handover/signatures";
 import { getPhotoSubjectName } from "@/domain/handover/texts";
@@ -46,25 +42,15 @@ export default function HandoverPhotoViewer({
   });
 
   return (
-    <DarkScreen>
-      <ScreenFrame
-        navigation="close"
-        actions={
-          handover.finishedAt
-            ? []
-            : [{ icon: "trash-outline", label: t("common.delete"), onPress: confirmDeletion }]
-        }
-        footer={
-          <View>
-            <AppText role="heading" variant="rowTitle" numberOfLines={2}>
-              {title}
-            </AppText>
-            <AppText variant="secondary">{formatDateTime(photo.takenAt)}</AppText>
-          </View>
-        }
-      >
-        <ZoomableImage path={photo.path} label={title} />
-      </ScreenFrame>
-    </DarkScreen>
+    <ImageScreen
+      path={photo.path}
+      title={title}
+      subtitle={formatDateTime(photo.takenAt)}
+      actions={
+        handover.finishedAt
+          ? []
+          : [{ icon: "trash-outline", label: t("common.delete"), onPress: confirmDeletion }]
+      }
+    />
   );
 }
