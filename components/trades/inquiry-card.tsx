@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import StatusChip from "@/components/trades/status-chip";
+import InquiryStatusBadge from "@/components/trades/inquiry-status-badge";
 import { TRADE_ICONS } from "@/components/trades/trade-icons";
 import { useDeliveryState } from "@/components/trades/use-delivery-state";
 import { AppText } from "@/components/ui/app-text";
@@ -85,7 +85,7 @@ export default function InquiryCard({ inquiry }: { inquiry: InquirySummary }) {
         </View>
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <StatusChip status={status} />
+        <InquiryStatusBadge status={status} />
         <AppText variant="secondary">
           {formatDateTime(statusHistory.at(-1)?.at ?? inquiry.updatedAt)}
         </AppText>

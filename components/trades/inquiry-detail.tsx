@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import InquiryContent from "@/components/trades/inquiry-content";
 import InquiryOutcome from "@/components/trades/inquiry-outcome";
+import InquiryStatusBadge from "@/components/trades/inquiry-status-badge";
 import RefreshNotice from "@/components/trades/refresh-notice";
 import ShareInquiryRow from "@/components/trades/share-inquiry-row";
-import StatusChip from "@/components/trades/status-chip";
 import StatusHistory from "@/components/trades/status-history";
 import { useDeleteAction } from "@/components/trades/use-delete-action";
 import { useInquiryRefresh } from "@/components/trades/use-inquiry-refresh";
@@ -25,7 +25,7 @@ export default function InquiryDetail({ inquiry }: { inquiry: InquiryWithPhotos 
       actions={deleteAction ? [deleteAction] : undefined}
       overline={joinLabels(inquiry.buildingName, inquiry.floorLabel)}
       title={t(`trades.categories.${inquiry.tradeCategory}`)}
-      titleAccessory={<StatusChip status={inquiry.status} />}
+      titleAccessory={<InquiryStatusBadge status={inquiry.status} />}
       footer={mainAction && <PillButton {...mainAction} />}
       onRefresh={onRefresh}
       isRefreshing={isRefreshing}

@@ -1,14 +1,17 @@
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { NO_SELECTION, type StepProps } from "@/components/trades/form/step-props";
+import { NO_SELECTION, type InquiryStepProps } from "@/components/trades/form/step-props";
 import { useCompanyDirectory } from "@/components/trades/use-company-directory";
 import { AppText } from "@/components/ui/app-text";
 import { DropdownInput } from "@/components/ui/dropdown-input";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 
-function CompanyField({ form: { control, setValue }, draft }: Pick<StepProps, "form" | "draft">) {
+function CompanyField({
+  form: { control, setValue },
+  draft,
+}: Pick<InquiryStepProps, "form" | "draft">) {
   const { t } = useTranslation();
   const directory = useCompanyDirectory(draft.tradeCategory);
   const {
@@ -63,7 +66,7 @@ function CompanyField({ form: { control, setValue }, draft }: Pick<StepProps, "f
   );
 }
 
-export default function ContactStep({ form, draft }: StepProps) {
+export default function ContactStep({ form, draft }: InquiryStepProps) {
   const { t } = useTranslation();
   return (
     <>

@@ -2,7 +2,7 @@ import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import PhotoPicker from "@/components/photos/photo-picker";
-import type { StepProps } from "@/components/trades/form/step-props";
+import type { InquiryStepProps } from "@/components/trades/form/step-props";
 import { DateInput } from "@/components/ui/date-input";
 import { RemovableThumbnail } from "@/components/ui/removable-thumbnail";
 import { SelectionField } from "@/components/ui/selection-field";
@@ -22,7 +22,7 @@ import {
   selectBuildingPhotos,
 } from "@/services/trades/inquiry-photos";
 
-function PhotoField({ draft, onBusyChange }: Pick<StepProps, "draft" | "onBusyChange">) {
+function PhotoField({ draft, onBusyChange }: Pick<InquiryStepProps, "draft" | "onBusyChange">) {
   const { t } = useTranslation();
   const services = useServices();
   const selectImages = useImagePicker();
@@ -83,7 +83,7 @@ function PhotoField({ draft, onBusyChange }: Pick<StepProps, "draft" | "onBusyCh
 }
 
 /** Shows the chosen dates, and one empty input while there is room for another. */
-function PreferredDateFields({ form: { control } }: Pick<StepProps, "form">) {
+function PreferredDateFields({ form: { control } }: Pick<InquiryStepProps, "form">) {
   const { t } = useTranslation();
   const { value: dates, onChange } = useController({ control, name: "preferredDates" }).field;
   const { errors } = useFormState({ control });
@@ -109,7 +109,7 @@ function PreferredDateFields({ form: { control } }: Pick<StepProps, "form">) {
     ));
 }
 
-export default function DetailsStep({ form, draft, onBusyChange }: StepProps) {
+export default function DetailsStep({ form, draft, onBusyChange }: InquiryStepProps) {
   return (
     <>
       <PhotoField draft={draft} onBusyChange={onBusyChange} />

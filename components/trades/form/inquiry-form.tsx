@@ -8,7 +8,7 @@ import DetailsStep from "@/components/trades/form/details-step";
 import JobStep from "@/components/trades/form/job-step";
 import ReviewStep from "@/components/trades/form/review-step";
 import SiteStep from "@/components/trades/form/site-step";
-import type { StepProps } from "@/components/trades/form/step-props";
+import type { InquiryStepProps } from "@/components/trades/form/step-props";
 import { useInquiryForm } from "@/components/trades/form/use-inquiry-form";
 import type { IconAction } from "@/components/ui/icon-button";
 import { StepForm } from "@/components/ui/step-form";
@@ -23,7 +23,7 @@ import { useToast } from "@/hooks/use-toast";
 import { deleteInquiry, saveDraft, sendDraft } from "@/services/trades/inquiries";
 import type { InquiryFormSeed } from "@/services/trades/inquiry-prefill";
 
-const STEP_COMPONENTS: Record<InquiryStep, ComponentType<StepProps>> = {
+const STEP_COMPONENTS: Record<InquiryStep, ComponentType<InquiryStepProps>> = {
   site: SiteStep,
   job: JobStep,
   details: DetailsStep,

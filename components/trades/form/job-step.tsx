@@ -1,14 +1,14 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { StepProps } from "@/components/trades/form/step-props";
+import type { InquiryStepProps } from "@/components/trades/form/step-props";
 import { AppText } from "@/components/ui/app-text";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { OptionCard } from "@/components/ui/option-card";
 import { URGENCIES } from "@/domain/trades/inquiries";
 
-export default function JobStep({ form: { control } }: Pick<StepProps, "form">) {
+export default function JobStep({ form: { control } }: Pick<InquiryStepProps, "form">) {
   const { t } = useTranslation();
   const { value: selectedUrgency, onChange } = useController({ control, name: "urgency" }).field;
   return (

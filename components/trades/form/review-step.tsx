@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { StepProps } from "@/components/trades/form/step-props";
+import type { InquiryStepProps } from "@/components/trades/form/step-props";
 import HeadlineCard from "@/components/trades/headline-card";
 import InquiryContent from "@/components/trades/inquiry-content";
 import ShareInquiryRow from "@/components/trades/share-inquiry-row";
@@ -8,7 +8,7 @@ import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SectionHeader } from "@/components/ui/section-header";
 import { describeRejection } from "@/domain/trades/inquiry-form";
 
-export default function ReviewStep({ draft }: Pick<StepProps, "draft">) {
+export default function ReviewStep({ draft }: Pick<InquiryStepProps, "draft">) {
   const { t } = useTranslation();
   const [rejectionReason] = draft.rejectionReasons;
   return (

@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { NO_SELECTION, type StepProps } from "@/components/trades/form/step-props";
+import { NO_SELECTION, type InquiryStepProps } from "@/components/trades/form/step-props";
 import { DropdownInput } from "@/components/ui/dropdown-input";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { listBuildings } from "@/database/buildings";
@@ -13,7 +13,7 @@ import { getSiteDefaults } from "@/services/trades/inquiry-prefill";
 
 export default function SiteStep({
   form: { control, getValues, setValue },
-}: Pick<StepProps, "form">) {
+}: Pick<InquiryStepProps, "form">) {
   const { t } = useTranslation();
   const { database } = useServices();
   const trade = useController({ control, name: "tradeCategory" });

@@ -2,7 +2,7 @@ import type { UseFormReturn } from "react-hook-form";
 import type { InquiryWithPhotos } from "@/database/inquiries";
 import type { InquiryFormValues } from "@/domain/trades/inquiry-form";
 
-export interface StepProps {
+export interface InquiryStepProps {
   form: UseFormReturn<InquiryFormValues>;
   /** The inquiry as the previous step saved it. */
   draft: InquiryWithPhotos;

@@ -13,7 +13,7 @@ const STATUS_TONES: Record<InquiryStatus, Tone> = {
   declined: "danger",
 };
 
-export default function StatusChip({ status }: { status: InquiryStatus }) {
+export default function InquiryStatusBadge({ status }: { status: InquiryStatus }) {
   const { t } = useTranslation();
   return <StatusBadge label={t(`inquiries.statuses.${status}`)} tone={STATUS_TONES[status]} />;
 }
