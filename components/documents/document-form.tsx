@@ -5,7 +5,7 @@ import { View } from "react-native";
 import DocumentFileCard from "@/components/documents/document-file-card";
 import { FormAmountInput } from "@/components/ui/amount-input";
 import { FormDateInput } from "@/components/ui/date-input";
-import { DropdownInput, FormDropdownInput } from "@/components/ui/dropdown-input";
+import { DropdownInput, FormDropdownInput, NO_SELECTION } from "@/components/ui/dropdown-input";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { PillButton } from "@/components/ui/pill-button";
 import { ScreenContainer } from "@/components/ui/screen-container";
@@ -24,9 +24,6 @@ import { useInvalidFormToast } from "@/hooks/use-invalid-form-toast";
 import { useRequestReminderPermission } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
-
-/** The dropdown's value for floorId=null. */
-const NO_FLOOR = "none";
 
 export default function DocumentForm({ document }: { document: StoredDocument }) {
   const { t } = useTranslation();
@@ -61,7 +58,7 @@ export default function DocumentForm({ document }: { document: StoredDocument })
     label: t(`documents.categories.${value}`),
   }));
   const floorOptions = [
-    { value: NO_FLOOR, label: t("documents.form.wholeBuilding") },
+    { value: NO_SELECTION, label: t("documents.form.wholeBuilding") },
     ...floors.map(({ id, label }) => ({ value: id, label })),
   ];
 
@@ -97,8 +94,8 @@ export default function DocumentForm({ document }: { document: StoredDocument })
               <DropdownInput
                 label={t("documents.form.floor")}
                 options={floorOptions}
-                value={field.value ?? NO_FLOOR}
-                onChange={(value) => field.onChange(value === NO_FLOOR ? null : value)}
+                value={field.value ?? NO_SELECTION}
+                onChange={(value) => field.onChange(value === NO_SELECTION ? null : value)}
               />
             )}
           />

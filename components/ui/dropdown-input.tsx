@@ -24,6 +24,9 @@ interface DropdownInputProps<Value extends string> {
   error?: string;
 }
 
+/** The value of an option that stands for null, such as "Whole building". */
+export const NO_SELECTION = "none";
+
 /** Six and a half rows: the cut-off row shows that the list scrolls. */
 const MAX_LIST_HEIGHT = 312;
 

@@ -1,10 +1,10 @@
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { NO_SELECTION, type InquiryStepProps } from "@/components/trades/form/step-props";
+import type { InquiryStepProps } from "@/components/trades/form/step-props";
 import { useCompanyDirectory } from "@/components/trades/use-company-directory";
 import { AppText } from "@/components/ui/app-text";
-import { DropdownInput } from "@/components/ui/dropdown-input";
+import { DropdownInput, NO_SELECTION } from "@/components/ui/dropdown-input";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 

@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { NO_SELECTION, type InquiryStepProps } from "@/components/trades/form/step-props";
-import { DropdownInput } from "@/components/ui/dropdown-input";
+import type { InquiryStepProps } from "@/components/trades/form/step-props";
+import { DropdownInput, NO_SELECTION } from "@/components/ui/dropdown-input";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { listBuildings } from "@/database/buildings";
 import { offersTrade } from "@/database/companies";

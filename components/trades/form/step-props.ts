@@ -9,6 +9,3 @@ export interface InquiryStepProps {
   /** While a step is busy, the user cannot leave it for another. */
   onBusyChange: (isBusy: boolean) => void;
 }
-
-/** The dropdown value that stands for null: the whole building, or any suitable company. */
-export const NO_SELECTION = "none";
