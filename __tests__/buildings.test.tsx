@@ -7,11 +7,11 @@ import { floors } from "@/database/schema/floors";
 import { rooms } from "@/database/schema/rooms";
 import { loadDemoData } from "@/dev/demo";
 import { DEMO_IDS } from "@/dev/demo/ids";
+import { listBuildingFiles } from "@/dev/testing/test-files";
 import { createTestBuilding, createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices, type TestServices } from "@/dev/testing/test-services";
 import { FLOOR_LEVELS } from "@/domain/floors";
 import { deleteBuilding } from "@/services/buildings/buildings";
-import { getFileUri } from "@/services/storage/stored-files";
 import {
   answerDialog,
   enterText,
@@ -181,8 +181,7 @@ test("canceling the confirmation keeps the building", async () => {
 test("deleting a building removes its floors, rooms, documents and files", async () => {
   await loadDemoData(services);
   deleteBuilding(services, DEMO_IDS.cityFlat);
-  const listStoredFiles = () => services.fileStore.listFiles(getFileUri(services, "buildings"));
-  expect(listStoredFiles()).not.toEqual([]);
+  expect(listBuildingFiles(services)).not.toEqual([]);
   await renderApp(services);
 
   await requestCardDeletion(/Lake House/);
@@ -191,7 +190,7 @@ test("deleting a building removes its floors, rooms, documents and files", async
   expect([floors, rooms, documents].map((table) => countRows(services.database, table))).toEqual([
     0, 0, 0,
   ]);
-  expect(listStoredFiles()).toEqual([]);
+  expect(listBuildingFiles(services)).toEqual([]);
 });
 
 test("the route of a deleted building offers a way back", async () => {

@@ -1,8 +1,7 @@
 import { screen } from "expo-router/testing-library";
-
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-
 import { flushUpdates, pressControl, renderApp } from "./support/render-app";
 
 let services;
@@ -103,6 +102,6 @@ test.each(["Cancel", "Close"])(
     await flushUpdates();
 
     expect(services.shareSheet.sharedFiles).toEqual([]);
-    expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toEqual([]);
+    expect(listCacheFiles(services)).toEqual([]);
   },
 );

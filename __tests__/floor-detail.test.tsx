@@ -2,17 +2,16 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Text as SvgText } from "react-native-svg";
-
 import { MeasuredView } from "@/components/ui/measured-view";
 import { findFloor } from "@/database/floors";
 import { findRoom, listRooms } from "@/database/rooms";
 import { writeCacheFile } from "@/dev/fakes/cache-files";
 import { buildCapturedRoom, buildRectangleOutline } from "@/dev/fakes/roomplan-json";
 import { buildParsedRoom } from "@/dev/testing/room-records";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { saveCapturedRooms } from "@/services/rooms/save-rooms";
-
 import {
   answerDialog,
   enterText,
@@ -167,7 +166,7 @@ describe("Import scan", () => {
   test("removes the picker's copies", async () => {
     await importFiles(buildFile());
 
-    expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toEqual([]);
+    expect(listCacheFiles(services)).toEqual([]);
   });
 });
 

@@ -7,6 +7,7 @@ import { listTimelineEvents } from "@/database/timeline-events";
 import { writeCacheFile } from "@/dev/fakes/cache-files";
 import { renderPicture } from "@/dev/pictures";
 import { createPdfBytes, createTestDocument, createTestEvent } from "@/dev/testing/test-documents";
+import { listBuildingAndCacheFiles } from "@/dev/testing/test-files";
 import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
@@ -36,14 +37,6 @@ function addInvoice(title, details = {}) {
 }
 
 /** Lists stored files and leftovers in the cache. */
-function listFiles() {
-  const { fileStore, dataDirectory } = services;
-  return [
-    ...fileStore.listFiles(`${dataDirectory}/buildings`),
-    ...fileStore.listFiles(fileStore.cacheDirectory),
-  ];
-}
-
 async function importFiles(files, buttonName = "Add document") {
   services.mediaPicker.queueSelection(files);
   await pressControl(buttonName);
@@ -60,7 +53,7 @@ describe("documents", () => {
   test("a 30 MB PDF is rejected with a size message", async () => {
     addInvoice("Boiler");
     addInvoice("Roof");
-    const expectedFiles = listFiles();
+    const expectedFiles = listBuildingAndCacheFiles(services);
     await renderApp(services, DOCUMENTS_URL);
 
     await importFiles([{ name: "Plans.pdf", content: createPdfBytes(30_000_000) }]);
@@ -69,7 +62,7 @@ describe("documents", () => {
       "Plans.pdf\nThis file is 30.0 MB. A document can be at most 25 MB.",
     );
     expect(listDocuments(services.database, { buildingId })).toHaveLength(2);
-    expect(listFiles()).toEqual(expectedFiles);
+    expect(listBuildingAndCacheFiles(services)).toEqual(expectedFiles);
   });
 
   test("a batch is filed under the selected category", async () => {
@@ -90,7 +83,9 @@ describe("documents", () => {
     await answerDialog(services, "Add page");
     await answerDialog(services, "Done");
 
-    expect(listFiles()).toMatchObject([{ path: expect.stringMatching(/documents\/.*\.pdf$/) }]);
+    expect(listBuildingAndCacheFiles(services)).toMatchObject([
+      { path: expect.stringMatching(/documents\/.*\.pdf$/) },
+    ]);
   });
 
   test("discarded camera pages leave no file", async () => {
@@ -98,7 +93,7 @@ describe("documents", () => {
 
     await answerDialog(services, "Discard");
 
-    expect(listFiles()).toEqual([]);
+    expect(listBuildingAndCacheFiles(services)).toEqual([]);
   });
 
   test("a camera failure keeps the earlier pages", async () => {
@@ -144,7 +139,7 @@ describe("documents", () => {
     await answerDialog(services, "Delete");
 
     expect(screen.getByText("No documents yet")).toBeOnTheScreen();
-    expect(listFiles()).toEqual([]);
+    expect(listBuildingAndCacheFiles(services)).toEqual([]);
   });
 
   test("a PDF opens in the system viewer under its title", async () => {
@@ -160,14 +155,20 @@ describe("documents", () => {
 
 test("deleting a building removes its rows and files, and no others", async () => {
   addInvoice("Boiler");
-  const expected = { rowCounts: countRowsByTable(services.database), files: listFiles() };
+  const expected = {
+    rowCounts: countRowsByTable(services.database),
+    files: listBuildingAndCacheFiles(services),
+  };
   const { building } = createTestProperty(services);
   await renderApp(services, `/buildings/${building.id}`);
 
   await pressControl("Delete building");
   await answerDialog(services, "Delete");
 
-  expect({ rowCounts: countRowsByTable(services.database), files: listFiles() }).toEqual(expected);
+  expect({
+    rowCounts: countRowsByTable(services.database),
+    files: listBuildingAndCacheFiles(services),
+  }).toEqual(expected);
 });
 
 test("search shows further matches of one kind on request", async () => {

@@ -1,9 +1,9 @@
 import { act, screen } from "expo-router/testing-library";
 import { listAttachments } from "@/database/attachments";
 import { listRooms } from "@/database/rooms";
+import { listBuildingFiles } from "@/dev/testing/test-files";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { FILES_DIRECTORY, getFileUri } from "@/services/storage/stored-files";
 import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
 
 let services, floor;
@@ -152,7 +152,7 @@ test("Cancel can discard the notes and photos, files included", async () => {
 
   expect(screen).toHavePathname(`/floors/${floor.id}`);
   expect(listAttachments(services.database, { floorId: floor.id })).toEqual([]);
-  expect(services.fileStore.listFiles(getFileUri(services, FILES_DIRECTORY))).toEqual([]);
+  expect(listBuildingFiles(services)).toEqual([]);
 });
 
 test("a restart in mid-scan leaves the notes and photos on the floor", async () => {

@@ -1,8 +1,6 @@
 import { findHandover, type Handover } from "@/database/handovers";
 import type { Building } from "@/database/schema/buildings";
 import { drawSignatureStrokes } from "@/dev/demo/signature-strokes";
-import { writeCacheFile } from "@/dev/fakes/cache-files";
-import { renderPicture } from "@/dev/pictures";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import {
   createHandoverRoom,
@@ -11,7 +9,6 @@ import {
   setFields,
 } from "@/domain/handover/content";
 import { PARTIES, type HandoverContent, type SignatureInput } from "@/domain/handover/types";
-import type { PickedImage } from "@/services/device/media-picker";
 import { recordSignature, startHandover, updateHandover } from "@/services/handover/drafts";
 import { finishHandover } from "@/services/handover/finish-handover";
 import type { Services } from "@/services/services";
@@ -20,13 +17,6 @@ export const TEST_SIGNATURE: SignatureInput = {
   status: "signed",
   strokes: drawSignatureStrokes(5),
 };
-
-export function createPickedImage(
-  { fileStore }: Services,
-  content: string | Uint8Array = renderPicture("kitchen", 40),
-): PickedImage {
-  return { uri: writeCacheFile(fileStore, "photo.jpg", content), name: "photo.jpg", takenAt: null };
-}
 
 /** Creates a draft that is ready to sign, and returns its id. */
 export function createTestMoveIn(

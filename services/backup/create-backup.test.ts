@@ -4,6 +4,7 @@ import JSZip from "jszip";
 import initSqlJs from "sql.js";
 import { readAllRows } from "@/dev/testing/read-all-rows";
 import { createBackupBytes, readUserData, restoreBackupBytes } from "@/dev/testing/test-backups";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestServices } from "@/dev/testing/test-services";
 import { createBackup } from "@/services/backup/create-backup";
@@ -16,8 +17,6 @@ beforeEach(async () => {
   services = await createTestServices();
   property = createTestProperty(services);
 });
-
-const listCachedFiles = () => services.fileStore.listFiles(services.fileStore.cacheDirectory);
 
 async function createAndOpenBackup() {
   const archive = await JSZip.loadAsync(await createBackupBytes(services));
@@ -85,7 +84,7 @@ test.each([1, 2])(
 
     await expect(createBackup(services, control)).rejects.toThrow();
 
-    expect(listCachedFiles()).toEqual([]);
+    expect(listCacheFiles(services)).toEqual([]);
     expect(services.settings.getState().lastBackup).toBeNull();
   },
 );

@@ -1,4 +1,5 @@
 import { createErrorResponse } from "@/dev/fakes/http-responses";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestServices } from "@/dev/testing/test-services";
 import { buildCrashReport } from "@/services/crash-reports/build-crash-report";
 import { reportRenderError, startCrashReporting } from "@/services/crash-reports/crash-reports";
@@ -98,9 +99,7 @@ describe("after the opt-in", () => {
 
     await reportRenderError(services, new Error("Failed"));
 
-    expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toHaveLength(
-      expectedCount,
-    );
+    expect(listCacheFiles(services)).toHaveLength(expectedCount);
   });
 
   test("opting out stops a report that is about to be sent", async () => {
@@ -132,6 +131,6 @@ describe("after the opt-in", () => {
     await reportRenderError(services, new RangeError("Complete"));
 
     expect(listReportedTypes()).toEqual(["RangeError"]);
-    expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toEqual([]);
+    expect(listCacheFiles(services)).toEqual([]);
   });
 });

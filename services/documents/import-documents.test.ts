@@ -2,6 +2,7 @@ import { listDocuments } from "@/database/documents";
 import { writeCacheFile } from "@/dev/fakes/cache-files";
 import { renderPicture } from "@/dev/pictures";
 import { createPdfBytes } from "@/dev/testing/test-documents";
+import { listBuildingAndCacheFiles } from "@/dev/testing/test-files";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { MAX_DOCUMENT_BYTES } from "@/domain/documents";
@@ -28,10 +29,7 @@ function pickPages(pageCount) {
 }
 
 function listFilePaths() {
-  const { fileStore, dataDirectory } = services;
-  return [`${dataDirectory}/buildings`, fileStore.cacheDirectory].flatMap((directory) =>
-    fileStore.listFiles(directory).map(({ path }) => path),
-  );
+  return listBuildingAndCacheFiles(services).map(({ path }) => path);
 }
 
 test.each([

@@ -1,4 +1,5 @@
 import { writeCacheFile } from "@/dev/fakes/cache-files";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import {
@@ -47,7 +48,7 @@ test("recovery drops a capture without pages", async () => {
   startPageCapture(services, target);
 
   expect(await recoverPageCapture(services)).toBeNull();
-  expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toEqual([]);
+  expect(listCacheFiles(services)).toEqual([]);
 });
 
 test("recovery drops a capture whose building no longer exists", async () => {

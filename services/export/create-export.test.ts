@@ -1,7 +1,7 @@
 import JSZip from "jszip";
-
 import { createPhoto } from "@/database/photos";
 import { updateRoom } from "@/database/rooms";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestDraft } from "@/dev/testing/test-inquiries";
 import { createTestProperty, storeTestDocument, storeTestPhoto } from "@/dev/testing/test-property";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
@@ -14,7 +14,6 @@ import {
 import { isStorageFullError } from "@/services/errors";
 import { getFileUri } from "@/services/storage/stored-files";
 import { TaskCanceledError } from "@/services/tasks/progress-tracker";
-
 import { createExport } from "./create-export";
 import { MAX_REPORT_PHOTO_COUNT } from "./write-report-file";
 
@@ -52,10 +51,6 @@ async function readCompleteArchiveText() {
   const archive = await exportArchive({ sections: EXPORT_SECTIONS });
   const texts = await Promise.all(archive.file(/./).map((entry) => entry.async("string")));
   return texts.join();
-}
-
-function listCacheFiles() {
-  return services.fileStore.listFiles(services.fileStore.cacheDirectory);
 }
 
 describe.each(["pdf", "json"])("the sections of %s", (format) => {
@@ -242,7 +237,7 @@ describe("ZIP", () => {
       runExport({ format: "zip" }, { signal: controller.signal, onProgress }),
     ).rejects.toThrow(TaskCanceledError);
 
-    expect(listCacheFiles()).toEqual([]);
+    expect(listCacheFiles(services)).toEqual([]);
   });
 
   test.each(STEP_NUMBERS)(
@@ -257,7 +252,7 @@ describe("ZIP", () => {
       ).catch((reason) => reason);
 
       expect(isStorageFullError(error)).toBe(true);
-      expect(listCacheFiles()).toEqual([]);
+      expect(listCacheFiles(services)).toEqual([]);
     },
   );
 });
@@ -316,5 +311,5 @@ test("an export removes the previous one from the cache", async () => {
 
   await runExport({ format: "zip" });
 
-  expect(listCacheFiles()).toMatchObject([{ path: expect.stringMatching(/\.zip$/) }]);
+  expect(listCacheFiles(services)).toMatchObject([{ path: expect.stringMatching(/\.zip$/) }]);
 });

@@ -1,11 +1,7 @@
 import { findHandover } from "@/database/handovers";
 import { renderPicture } from "@/dev/pictures";
-import {
-  createPickedImage,
-  createTestMoveIn,
-  signAndFinish,
-  TEST_SIGNATURE,
-} from "@/dev/testing/test-handovers";
+import { createPickedImage, listCacheFiles } from "@/dev/testing/test-files";
+import { createTestMoveIn, signAndFinish, TEST_SIGNATURE } from "@/dev/testing/test-handovers";
 import { createTestServices } from "@/dev/testing/test-services";
 import {
   addDefect,
@@ -141,7 +137,7 @@ describe("photos", () => {
 
     await expect(addDefectPhotos(images)).rejects.toThrow("tooManyPhotos");
 
-    expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toEqual([]);
+    expect(listCacheFiles(services)).toEqual([]);
   });
 });
 

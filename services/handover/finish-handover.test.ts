@@ -1,8 +1,8 @@
 import { listDocuments } from "@/database/documents";
 import { findHandover } from "@/database/handovers";
 import { listTimelineEvents } from "@/database/timeline-events";
+import { createPickedImage } from "@/dev/testing/test-files";
 import {
-  createPickedImage,
   createTestMoveIn,
   signAndFinish,
   signAsBothParties,

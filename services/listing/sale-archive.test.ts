@@ -1,14 +1,13 @@
 import JSZip from "jszip";
-
 import { saveListing } from "@/database/listings";
 import { DEMO_LISTING } from "@/dev/demo/listing";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestProperty, storeTestDocument } from "@/dev/testing/test-property";
 import { createTestServices } from "@/dev/testing/test-services";
 import { isStorageFullError } from "@/services/errors";
 import { createExport } from "@/services/export/create-export";
 import { getFileUri } from "@/services/storage/stored-files";
 import { TaskCanceledError } from "@/services/tasks/progress-tracker";
-
 import { createSaleArchive } from "./sale-archive";
 
 let services;
@@ -40,10 +39,6 @@ async function readArchiveText() {
 
 function listEntryPaths(archive) {
   return archive.file(/./).map((entry) => entry.name);
-}
-
-function listCacheFiles() {
-  return services.fileStore.listFiles(services.fileStore.cacheDirectory);
 }
 
 test("without an exposé and documents, the archive has the report and the index", async () => {
@@ -128,7 +123,7 @@ test("no document is read into memory", async () => {
 test("only the archive stays in the cache", async () => {
   await createSaleArchive(services, request);
 
-  expect(listCacheFiles()).toMatchObject([
+  expect(listCacheFiles(services)).toMatchObject([
     { path: expect.stringMatching(/Sale pack - Lake House\.zip$/) },
   ]);
 });
@@ -141,7 +136,7 @@ test("canceling while the archiver runs leaves no file", async () => {
     createSaleArchive(services, request, { signal: controller.signal, onProgress }),
   ).rejects.toThrow(TaskCanceledError);
 
-  expect(listCacheFiles()).toEqual([]);
+  expect(listCacheFiles(services)).toEqual([]);
 });
 
 test.each([1, 2, 3, 4])(
@@ -156,7 +151,7 @@ test.each([1, 2, 3, 4])(
     }).catch((reason) => reason);
 
     expect(isStorageFullError(error)).toBe(true);
-    expect(listCacheFiles()).toEqual([]);
+    expect(listCacheFiles(services)).toEqual([]);
   },
 );
 

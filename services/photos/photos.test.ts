@@ -4,13 +4,14 @@ import { findPhoto, listPhotos } from "@/database/photos";
 import { renderPicture } from "@/dev/pictures";
 import { createCanvas } from "@/dev/pictures/canvas";
 import { encodeJpeg } from "@/dev/pictures/jpeg";
+import { listBuildingAndCacheFiles } from "@/dev/testing/test-files";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { detectMimeType } from "@/domain/file-signature";
 import { isStorageFullError } from "@/services/errors";
 import { recoverPendingPhotos, withPendingTarget } from "@/services/photos/pending-photos";
 import { addPhoto, addPhotos, deletePhoto } from "@/services/photos/photos";
-import { FILES_DIRECTORY, getFileUri } from "@/services/storage/stored-files";
+import { getFileUri } from "@/services/storage/stored-files";
 
 const PHOTO_FILE = { name: "kitchen.jpg", content: renderPicture("kitchen", 80) };
 let services, target;
@@ -29,12 +30,6 @@ function selectImages(...files) {
 async function addFile(file) {
   const [image] = await selectImages(file);
   return addPhoto(services, target, image);
-}
-
-function countFiles() {
-  const { fileStore } = services;
-  const directories = [fileStore.cacheDirectory, getFileUri(services, FILES_DIRECTORY)];
-  return directories.flatMap((directory) => fileStore.listFiles(directory)).length;
 }
 
 async function getStoredSize(photo) {
@@ -68,7 +63,7 @@ test("addPhoto stores a PNG without an extension as JPEG", async () => {
 test("addPhoto leaves only the stored file", async () => {
   await addFile(PHOTO_FILE);
 
-  expect(countFiles()).toBe(1);
+  expect(listBuildingAndCacheFiles(services)).toHaveLength(1);
 });
 
 test("takenAt is the camera's time", async () => {
@@ -93,7 +88,7 @@ test.each([
     messageKey: "photos.unreadable",
     values: { name },
   });
-  expect(countFiles()).toBe(0);
+  expect(listBuildingAndCacheFiles(services)).toHaveLength(0);
 });
 
 test("an unreadable file does not stop the rest of a batch", async () => {
@@ -119,7 +114,7 @@ test("deletePhoto removes the row and the file", async () => {
   deletePhoto(services, photo.id);
 
   expect(findPhoto(services.database, photo.id)).toBeUndefined();
-  expect(countFiles()).toBe(0);
+  expect(listBuildingAndCacheFiles(services)).toHaveLength(0);
 });
 
 test("a photo taken while Android destroyed the activity reaches its floor", async () => {

@@ -2,12 +2,12 @@ import { findRoom } from "@/database/rooms";
 import { writeCacheFile } from "@/dev/fakes/cache-files";
 import { buildCapturedStructure, buildRectangleOutline } from "@/dev/fakes/roomplan-json";
 import { buildParsedRoom } from "@/dev/testing/room-records";
+import { listBuildingFiles } from "@/dev/testing/test-files";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { parseCapture } from "@/domain/capture/parse-capture";
 import { deleteRoom, resetRoomToScan, updateRoomGeometry } from "@/services/rooms/edit-room";
 import { saveCapturedRooms, saveDrawnRoom } from "@/services/rooms/save-rooms";
-import { FILES_DIRECTORY, getFileUri } from "@/services/storage/stored-files";
 
 const outline = buildRectangleOutline(4, 3);
 const { geometry: widerGeometry } = buildParsedRoom({ outline: buildRectangleOutline(4.5, 3) });
@@ -57,10 +57,9 @@ test("a corrected room from a structure is reset to its scan", async () => {
 });
 
 test("deleting a room removes its capture and its model", () => {
-  const listFiles = () => services.fileStore.listFiles(getFileUri(services, FILES_DIRECTORY));
-  expect(listFiles()).toHaveLength(2);
+  expect(listBuildingFiles(services)).toHaveLength(2);
 
   deleteRoom(services, room.id);
 
-  expect(listFiles()).toEqual([]);
+  expect(listBuildingFiles(services)).toEqual([]);
 });

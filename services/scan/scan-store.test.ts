@@ -1,6 +1,7 @@
 import { listAttachments } from "@/database/attachments";
 import { listRooms } from "@/database/rooms";
 import { buildCapturedRoom, buildRectangleOutline } from "@/dev/fakes/roomplan-json";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { createScanStore } from "@/services/scan/scan-store";
@@ -101,7 +102,7 @@ test("no temporary file outlives the scanner", async () => {
 
   await actions.closeScanner();
 
-  expect(services.fileStore.listFiles(services.fileStore.cacheDirectory)).toEqual([]);
+  expect(listCacheFiles(services)).toEqual([]);
 });
 
 test("a room whose save failed can be saved again without a new scan", async () => {

@@ -1,4 +1,5 @@
 import { listBuildings } from "@/database/buildings";
+import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { joinUri } from "@/services/device/file-store";
@@ -31,7 +32,7 @@ test("deleteAllData removes stored and cached files", async () => {
 
   const { fileStore } = await openServices(services);
   expect(fileStore.listFiles(services.dataDirectory)).toEqual([]);
-  expect(fileStore.listFiles(fileStore.cacheDirectory)).toEqual([]);
+  expect(listCacheFiles(services)).toEqual([]);
 });
 
 test("deleteAllData resets the settings and creates a new deviceId", async () => {

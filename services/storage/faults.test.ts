@@ -6,11 +6,8 @@ import { FAULT_MODES, restartDevice } from "@/dev/testing/fault-injection";
 import { readAllRows } from "@/dev/testing/read-all-rows";
 import { createBackupBytes, stageBackupBytes } from "@/dev/testing/test-backups";
 import { createPdfBytes } from "@/dev/testing/test-documents";
-import {
-  createPickedImage,
-  createTestMoveIn,
-  signAsBothParties,
-} from "@/dev/testing/test-handovers";
+import { createPickedImage } from "@/dev/testing/test-files";
+import { createTestMoveIn, signAsBothParties } from "@/dev/testing/test-handovers";
 import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestServices } from "@/dev/testing/test-services";
 import { createBackup } from "@/services/backup/create-backup";
