@@ -2,8 +2,7 @@ import { useRouter } from "expo-router";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { StoredImage } from "@/components/ui/stored-image";
-import { TapTarget } from "@/components/ui/tap-target";
+import { ThumbnailButton } from "@/components/ui/thumbnail-button";
 import type { Handover } from "@/database/handovers";
 import { filterPhotos } from "@/domain/handover/content";
 
@@ -27,13 +26,12 @@ export default function PhotoThumbnails({
   return (
     <View className="flex-row flex-wrap gap-2">
       {photos.map((photo, index) => (
-        <TapTarget
+        <ThumbnailButton
           key={photo.id}
-          aria-label={t("handover.photos.numbered", { number: index + 1 })}
+          path={photo.path}
+          label={t("handover.photos.numbered", { number: index + 1 })}
           onPress={() => router.navigate(`/handovers/${handover.id}/photos/${photo.id}`)}
-        >
-          <StoredImage path={photo.path} className="h-[72px] w-[72px] rounded-2xl" />
-        </TapTarget>
+        />
       ))}
       {children}
     </View>

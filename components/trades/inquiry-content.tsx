@@ -2,8 +2,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
-import { StoredImage } from "@/components/ui/stored-image";
-import { TapTarget } from "@/components/ui/tap-target";
+import { ThumbnailButton } from "@/components/ui/thumbnail-button";
 import type { InquiryWithPhotos } from "@/database/inquiries";
 import { listSummaryRows } from "@/domain/trades/inquiry-summary";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -19,13 +18,12 @@ export default function InquiryContent({ inquiry }: { inquiry: InquiryWithPhotos
       {inquiry.photos.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {inquiry.photos.map(({ id, path }, index) => (
-            <TapTarget
+            <ThumbnailButton
               key={id}
-              aria-label={t("inquiries.photoLabel", { number: index + 1 })}
+              path={path}
+              label={t("inquiries.photoLabel", { number: index + 1 })}
               onPress={() => router.navigate(`/inquiries/${inquiry.id}/photo?photoId=${id}`)}
-            >
-              <StoredImage path={path} className="h-[72px] w-[72px] rounded-2xl" />
-            </TapTarget>
+            />
           ))}
         </View>
       )}
