@@ -68,6 +68,17 @@ test("a new exposé starts with the contact of the previous one", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Eva Lang");
 });
 
+test("the form cannot be saved while a new photo is stored", async () => {
+  jest.spyOn(services.imageProcessor, "resizeToJpeg").mockReturnValue(new Promise(() => {}));
+  await openSavedListing();
+  await pressControl(/^Photos and plans/);
+  await pressControl("New photo");
+
+  await answerDialog(services, "Take photo");
+
+  expect(screen.getByRole("button", { name: "Save and close" })).toBeDisabled();
+});
+
 test("the year built from the energy step is saved with the building", async () => {
   await openSavedListing();
   await pressControl(/^Energy certificate/);

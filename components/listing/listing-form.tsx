@@ -50,6 +50,7 @@ export default function ListingForm({ building, initialStep }: ListingFormProps)
   const latestContact = useDatabaseQuery(findLatestContact);
   const floorIds = useDatabaseQuery(listFloors, building.id).map((floor) => floor.id);
   const [stepIndex, setStepIndex] = useState(LISTING_STEPS.indexOf(initialStep));
+  const [isStepBusy, setIsStepBusy] = useState(false);
   const initialInput = {
     ...(savedListing ?? { floorIds, ...latestContact }),
     yearBuilt: building.yearBuilt,
@@ -85,6 +86,7 @@ export default function ListingForm({ building, initialStep }: ListingFormProps)
   const step = LISTING_STEPS[stepIndex];
   const StepFields = STEP_COMPONENTS[step];
   const isLastStep = stepIndex === LISTING_STEPS.length - 1;
+  const isBusy = isLeaving || isStepBusy;
   const submitAndClose = handleSubmit(saveAndClose, showInvalidStep);
   return (
     <StepForm
@@ -96,17 +98,17 @@ export default function ListingForm({ building, initialStep }: ListingFormProps)
         {
           icon: "checkmark",
           label: t("listing.saveAndClose"),
-          disabled: isLeaving,
+          disabled: isBusy,
           onPress: submitAndClose,
         },
       ]}
       nextLabel={isLastStep ? t("common.save") : undefined}
-      isBusy={isLeaving}
+      isBusy={isBusy}
       onBack={() => setStepIndex(stepIndex - 1)}
       onNext={isLastStep ? submitAndClose : handleSubmit(saveAndAdvance, showInvalidStep)}
     >
       <View className="gap-6 pt-1">
-        <StepFields control={control} building={building} />
+        <StepFields control={control} building={building} onBusyChange={setIsStepBusy} />
       </View>
     </StepForm>
   );

@@ -13,7 +13,7 @@ import { toggleSelectedId } from "@/components/ui/selection-panel";
 import { listFloors } from "@/database/floors";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
-export default function MediaStep({ control, building }: ListingStepProps) {
+export default function MediaStep({ control, building, onBusyChange }: ListingStepProps) {
   const { t } = useTranslation();
   const floors = useDatabaseQuery(listFloors, building.id).filter((floor) => floor.roomCount > 0);
   const { field: photoField, fieldState: photoFieldState } = useController({
@@ -29,7 +29,7 @@ export default function MediaStep({ control, building }: ListingStepProps) {
   return (
     <>
       <View>
-        <PhotoSelectionField {...photoSelection} />
+        <PhotoSelectionField {...photoSelection} onBusyChange={onBusyChange} />
         <FieldError message={photoFieldState.error?.message} />
       </View>
       {photoField.value.length > 1 && <CoverPicker {...photoSelection} />}

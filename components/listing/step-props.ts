@@ -6,4 +6,6 @@ import type { ListingFormValues, ListingInput } from "@/domain/listing/listing-f
 export interface ListingStepProps {
   control: Control<ListingFormValues, unknown, ListingInput>;
   building: Building;
+  /** isBusy is true while new photos are stored. */
+  onBusyChange: (isBusy: boolean) => void;
 }
