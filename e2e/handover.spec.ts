@@ -112,17 +112,21 @@ test("text that cannot be saved stays in its field", async ({ app, t }) => {
 test("a defect becomes a damage event", async ({ app }) => {
   await app.openRoute(DRAFT_ROUTE);
 
-  await app.pressControl(/^Follow up: Burn mark/);
-  await app.pressControl(/^Log as damage/);
+  await app
+    .getControl(/^Follow up: Burn mark/, "group")
+    .getByText("Log as damage")
+    .click();
 
   await expect(app.getControl("Defect: Kitchen", "heading")).toBeVisible();
 });
 
-test("a defect starts an inquiry with its text, floor and photo", async ({ app, page, t }) => {
+test("a defect starts an inquiry with its text, floor and photo", async ({ app, page }) => {
   await app.openRoute(DRAFT_ROUTE);
 
-  await app.pressControl(/^Follow up: Burn mark/);
-  await app.pressControl(t("inquiries.requestRepair"));
+  await app
+    .getControl(/^Follow up: Burn mark/, "group")
+    .getByText("Request a repair")
+    .click();
 
   await page.waitForURL(/inquiries\/new/);
   expect(Object.fromEntries(new URL(page.url()).searchParams)).toMatchObject({

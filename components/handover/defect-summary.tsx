@@ -1,11 +1,9 @@
 import { useRouter } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import ChipButton from "@/components/handover/chip-button";
 import PhotoThumbnails from "@/components/handover/photo-thumbnails";
 import { AppText } from "@/components/ui/app-text";
-import { IconButton } from "@/components/ui/icon-button";
-import { MenuPanel } from "@/components/ui/menu-panel";
 import type { Handover } from "@/database/handovers";
 import { countTimelineEvents } from "@/database/timeline-events";
 import { filterPhotos } from "@/domain/handover/content";
@@ -21,12 +19,11 @@ interface DefectSummaryProps {
   defect: Defect;
 }
 
-/** A defect with its photos, and the menu that turns it into a damage event or an inquiry. */
+/** A defect with its photos, and the buttons that turn it into a damage event or an inquiry. */
 export default function DefectSummary({ handover, room, defect }: DefectSummaryProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const services = useServices();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasDamageEvent = useDatabaseQuery(countTimelineEvents, { eventId: defect.id }) > 0;
   const description = defect.description.trim();
 
@@ -49,35 +46,27 @@ export default function DefectSummary({ handover, room, defect }: DefectSummaryP
 
   return (
     <View className="gap-2 rounded-2xl bg-surface p-3">
-      <View className="flex-row items-center gap-3">
-        <AppText selectable className="flex-1">
-          {description}
-        </AppText>
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`${t("handover.defects.actions")}: ${description}`}
-          onPress={() => setIsMenuOpen(true)}
+      <AppText selectable>{description}</AppText>
+      <PhotoThumbnails handover={handover} subjectId={defect.id} />
+      <View
+        role="group"
+        aria-label={`${t("handover.defects.actions")}: ${description}`}
+        className="flex-row flex-wrap gap-2"
+      >
+        <ChipButton
+          icon="construct-outline"
+          label={t("inquiries.requestRepair")}
+          className="grow"
+          onPress={openInquiryForm}
+        />
+        <ChipButton
+          icon="time-outline"
+          label={t(hasDamageEvent ? "handover.defects.openDamage" : "handover.defects.logDamage")}
+          accessibilityHint={hasDamageEvent ? undefined : t("handover.defects.logDamageHint")}
+          className="grow"
+          onPress={openDamageEvent}
         />
       </View>
-      <PhotoThumbnails handover={handover} subjectId={defect.id} />
-      <MenuPanel
-        title={t("handover.defects.actions")}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        items={[
-          {
-            icon: "time-outline",
-            title: t(hasDamageEvent ? "handover.defects.openDamage" : "handover.defects.logDamage"),
-            subtitle: hasDamageEvent ? undefined : t("handover.defects.logDamageHint"),
-            onPress: openDamageEvent,
-          },
-          {
-            icon: "construct-outline",
-            title: t("inquiries.requestRepair"),
-            onPress: openInquiryForm,
-          },
-        ]}
-      />
     </View>
   );
 }

@@ -89,6 +89,6 @@ export const signMoveOut: Scenario = async (context) => {
   await app.getControl(t("handover.sharePdf")).waitFor();
   await captureState("handover-declined");
 
-  await app.pressControl(new RegExp(`^${t("handover.defects.actions")}`));
-  await captureState("handover-defect-menu");
+  await app.getControl(t("handover.defects.logDamage")).scrollIntoViewIfNeeded();
+  await captureState("handover-defect-actions");
 };
