@@ -120,7 +120,10 @@ test("a defect becomes a damage event", async ({ app }) => {
   await expect(app.getControl("Defect: Kitchen", "heading")).toBeVisible();
 });
 
-test("a defect starts an inquiry with its text, floor and photo", async ({ app, page }) => {
+test("a defect starts an inquiry with its text, location, photo and landlord", async ({
+  app,
+  page,
+}) => {
   await app.openRoute(DRAFT_ROUTE);
 
   await app
@@ -130,7 +133,8 @@ test("a defect starts an inquiry with its text, floor and photo", async ({ app, 
 
   await page.waitForURL(/inquiries\/new/);
   expect(Object.fromEntries(new URL(page.url()).searchParams)).toMatchObject({
-    description: "Kitchen: Burn mark on the worktop, 4 cm",
+    description: "Flat 5 · Kitchen: Burn mark on the worktop, 4 cm",
+    contactName: "Anna Berger",
     floorId: DEMO_IDS.cityFlatFloor,
     photoPaths: expect.stringMatching(/\.jpg$/),
   });

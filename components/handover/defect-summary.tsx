@@ -8,6 +8,7 @@ import type { Handover } from "@/database/handovers";
 import { countTimelineEvents } from "@/database/timeline-events";
 import { filterPhotos } from "@/domain/handover/content";
 import type { Defect, HandoverRoom } from "@/domain/handover/types";
+import { joinLabels } from "@/domain/labels";
 import { useAction } from "@/hooks/use-action";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
@@ -33,10 +34,12 @@ export default function DefectSummary({ handover, room, defect }: DefectSummaryP
   });
 
   function openInquiryForm(): void {
+    const { unitLabel, landlordName } = handover.content;
     const params = {
       buildingId: handover.buildingId,
       floorId: findPlanRoom(services, room)?.floorId,
-      description: `${room.name.trim()}: ${description}`,
+      description: `${joinLabels(unitLabel.trim(), room.name.trim())}: ${description}`,
+      contactName: landlordName.trim(),
       photoPaths: filterPhotos(handover.photos, defect.id)
         .map(({ path }) => path)
         .join(","),

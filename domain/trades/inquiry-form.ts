@@ -85,6 +85,8 @@ export const inquiryPrefillSchema = z.object({
   /** A timeline event whose building, text and photos the inquiry takes over. */
   eventId: optionalTextSchema,
   description: optionalTextSchema,
+  /** Used only if no previous inquiry has a contact name. */
+  contactName: optionalTextSchema,
   /** Relative paths of stored JPEG files, separated by commas. */
   photoPaths: optionalTextSchema,
 });

@@ -71,7 +71,7 @@ export function createFormSeed(database: Database, prefill: InquiryPrefill): Inq
       preferredDates: [],
       companyId: company?.id ?? null,
       companyName: company?.name ?? null,
-      contactName: previousInquiry?.contactName ?? "",
+      contactName: previousInquiry?.contactName ?? prefill.contactName ?? "",
       contactPhone: previousInquiry?.contactPhone ?? "",
     },
     initialPhotoPaths: filterStoredPhotoPaths(
