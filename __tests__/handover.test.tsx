@@ -72,7 +72,7 @@ test("a keystroke does not read the upkeep tasks", async () => {
   await renderApp(services, `/handovers/${handoverId}/edit`);
   services.databaseDriver.onStatement = jest.fn();
 
-  await enterText("Flat", "F");
+  await enterText("Apartment", "F");
 
   expect(services.databaseDriver.onStatement).not.toHaveBeenCalledWith(
     expect.stringContaining("maintenance_tasks"),

@@ -28,7 +28,7 @@ test("a move-out's PDF shows the consumption and the missing key since its move-
     await app.pressControl("Start");
     await app.enterText("Landlord", "Anna Berger");
     await app.enterText("Tenant", "Mia Öztürk");
-    await app.enterText("Flat", "Flat 7");
+    await app.enterText("Apartment", "Flat 7");
     await advanceToStep(app, "Rooms");
     await app.pressControl("Pick from the plan");
     await app.pressControl("Kitchen", "checkbox");
@@ -92,7 +92,7 @@ test("an edit after the first signature clears it", async ({ app, page, t }) => 
   await app.getControl("Sign as tenant").waitFor();
 
   await app.getControl("Edit").first().click();
-  await app.enterText("Flat", "Flat 6");
+  await app.enterText("Apartment", "Flat 6");
   await app.pressControl("Skip to the review");
 
   await expect(app.getText("Tap to sign")).toHaveCount(2);

@@ -8,7 +8,7 @@ export default {
   atMoveIn: "At move-in: {{value}}",
   signedAndLocked: "Signed and locked on {{time}}",
   locked: "Locked on {{time}}",
-  disclaimer: "Raumfolio makes no claim about the legal force of this record.",
+  disclaimer: "Raumfolio makes no claim about the legal force of this protocol.",
   kinds: { moveIn: "Move-in", moveOut: "Move-out" },
   kindHints: {
     moveIn: "Record the condition, meters and keys",
@@ -36,7 +36,7 @@ export default {
   empty: {
     title: "No handovers yet",
     message:
-      "Walk through the flat together, note defects, meters and keys, and sign on this phone.",
+      "Walk through the rooms together, note defects, meters and keys, and sign on this phone.",
   },
   baseline: {
     title: "Compare with",
@@ -74,7 +74,7 @@ export default {
     remove: "Remove",
   },
   details: {
-    unitLabel: "Flat",
+    unitLabel: "Apartment",
     unitPlaceholder: "e.g. 2nd floor, left",
     address: "Address",
     date: "Date",
@@ -156,7 +156,7 @@ export default {
     allReturned: "All returned",
     suggestions: {
       frontDoor: "Front door",
-      flatDoor: "Flat door",
+      flatDoor: "Apartment door",
       letterBox: "Letter box",
       cellar: "Cellar",
       garage: "Garage",
