@@ -30,6 +30,11 @@ export const browsePortfolio: Scenario = async ({ app, t, captureState }) => {
   await captureState("buildings-list");
   await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}`);
   await captureState("buildings-detail");
+  await app.getControl(new RegExp(`^${t("buildings.detail.export")}`)).scrollIntoViewIfNeeded();
+  await captureState("buildings-detail-links");
   await app.pressControl(t("buildings.edit"));
   await captureState("buildings-form-edit");
+  await app.pressControl(t("common.close"));
+  await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}/timeline`);
+  await captureState("buildings-timeline");
 };

@@ -9,6 +9,8 @@ export const changeSettings: Scenario = async ({ app, t, captureState }) => {
   await app.pressControl(new RegExp(t("settings.appearance.title")));
   await captureState("settings-appearance");
   await app.pressControl(t("settings.appearance.system"), "radio");
+  await app.getText(t("settings.deleteAll.action")).scrollIntoViewIfNeeded();
+  await captureState("settings-data");
   await app.openRoute("/buildings/deleted");
   await captureState("missing-record");
 };

@@ -1,7 +1,13 @@
+import type { Page } from "@playwright/test";
 import { DEMO_INQUIRY_IDS } from "@/dev/demo/inquiry-statuses";
 import { openField } from "@/e2e/support/documents";
 import { addBuilding, takeInquiryPhoto } from "@/e2e/support/inquiries";
 import type { Scenario } from "@/e2e/support/scenarios";
+import type { ErrorResponse } from "@/services/trades/api-types";
+
+function rejectRequests(page: Page, urlPattern: string, status: number, json: ErrorResponse) {
+  return page.route(urlPattern, (route) => route.fulfill({ status, json }));
+}
 
 export const browseDirectory: Scenario = async ({ app, page, t, captureState }) => {
   await app.setSimulation({ network: "slow" });
@@ -126,6 +132,19 @@ export const askAnotherCompany: Scenario = async ({ app, page, t, captureState }
     await app.getText(t(`inquiries.steps.${step}`)).waitFor();
   }
 
+  await rejectRequests(page, "**/inquiries", 422, {
+    code: "validation_failed",
+    message: "The request is invalid.",
+    fieldErrors: [],
+  });
+  await app.pressControl(t("inquiries.form.send"));
+  const rejectionNotice = app.getText(t("inquiries.delivery.rejected"));
+  await rejectionNotice.waitFor();
+  await captureState("inquiries-list-rejected");
+  await rejectionNotice.click();
+  await captureState("inquiries-form-rejected");
+  await page.unroute("**/inquiries");
+
   await page.route("**/inquiries/*/photos", (route) =>
     route.fulfill({ body: "Sign in to the Wi-Fi" }),
   );
@@ -135,4 +154,15 @@ export const askAnotherCompany: Scenario = async ({ app, page, t, captureState }
   await captureState("inquiries-list-pending-photo");
   await pendingPhotoNotice.click();
   await captureState("inquiries-detail-pending-photo");
+
+  await rejectRequests(page, "**/inquiries/**", 404, {
+    code: "not_found",
+    message: "The inquiry does not exist.",
+    fieldErrors: [],
+  });
+  await app.setSimulation({ network: "offline" });
+  await app.setSimulation({ network: "online" });
+  await app.getText(t("inquiries.detail.missingOnServer")).waitFor();
+  await app.getText(t("inquiries.delivery.failedPhotos", { count: 1 })).waitFor();
+  await captureState("inquiries-detail-missing-failed-photo");
 };
