@@ -1,4 +1,5 @@
 import { addDimensions } from "@/domain/floor-plan/dimensions";
+import { buildFurnitureSymbol } from "@/domain/floor-plan/furniture-symbols";
 import { buildRoomLabels } from "@/domain/floor-plan/room-labels";
 import type {
   FloorGeometry,
@@ -7,7 +8,6 @@ import type {
   PlanDrawing,
 } from "@/domain/floor-plan/types";
 import { addWall } from "@/domain/floor-plan/wall-symbols";
-import { computeFurnitureFootprint } from "@/domain/geometry/placements";
 import type { Furniture } from "@/domain/geometry/types";
 
 /** A plan is a horizontal section at this height, so it omits wall cabinets. */
@@ -31,7 +31,9 @@ function addRoom(drawing: PlanDrawing, room: FloorRoom): void {
 
   const furniture = room.furniture.filter((item) => item.elevationM < SECTION_HEIGHT_M);
   for (const item of furniture.sort(compareByDrawOrder)) {
-    drawing.polygons.push({ layer: "furniture", points: computeFurnitureFootprint(item) });
+    for (const points of buildFurnitureSymbol(item)) {
+      drawing.polygons.push({ layer: "furniture", points });
+    }
   }
 }
 

@@ -28,7 +28,7 @@ export interface PlanPathStyle {
 }
 
 export const PATH_STYLES = {
-  furniture: { fill: "card", stroke: { color: "muted", width: 0.7, opacity: 0.4 } },
+  furniture: { fill: "card", stroke: { color: "muted", width: 0.7, opacity: 0.55 } },
   openEdge: { stroke: { color: "muted", width: 0.8, dash: 3 } },
   // The stroke hides antialiasing seams between adjoining footprints.
   wall: { fill: "wall", stroke: { color: "wall", width: 0.4 } },

@@ -59,3 +59,10 @@ export function computeFurnitureFootprint(item: Furniture): Point[] {
   ];
   return transformPoints(corners, { x: item.center.x, y: item.center.y, rotation: item.rotation });
 }
+
+/** Maps fractions of item's footprint (x from its left, y from its front) to plan coordinates. */
+export function mapToFootprint(fractions: readonly Point[], item: Furniture): Point[] {
+  const { center, rotation, widthM, depthM } = item;
+  const points = fractions.map(({ x, y }) => ({ x: (0.5 - x) * widthM, y: (0.5 - y) * depthM }));
+  return transformPoints(points, { x: center.x, y: center.y, rotation });
+}

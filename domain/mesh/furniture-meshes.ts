@@ -1,27 +1,21 @@
-import type { Furniture, Point } from "@/domain/geometry/types";
+import { mapToFootprint } from "@/domain/geometry/placements";
+import type { Furniture } from "@/domain/geometry/types";
 import { getFurnitureParts } from "@/domain/mesh/furniture-parts";
 import type { FurnitureMesh } from "@/domain/mesh/types";
 
 /** Scales the category's parts to the item's bounding box. The item's front is its local +y. */
 export function buildFurnitureMeshes(item: Furniture): FurnitureMesh[] {
-  const { category, center, widthM, depthM, heightM, elevationM } = item;
-  const cosine = Math.cos(item.rotation);
-  const sine = Math.sin(item.rotation);
-  function computeCorner(widthFraction: number, depthFraction: number): Point {
-    const x = (0.5 - widthFraction) * widthM;
-    const y = (0.5 - depthFraction) * depthM;
-    return { x: center.x + x * cosine - y * sine, y: center.y + x * sine + y * cosine };
-  }
-
+  const { category, heightM, elevationM } = item;
   const meshes: FurnitureMesh[] = [];
   for (const { material, x, y, z } of getFurnitureParts(category)) {
+    const corners = [
+      { x: x[0], y: y[0] },
+      { x: x[1], y: y[0] },
+      { x: x[1], y: y[1] },
+      { x: x[0], y: y[1] },
+    ];
     const prism = {
-      footprint: [
-        computeCorner(x[0], y[0]),
-        computeCorner(x[1], y[0]),
-        computeCorner(x[1], y[1]),
-        computeCorner(x[0], y[1]),
-      ],
+      footprint: mapToFootprint(corners, item),
       bottomM: elevationM + z[0] * heightM,
       topM: elevationM + z[1] * heightM,
     };
