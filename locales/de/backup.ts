@@ -10,7 +10,7 @@ export default {
   upToDate: "Aktuell",
   changed: "Seitdem geändert",
   explanation:
-    "Eine Datei enthält alle Grundrisse, Fotos, Dokumente und Einstellungen. Bewahren Sie sie getrennt von diesem Gerät auf, etwa in Ihrer Cloud oder auf einem Computer. Sie hat kein Passwort, wählen Sie also einen privaten Ort.",
+    "Eine Datei enthält alle Grundrisse, Fotos, Dokumente und Einstellungen. Bewahren Sie sie getrennt von diesem Gerät auf, etwa in Ihrer Cloud oder auf einem Computer. Die Datei hat kein Passwort. Wählen Sie daher einen Ort, auf den nur Sie Zugriff haben.",
   action: "Jetzt sichern",
   fileName: "Raumfolio-Sicherung {{date}}",
   ready: {
@@ -30,12 +30,12 @@ export default {
   reminder: { title: "Zeit für eine Sicherung", dismiss: "In 30 Tagen erinnern" },
   restore: {
     section: "Neues Gerät?",
-    action: "Sicherung einspielen",
+    action: "Daten wiederherstellen",
     hint: "Von einem iPhone oder Android-Gerät",
     introduction:
       "Wählen Sie die Sicherungsdatei eines iPhones oder Android-Geräts. Sie sehen den Inhalt, bevor sich etwas ändert.",
     chooseFile: "Datei auswählen",
-    title: "Einspielen",
+    title: "Daten wiederherstellen",
     madeAt: "Sicherung vom {{dateTime}}",
     verified: "Geprüft und intakt · {{size}}",
     lostFiles_one: "{{count}} Datei fehlte schon beim Erstellen dieser Sicherung.",
@@ -49,7 +49,7 @@ export default {
       "Die Sicherung ersetzt die Daten, die sich nicht öffnen lassen. Teilen Sie vorher die Rohdateien, falls Sie diese noch brauchen.",
     details:
       "Auch Einstellungen und Erinnerungen werden übernommen. Noch nicht gesendete Anfragen werden zu Entwürfen.",
-    confirm: "Diese Sicherung einspielen",
+    confirm: "Jetzt wiederherstellen",
     dialog: {
       title: "Daten ersetzen?",
       message:
@@ -68,15 +68,15 @@ export default {
     timeline_events: "Ereignisse",
     inquiries: "Anfragen",
     handovers: "Übergaben",
-    maintenance_tasks: "Wartungen",
+    maintenance_tasks: "Aufgaben",
   },
   size: "Größe",
   recovery: {
     title: "Ihre Daten lassen sich nicht öffnen",
     message:
-      "Es wurde nichts gelöscht. Versuchen Sie es erneut, spielen Sie eine Sicherung ein oder retten Sie Fotos und Dokumente als Rohdateien.",
+      "Es wurde nichts gelöscht. Versuchen Sie es erneut, stellen Sie eine Sicherung wieder her oder retten Sie Fotos und Dokumente als Rohdateien.",
     storageFull:
-      "Der Speicher ist voll. Es wurde nichts gelöscht. Geben Sie Speicher frei und versuchen Sie es erneut.",
+      "Der Speicher ist voll. Es wurde nichts gelöscht. Geben Sie Speicherplatz frei und versuchen Sie es erneut.",
     shareRawFiles: "Rohdateien teilen",
     fileName: "Raumfolio-Rohdateien {{date}}",
     readme:
@@ -84,13 +84,13 @@ export default {
   },
   errors: {
     backupSpace:
-      "Der Speicher reicht für die Datei nicht aus. Geben Sie {{size}} frei und versuchen Sie es erneut.",
+      "Der Speicherplatz reicht für die Datei nicht aus. Geben Sie {{size}} frei und versuchen Sie es erneut.",
     restoreSpace:
-      "Diese Sicherung ist größer als der freie Speicher. Geben Sie {{size}} frei und versuchen Sie es erneut.",
+      "Diese Sicherung ist größer als der freie Speicherplatz. Geben Sie {{size}} frei und versuchen Sie es erneut.",
     truncated:
       "Diese Datei wurde nicht vollständig übertragen. Laden oder kopieren Sie sie noch einmal.",
     damaged:
-      "Diese Sicherung ist beschädigt: Ihr Inhalt hat sich nachträglich verändert. Versuchen Sie eine andere Kopie.",
+      "Diese Sicherung ist beschädigt: Der Inhalt hat sich nachträglich verändert. Versuchen Sie eine andere Kopie.",
     missingFile: "In dieser Sicherung fehlt eine Datei. Versuchen Sie eine andere Kopie.",
     newerVersion:
       "Diese Sicherung stammt aus einer neueren Version von Raumfolio. Aktualisieren Sie zuerst die App.",

@@ -27,7 +27,7 @@ export default {
     action: "Zurückgehen",
   },
   validation: {
-    nameRequired: "Bitte geben Sie einen Namen ein.",
+    nameRequired: "Geben Sie einen Namen ein.",
     tooLong: "Höchstens {{maxLength}} Zeichen sind möglich.",
   },
   errors: {

@@ -4,7 +4,7 @@ export default {
   title: "Übergaben",
   add: "Neue Übergabe",
   start: "Beginnen",
-  startMoveOut: "Auszug beginnen",
+  startMoveOut: "Auszug protokollieren",
   sharePdf: "PDF teilen",
   openPdf: "PDF öffnen",
   atMoveIn: "Beim Einzug: {{value}}",
@@ -229,7 +229,7 @@ export default {
       "Einige Angaben fehlen oder sind ungültig. Ergänzen Sie sie vor dem Unterschreiben.",
     descriptionRequired: "Beschreiben Sie den Mangel oder entfernen Sie ihn.",
     beforeMoveIn: "Der Auszug kann nicht vor dem Einzug liegen.",
-    moveInNotFinished: "Schließen Sie den Einzug ab, bevor Sie den Auszug beginnen.",
+    moveInNotFinished: "Schließen Sie den Einzug ab, bevor Sie den Auszug protokollieren.",
     signatureTooShort: "Unterschreiben Sie zuerst im Feld.",
     signatureMissing:
       "Beide Parteien müssen zuerst unterschreiben oder die Unterschrift verweigern.",

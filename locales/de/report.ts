@@ -28,5 +28,5 @@ export default {
   timelineTotal: "Laut Chronik",
   invoiceTotal: "Laut Rechnungen",
   totalsRemark:
-    "Rechnung und Chronikeintrag können dieselbe Ausgabe betreffen. Die Spalten werden daher nicht addiert.",
+    "Eine Rechnung und ein Ereignis können dieselbe Ausgabe betreffen. Die Spalten werden daher nicht addiert.",
 } satisfies typeof en;

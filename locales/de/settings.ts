@@ -6,7 +6,7 @@ export default {
   units: "Einheiten",
   currency: "Währung",
   appearance: { title: "Darstellung", system: "Automatisch", light: "Hell", dark: "Dunkel" },
-  language: { title: "Sprache", system: "Wie das Gerät", en: "English", de: "Deutsch" },
+  language: { title: "Sprache", system: "Automatisch", en: "English", de: "Deutsch" },
   yourData: "Ihre Daten",
   crashReports: {
     title: "Absturzberichte",

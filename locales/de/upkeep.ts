@@ -76,7 +76,7 @@ export default {
   detail: {
     notes: "Notizen",
     history: "Verlauf",
-    askCompany: "Handwerker anfragen",
+    askCompany: "Betrieb anfragen",
     askCompanyHint: "Anfrage zu dieser Aufgabe stellen",
   },
   completion: {
