@@ -74,6 +74,15 @@ describe("Draw a room", () => {
     expect(listSavedRooms()).toMatchObject([{ name: "Bedroom" }]);
   });
 
+  test("saving a second room opens Arrange", async () => {
+    createTestRoom(services.database, { floorId: floor.id });
+    await openScreen();
+    await enterText("Name", "Study");
+    await pressControl("Save room");
+
+    expect(screen).toHavePathname(`/floors/${floor.id}/arrange`);
+  });
+
   test("a number without a unit is in feet if the settings say so", async () => {
     await updateSettings(services, { unitSystem: "imperial" });
     await openScreen();

@@ -29,13 +29,12 @@ async function saveRoom(app, name?: string) {
   await expect(app.getControl("Save room")).toBeHidden();
 }
 
-/** Adds an L-shaped room, opens Arrange, and returns the drag that snaps it to the first room. */
+/** Adds an L-shaped room, which opens Arrange, and returns the drag that snaps it to the first room. */
 async function prepareSnap(app, page) {
   await app.pressControl("Draw");
   await app.pressControl("L-shape", "radio");
   await typeWallLengths(app, ["5", "2.5", "2", "1.5"]);
   await saveRoom(app, "Hall");
-  await app.pressControl("Arrange");
   const start = await getCenter(page.getByRole("img", { name: /Hall selected/ }).getByText("Hall"));
   return [start, { x: start.x + SNAP_OFFSET_PX.x, y: start.y + SNAP_OFFSET_PX.y }] as const;
 }

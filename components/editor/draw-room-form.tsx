@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -41,6 +42,7 @@ function TraceButtons({ trace }: { trace: WallTrace }) {
 
 export default function DrawRoomForm({ floor }: { floor: Floor }) {
   const { t } = useTranslation();
+  const router = useRouter();
   const services = useServices();
   const rooms = useDatabaseQuery(listRooms, floor.id);
   const editor = useRoomEditor(() =>
@@ -75,7 +77,9 @@ export default function DrawRoomForm({ floor }: { floor: Floor }) {
   const [saveRoom, isSaving] = useAction((values: RoomFormValues) => {
     saveDrawnRoom(services, floor.id, { ...values, geometry });
     services.haptics.playEffect("save");
-    leaveScreen();
+    // Every room but the first is saved apart from the others and still needs its position.
+    if (rooms.length === 0) leaveScreen();
+    else leaveScreen(() => router.replace(`/floors/${floor.id}/arrange`));
   });
 
   function changeShape(nextShape: RoomShape | null): void {
