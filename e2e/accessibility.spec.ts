@@ -1,6 +1,6 @@
-import AxeBuilder from "@axe-core/playwright";
-import { expect, test } from "./support/fixtures";
-import { ANIMATION_DURATION_MS, listScenarios } from "./support/scenarios";
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, test } from "@/e2e/support/fixtures";
+import { ANIMATION_DURATION_MS, listScenarios } from "@/e2e/support/scenarios";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 /** Chromium itself logs this when it composites a WebGL canvas without a GPU. */

@@ -3,8 +3,8 @@ import { drizzle } from "drizzle-orm/sql-js";
 import JSZip from "jszip";
 import initSqlJs from "sql.js";
 import { readAllRows } from "@/dev/testing/read-all-rows";
-import { corruptDatabase, openBackupScreen, selectBackupFile } from "./support/backup";
-import { expect, test } from "./support/fixtures";
+import { corruptDatabase, openBackupScreen } from "@/e2e/support/backup";
+import { expect, test } from "@/e2e/support/fixtures";
 
 /** Returns every row, every stored file as base64, and the deviceId. */
 async function readStoredData(page: Page) {
@@ -32,7 +32,7 @@ test("back up, delete all and restore gives equal rows and byte-equal files", as
   t,
 }) => {
   await app.loadDemoData();
-  await openBackupScreen(app, t);
+  await openBackupScreen({ app, t });
   const backup = await app.receiveSharedFile(() => app.pressControl("Back up now"));
   const original = await readStoredData(page);
   expect(Object.keys(original.files).length).toBeGreaterThan(10);
@@ -45,7 +45,9 @@ test("back up, delete all and restore gives equal rows and byte-equal files", as
   expect((await readStoredData(page)).files).toEqual({});
 
   await app.pressControl("Restore a backup");
-  await selectBackupFile(page, app, "Choose backup file", backup.content);
+  await app.selectFiles(() => app.pressControl("Choose backup file"), {
+    "backup.zip": backup.content,
+  });
   await app.pressControl("Restore this backup");
   await app.answerDialog("Done");
   await expect(app.getText("Lake House")).toBeVisible();

@@ -1,8 +1,8 @@
 import { computeBounds } from "@/domain/geometry/bounds";
 import { computeArea } from "@/domain/geometry/polygons";
-import { expect, test } from "./support/fixtures";
-import { openNewFloor } from "./support/floors";
-import { dragPointer, getCenter, startDrag } from "./support/pointer";
+import { expect, test } from "@/e2e/support/fixtures";
+import { openNewFloor } from "@/e2e/support/floors";
+import { dragPointer, getCenter, startDrag } from "@/e2e/support/pointer";
 
 /** Brings a new room, which starts 0.8 m below its neighbor, close enough to snap. */
 const SNAP_OFFSET_PX = { x: 5, y: -28 };

@@ -3,15 +3,15 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test, type APIRequestContext, type Page } from "@playwright/test";
 import moment from "moment";
 import { renderPicture } from "@/dev/pictures";
-import type { components } from "@/services/trades/api-schema.generated";
 import {
   enterAppointment,
   MAILBOX_URL,
   openMail,
   openReplyPage,
   waitForMail,
-} from "./support/mailbox";
-import { SERVER_URL } from "./support/urls";
+} from "@/e2e/support/mailbox";
+import { SERVER_URL } from "@/e2e/support/urls";
+import type { components } from "@/services/trades/api-schema.generated";
 
 type InquiryRequest = components["schemas"]["InquiryRequest"];
 

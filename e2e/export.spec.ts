@@ -1,10 +1,8 @@
 import JSZip from "jszip";
-
 import { DEMO_IDS } from "@/dev/demo/ids";
-
-import { expect, test } from "./support/fixtures";
-import { readPdfPages } from "./support/pdf-text";
-import { suspendPrinting } from "./support/printing";
+import { expect, test } from "@/e2e/support/fixtures";
+import { readPdfPages } from "@/e2e/support/pdf-text";
+import { suspendPrinting } from "@/e2e/support/printing";
 
 test.beforeEach(async ({ app }) => {
   await app.loadDemoData();

@@ -1,8 +1,7 @@
 import { buildCapturedStructure } from "@/dev/fakes/roomplan-json";
 import { SAMPLE_ROOMS } from "@/dev/fakes/sample-rooms";
-
-import { expect, test } from "./support/fixtures";
-import { importScan, openNewFloor } from "./support/floors";
+import { expect, test } from "@/e2e/support/fixtures";
+import { importScan, openNewFloor } from "@/e2e/support/floors";
 
 test.beforeEach(({ app, page, t }) => openNewFloor({ app, page, t }, "Lake House"));
 

@@ -1,16 +1,15 @@
 import { DEMO_HANDOVER_IDS } from "@/dev/demo/handovers";
 import { DEMO_IDS } from "@/dev/demo/ids";
-import type { AppDriver } from "./support/app-driver";
-import { expect, test } from "./support/fixtures";
-import { confirmFinishing, declineAsTenant, getItemCard, signAsParty } from "./support/handover";
-import { readPdfText } from "./support/pdf-text";
+import { expect, test } from "@/e2e/support/fixtures";
+import {
+  confirmFinishing,
+  declineAsTenant,
+  getItemCard,
+  signAsParty,
+} from "@/e2e/support/handover";
+import { readPdfText } from "@/e2e/support/pdf-text";
 
 const DRAFT_ROUTE = `/handovers/${DEMO_HANDOVER_IDS.moveOut}`;
-
-async function advanceToStep(app: AppDriver, title: string) {
-  await app.pressControl("Next");
-  await app.getControl(title, "heading").waitFor();
-}
 
 test.beforeEach(({ app }) => app.loadDemoData());
 
@@ -29,14 +28,14 @@ test("a move-out's PDF shows the consumption and the missing key since its move-
     await app.enterText("Landlord", "Anna Berger");
     await app.enterText("Tenant", "Mia Öztürk");
     await app.enterText("Apartment", "Flat 7");
-    await advanceToStep(app, "Rooms");
+    await app.advanceToStep("Rooms");
     await app.pressControl("Pick from the plan");
     await app.pressControl("Kitchen", "checkbox");
     await app.pressControl("Done");
     await app.pressControl("No defects", "checkbox");
     await app.pressControl("Add a room by name");
     await app.enterText("Room name", "Attic");
-    await advanceToStep(app, "Meters");
+    await app.advanceToStep("Meters");
     await app.pressControl("Add meter: Electricity");
     await app.enterText("Meter number", "1ESY 9001");
     await app.enterText("Reading", "18.204");
@@ -45,10 +44,10 @@ test("a move-out's PDF shows the consumption and the missing key since its move-
 
     await expect(app.getControl("Reading", "textbox")).toHaveValue("18.204");
     await app.pressControl(/^18,204\.0 kWh/, "radio");
-    await advanceToStep(app, "Keys");
+    await app.advanceToStep("Keys");
     await app.pressControl("Add keys: Letter box");
     await app.pressControl("One more: Letter box");
-    await advanceToStep(app, "Agreements");
+    await app.advanceToStep("Agreements");
     await app.enterText("What you agreed", "The landlord fits a blind.");
     await app.pressControl("Review");
     await signAsParty(context, "landlord");
@@ -58,15 +57,15 @@ test("a move-out's PDF shows the consumption and the missing key since its move-
 
   await test.step("move-out", async () => {
     await app.pressControl("Start move-out");
-    await advanceToStep(app, "Rooms");
+    await app.advanceToStep("Rooms");
     await getItemCard(page, "Kitchen").getByRole("button", { name: "Add defect" }).click();
     await app.enterText("Defect 1", "Scratched sink");
     await app.pressControl(t("photos.add"));
     await app.answerDialog(t("photos.sources.camera"));
     await app.getControl("Photo 1").waitFor();
-    await advanceToStep(app, "Meters");
+    await app.advanceToStep("Meters");
     await app.enterText("Reading", "24911,5");
-    await advanceToStep(app, "Keys");
+    await app.advanceToStep("Keys");
     await app.pressControl("One more: Letter box");
     await app.pressControl("Skip to the review");
     await signAsParty(context, "landlord");

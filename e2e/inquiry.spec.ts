@@ -1,12 +1,13 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import moment from "moment";
-import type { AppDriver } from "./support/app-driver";
-import { expect, test } from "./support/fixtures";
-import { addBuilding, takeInquiryPhoto } from "./support/inquiries";
-import { enterAppointment, openReplyPage, waitForMail } from "./support/mailbox";
-import { readPdfText } from "./support/pdf-text";
-import { APP_URL } from "./support/urls";
+import type { AppDriver } from "@/e2e/support/app-driver";
+import { addBuilding } from "@/e2e/support/buildings";
+import { expect, test } from "@/e2e/support/fixtures";
+import { takeInquiryPhoto } from "@/e2e/support/inquiries";
+import { enterAppointment, openReplyPage, waitForMail } from "@/e2e/support/mailbox";
+import { readPdfText } from "@/e2e/support/pdf-text";
+import { APP_URL } from "@/e2e/support/urls";
 
 const APPOINTMENT_DAY = moment().locale("en").add(7, "days");
 

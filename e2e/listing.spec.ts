@@ -1,11 +1,9 @@
 import JSZip from "jszip";
 import UPNG from "upng-js";
-
 import { colorsByScheme } from "@/constants/tokens";
 import { DEMO_IDS } from "@/dev/demo/ids";
-
-import { expect, test } from "./support/fixtures";
-import { readPdfText } from "./support/pdf-text";
+import { expect, test } from "@/e2e/support/fixtures";
+import { readPdfText } from "@/e2e/support/pdf-text";
 
 const BUILDING_ROUTE = `/buildings/${DEMO_IDS.lakeHouse}`;
 const PRIVATE_NOTE = "The socket by the door is loose.";

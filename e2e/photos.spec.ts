@@ -1,23 +1,14 @@
-import { renderPicture, type PictureName } from "@/dev/pictures";
-import { expect, test } from "./support/fixtures";
-import { openNewFloor } from "./support/floors";
-
-function buildJpegFile(name: PictureName) {
-  return {
-    name: `${name}.jpg`,
-    mimeType: "image/jpeg",
-    buffer: Buffer.from(renderPicture(name, 160)),
-  };
-}
+import { renderPicture } from "@/dev/pictures";
+import { expect, test } from "@/e2e/support/fixtures";
+import { openNewFloor } from "@/e2e/support/floors";
 
 test("the pager scrolls through photos from the library", async ({ app, page, t }) => {
   await openNewFloor({ app, page, t }, "Lake House");
   await app.pressControl("Add photo");
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    app.answerDialog("Choose from library"),
-  ]);
-  await fileChooser.setFiles([buildJpegFile("kitchen"), buildJpegFile("meter")]);
+  await app.selectFiles(() => app.answerDialog("Choose from library"), {
+    "kitchen.jpg": renderPicture("kitchen", 160),
+    "meter.jpg": renderPicture("meter", 160),
+  });
   await expect(app.getControl(/^Photo, /)).toHaveCount(2);
   await app
     .getControl(/^Photo, /)

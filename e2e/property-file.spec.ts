@@ -1,8 +1,8 @@
 import { getDemoDocumentId } from "@/dev/demo/documents";
 import { DEMO_IDS } from "@/dev/demo/ids";
+import { INVOICE_PDF } from "@/e2e/support/documents";
+import { expect, test } from "@/e2e/support/fixtures";
 import { DOCUMENT_PAGE_SIZE } from "@/services/documents/document-page";
-import { INVOICE_PDF, openField, selectFiles } from "./support/documents";
-import { expect, test } from "./support/fixtures";
 
 test("an invoice is filed, linked to an event and found by search", async ({ app, page }) => {
   await app.loadDemoData();
@@ -10,12 +10,12 @@ test("an invoice is filed, linked to an event and found by search", async ({ app
   await test.step("file the invoice", async () => {
     await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}/documents`);
     await app.pressControl("Add document");
-    await selectFiles(page, () => app.pressControl(/^Choose files/), {
+    await app.selectFiles(() => app.pressControl(/^Choose files/), {
       "Wärmetauscher_Huber.PDF": INVOICE_PDF,
     });
-    await openField(page, "Category");
+    await app.openField("Category");
     await app.pressControl("Invoice", "menuitem");
-    await openField(page, "Date");
+    await app.openField("Date");
     await page.getByTestId("date-picker").fill("2009-03-14");
     await app.enterText("Amount (optional)", "1.234,56 €");
     await app.pressControl("Save");
@@ -61,7 +61,7 @@ for (const timezoneId of ["Pacific/Honolulu", "Pacific/Kiritimati"]) {
 
       for (let editCount = 0; editCount < 3; editCount++) {
         await app.pressControl("Edit");
-        await openField(page, "Date");
+        await app.openField("Date");
         await app.pressControl("Save");
       }
 
@@ -79,8 +79,7 @@ test("scrolling loads documents beyond the first page", async ({ app, page }) =>
   await app.loadDemoData();
   await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}/documents`);
   await app.pressControl("Add document");
-  await selectFiles(
-    page,
+  await app.selectFiles(
     () => app.pressControl(/^Choose files/),
     Object.fromEntries(fileNames.map((name) => [name, INVOICE_PDF])),
   );

@@ -1,5 +1,5 @@
-import { test } from "./support/fixtures";
-import { ANIMATION_DURATION_MS, listScenarios } from "./support/scenarios";
+import { test } from "@/e2e/support/fixtures";
+import { ANIMATION_DURATION_MS, listScenarios } from "@/e2e/support/scenarios";
 
 const NOTCH_INSETS = { top: 47, bottom: 34 };
 const STATUS_BAR_INSETS = { top: 20, bottom: 0 };

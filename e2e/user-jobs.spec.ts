@@ -3,21 +3,15 @@ import JSZip from "jszip";
 import moment from "moment";
 import { buildCapturedStructure } from "@/dev/fakes/roomplan-json";
 import { SAMPLE_ROOMS } from "@/dev/fakes/sample-rooms";
-import type { AppDriver } from "./support/app-driver";
-import { INVOICE_PDF, openField, selectFiles } from "./support/documents";
-import { expect, test } from "./support/fixtures";
-import { openNewFloor } from "./support/floors";
-import { confirmFinishing, signAsParty } from "./support/handover";
-import { addBuilding } from "./support/inquiries";
-import { enterAppointment, openReplyPage } from "./support/mailbox";
-import { readPdfText } from "./support/pdf-text";
+import { addBuilding } from "@/e2e/support/buildings";
+import { INVOICE_PDF } from "@/e2e/support/documents";
+import { expect, test } from "@/e2e/support/fixtures";
+import { openNewFloor } from "@/e2e/support/floors";
+import { confirmFinishing, signAsParty } from "@/e2e/support/handover";
+import { enterAppointment, openReplyPage } from "@/e2e/support/mailbox";
+import { readPdfText } from "@/e2e/support/pdf-text";
 
 // Each job starts in an empty app and uses only its controls: no openRoute and no demo data.
-
-async function advanceToStep(app: AppDriver, title: string) {
-  await app.pressControl("Next");
-  await app.getControl(title, "heading").waitFor();
-}
 
 test("an owner without LiDAR gets from an empty app to a sale pack", async ({ app, page, t }) => {
   await app.setSimulation({ hasLidar: false });
@@ -35,8 +29,8 @@ test("an owner without LiDAR gets from an empty app to a sale pack", async ({ ap
   await test.step("add an invoice to the sale pack", async () => {
     await app.pressControl(/^Sale pack/);
     await app.pressControl("Add document");
-    await selectFiles(page, () => app.pressControl(/^Choose files/), { "Boiler.pdf": INVOICE_PDF });
-    await openField(page, "Category");
+    await app.selectFiles(() => app.pressControl(/^Choose files/), { "Boiler.pdf": INVOICE_PDF });
+    await app.openField("Category");
     await app.pressControl("Invoice", "menuitem");
     await app.pressControl("Save");
   });
@@ -63,7 +57,7 @@ test("a landlord gets from a move-in to a finished repair", async ({ app, contex
     await app.pressControl("Start");
     await app.enterText("Landlord", "Anna Berger");
     await app.enterText("Tenant", "Mia Öztürk");
-    await advanceToStep(app, "Rooms");
+    await app.advanceToStep("Rooms");
     await app.pressControl("Add a room by name");
     await app.enterText("Room name", "Kitchen");
     await app.pressControl("Add defect");
@@ -80,13 +74,13 @@ test("a landlord gets from a move-in to a finished repair", async ({ app, contex
 
   await test.step("request the repair", async () => {
     await app.pressControl(/^Request a repair/);
-    await openField(page, "Trade");
+    await app.openField("Trade");
     await app.pressControl("Plumbing", "menuitem");
-    await advanceToStep(app, "What needs doing?");
-    await advanceToStep(app, "Photos and dates");
-    await advanceToStep(app, "Company and you");
+    await app.advanceToStep("What needs doing?");
+    await app.advanceToStep("Photos and dates");
+    await app.advanceToStep("Company and you");
     await app.enterText("Phone", "089 99998200");
-    await advanceToStep(app, "Check and send");
+    await app.advanceToStep("Check and send");
     await app.pressControl("Send");
   });
 
@@ -128,7 +122,7 @@ test("an agent gets from a RoomPlan structure to an exposé and an IFC", async (
 }) => {
   await test.step("import the scan", async () => {
     await openNewFloor({ app, page, t }, "Lake House");
-    await selectFiles(page, () => app.pressControl("Import scan"), {
+    await app.selectFiles(() => app.pressControl("Import scan"), {
       "structure.json": JSON.stringify(buildCapturedStructure(SAMPLE_ROOMS)),
     });
     await app.getControl("Floor plan of Ground", "img").waitFor();
@@ -144,13 +138,13 @@ test("an agent gets from a RoomPlan structure to an exposé and an IFC", async (
     await app.enterText("Living area", "62");
     await app.enterText("Rooms", "2");
     await app.enterText("Town or district", "Starnberg");
-    await advanceToStep(app, "Photos and plans");
+    await app.advanceToStep("Photos and plans");
     await app.pressControl("New photo");
     await app.answerDialog("Take photo");
-    await advanceToStep(app, "Energy certificate");
+    await app.advanceToStep("Energy certificate");
     await app.pressControl("Not yet available", "radio");
     await app.enterText("Year built", "1974");
-    await advanceToStep(app, "Contact");
+    await app.advanceToStep("Contact");
     await app.enterText("Name", "Eva Lang");
     await app.enterText("Email", "eva@example.com");
     await app.pressControl("Save");

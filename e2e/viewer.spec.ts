@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { DEMO_IDS } from "@/dev/demo/ids";
-import { expect, test } from "./support/fixtures";
-import { ANIMATION_DURATION_MS } from "./support/scenarios";
+import { expect, test } from "@/e2e/support/fixtures";
+import { dragFingers, getCenter } from "@/e2e/support/pointer";
+import { ANIMATION_DURATION_MS } from "@/e2e/support/scenarios";
 
 const getModel = (page: Page) => page.getByRole("img", { name: /^3D model/ });
 
@@ -14,19 +15,11 @@ async function captureView(page: Page) {
 
 /** Moves each finger horizontally between two offsets from the model's center. */
 async function moveFingers(page: Page, paths: [startX: number, endX: number][]) {
-  const { x, y, width, height } = (await getModel(page).boundingBox())!;
-  const session = await page.context().newCDPSession(page);
-  for (const progress of [0, 0.2, 0.4, 0.6, 0.8, 1]) {
-    await session.send("Input.dispatchTouchEvent", {
-      type: progress === 0 ? "touchStart" : "touchMove",
-      touchPoints: paths.map(([startX, endX], id) => ({
-        id,
-        x: x + width / 2 + startX + (endX - startX) * progress,
-        y: y + height / 2,
-      })),
-    });
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  const { x, y } = await getCenter(getModel(page));
+  await dragFingers(
+    page,
+    paths.map(([startX, endX]) => ({ start: { x: x + startX, y }, end: { x: x + endX, y } })),
+  );
 }
 
 const GESTURES = {

@@ -1,4 +1,4 @@
-import { corruptDatabase, openBackupScreen, selectBackupFile } from "@/e2e/support/backup";
+import { corruptDatabase, openBackupScreen } from "@/e2e/support/backup";
 import type { Scenario } from "@/e2e/support/scenarios";
 
 const REMINDER_DELAY_MS = 31 * 24 * 60 * 60 * 1000;
@@ -11,7 +11,7 @@ export const backUpAndRestore: Scenario = async ({ app, page, t, captureState })
   await app.getText(t("backup.reminder.title")).waitFor();
   await captureState("backup-reminder");
 
-  await openBackupScreen(app, t);
+  await openBackupScreen({ app, t });
   await captureState("backup-none");
   await app.setSimulation({ isStorageFull: true });
   await app.pressControl(t("backup.action"));
@@ -22,10 +22,14 @@ export const backUpAndRestore: Scenario = async ({ app, page, t, captureState })
 
   await app.pressControl(new RegExp(t("backup.restore.action")));
   await captureState("backup-restore-start");
-  await selectBackupFile(page, app, t("backup.restore.chooseFile"), content.subarray(0, 1000));
+  await app.selectFiles(() => app.pressControl(t("backup.restore.chooseFile")), {
+    "backup.zip": content.subarray(0, 1000),
+  });
   await app.getText(t("backup.errors.truncated")).waitFor();
   await captureState("backup-restore-refused");
-  await selectBackupFile(page, app, t("backup.restore.chooseFile"), content);
+  await app.selectFiles(() => app.pressControl(t("backup.restore.chooseFile")), {
+    "backup.zip": content,
+  });
   await app.getControl(t("backup.restore.confirm")).waitFor();
   await captureState("backup-restore-review");
   await app.pressControl(t("common.back"));
@@ -38,7 +42,7 @@ export const backUpAndRestore: Scenario = async ({ app, page, t, captureState })
       { onProgress },
     ) => new Promise(() => onProgress(0.4));
   });
-  await openBackupScreen(app, t);
+  await openBackupScreen({ app, t });
   await app.pressControl(t("backup.action"));
   await app.getText(t("backup.steps.packing")).waitFor();
   await captureState("backup-progress");
@@ -46,7 +50,9 @@ export const backUpAndRestore: Scenario = async ({ app, page, t, captureState })
   await corruptDatabase(page);
   await app.reload();
   await captureState("backup-recovery");
-  await selectBackupFile(page, app, t("backup.restore.action"), content);
+  await app.selectFiles(() => app.pressControl(t("backup.restore.action")), {
+    "backup.zip": content,
+  });
   await app.getControl(t("backup.restore.confirm")).waitFor();
   await captureState("backup-recovery-review");
 };

@@ -1,7 +1,7 @@
 import { DEMO_IDS } from "@/dev/demo/ids";
-
-import { suspendPrinting } from "../support/printing";
-import type { Scenario } from "../support/scenarios";
+import { addBuilding } from "@/e2e/support/buildings";
+import { suspendPrinting } from "@/e2e/support/printing";
+import type { Scenario } from "@/e2e/support/scenarios";
 
 export const exportBuilding: Scenario = async ({ app, page, t, captureState }) => {
   const startExport = () => app.pressControl(t("export.start", { formatName: "ZIP" }));
@@ -24,9 +24,7 @@ export const exportBuilding: Scenario = async ({ app, page, t, captureState }) =
 };
 
 export const exportEmptyBuilding: Scenario = async ({ app, t, captureState }) => {
-  await app.pressControl(t("buildings.add"));
-  await app.enterText(t("buildings.form.name"), "Gartenhaus");
-  await app.pressControl(t("buildings.form.save"));
+  await addBuilding({ app, t }, "Gartenhaus");
   await app.pressControl(new RegExp(`^${t("buildings.detail.export")}`));
   await captureState("export-no-rooms");
 };

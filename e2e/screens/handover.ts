@@ -1,8 +1,8 @@
 import { DEMO_HANDOVER_IDS } from "@/dev/demo/handovers";
 import { DEMO_IDS } from "@/dev/demo/ids";
-import { confirmFinishing, declineAsTenant, drawSignature } from "../support/handover";
-import { suspendPrinting } from "../support/printing";
-import type { Scenario } from "../support/scenarios";
+import { confirmFinishing, declineAsTenant, drawSignature } from "@/e2e/support/handover";
+import { suspendPrinting } from "@/e2e/support/printing";
+import type { Scenario } from "@/e2e/support/scenarios";
 
 export const createMoveIn: Scenario = async ({ app, t, captureState }) => {
   await app.loadDemoData();

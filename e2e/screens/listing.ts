@@ -1,7 +1,7 @@
 import { DEMO_IDS } from "@/dev/demo/ids";
-
-import { suspendPrinting } from "../support/printing";
-import type { Scenario } from "../support/scenarios";
+import { addBuilding } from "@/e2e/support/buildings";
+import { suspendPrinting } from "@/e2e/support/printing";
+import type { Scenario } from "@/e2e/support/scenarios";
 
 export const editListing: Scenario = async ({ app, t, captureState }) => {
   await app.loadDemoData();
@@ -40,10 +40,7 @@ export const createListing: Scenario = async ({ app, t, captureState }) => {
 };
 
 export const exportSaleArchive: Scenario = async ({ app, page, t, captureState }) => {
-  await app.pressControl(t("buildings.add"));
-  await app.enterText(t("buildings.form.name"), "Gartenhaus");
-  await app.pressControl(t("buildings.form.save"));
-  await app.getControl(t("buildings.edit")).waitFor();
+  await addBuilding({ app, t }, "Gartenhaus");
   await app.openRoute(`${new URL(page.url()).pathname}/sale-pack`);
   await captureState("sale-pack-empty");
 

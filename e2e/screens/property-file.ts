@@ -1,7 +1,9 @@
 import { getDemoDocumentId } from "@/dev/demo/documents";
 import { DEMO_IDS } from "@/dev/demo/ids";
 import { DEMO_EVENT_IDS } from "@/dev/demo/timeline";
-import { INVOICE_PDF, openField, selectFiles, swipeLeft } from "@/e2e/support/documents";
+import { addBuilding } from "@/e2e/support/buildings";
+import { INVOICE_PDF } from "@/e2e/support/documents";
+import { swipeLeft } from "@/e2e/support/pointer";
 import type { Scenario } from "@/e2e/support/scenarios";
 
 const LONG_TITLE =
@@ -10,9 +12,7 @@ const LONG_TITLE =
 export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) => {
   await app.openRoute("/timeline");
   await captureState("timeline-no-buildings");
-  await app.pressControl(t("buildings.add"));
-  await app.enterText(t("buildings.form.name"), "Lake House");
-  await app.pressControl(t("buildings.form.save"));
+  await addBuilding({ app, t }, "Lake House");
   await app.pressControl(new RegExp(`^${t("documents.title")}`));
   await captureState("documents-empty");
   await app.pressControl(t("documents.add"));
@@ -21,7 +21,7 @@ export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) 
   await captureState("documents-camera-pages");
   await app.answerDialog(t("documents.camera.discard"));
   await app.pressControl(t("documents.add"));
-  await selectFiles(page, () => app.pressControl(new RegExp(`^${t("documents.sources.files")}`)), {
+  await app.selectFiles(() => app.pressControl(new RegExp(`^${t("documents.sources.files")}`)), {
     [`${LONG_TITLE}.pdf`]: INVOICE_PDF,
     "Scan 3.pdf": "",
     "Angebot.pdf": "PK\x03\x04",
@@ -32,7 +32,7 @@ export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) 
   await app.pressControl(t("common.save"));
   await captureState("documents-form-error");
   await app.enterText(t("documents.form.amount"), "148250,75");
-  await openField(page, t("documents.form.category"));
+  await app.openField(t("documents.form.category"));
   await captureState("documents-form-category");
   await app.pressControl(t("documents.categories.invoice"), "menuitem");
   await app.pressControl(t("common.save"));
@@ -45,7 +45,7 @@ export const addFirstRecords: Scenario = async ({ app, page, t, captureState }) 
   await captureState("timeline-form-error");
   await app.enterText(t("timeline.form.title"), LONG_TITLE);
   await app.enterText(t("timeline.form.cost"), "148250,75");
-  await openField(page, t("inputs.currency"));
+  await app.openField(t("inputs.currency"));
   await captureState("timeline-form-currency");
   await app.pressControl(/^CHF/, "radio");
   await app.pressControl(t("common.save"));

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { DEMO_INQUIRY_IDS } from "@/dev/demo/inquiry-statuses";
-import { openField } from "@/e2e/support/documents";
-import { addBuilding, takeInquiryPhoto } from "@/e2e/support/inquiries";
+import { addBuilding } from "@/e2e/support/buildings";
+import { takeInquiryPhoto } from "@/e2e/support/inquiries";
 import type { Scenario } from "@/e2e/support/scenarios";
 import type { ErrorResponse } from "@/services/trades/api-types";
 
@@ -61,7 +61,7 @@ export const writeInquiry: Scenario = async ({ app, page, t, captureState }) => 
   await app.getText("Voltwerk").waitFor();
   await captureState("trades-directory");
   await app.getText("Nordlicht Elektro").click();
-  await openField(page, t("inquiries.fields.building"));
+  await app.openField(t("inquiries.fields.building"));
   await app.pressControl("Lake House", "menuitem");
   await captureState("inquiries-form-site");
   await app.pressControl(t("common.next"));
@@ -77,8 +77,8 @@ export const writeInquiry: Scenario = async ({ app, page, t, captureState }) => 
   await app.pressControl(t("inputs.photos.choose"));
   await app.pressControl("Fitted kitchen", "checkbox");
   await app.pressControl(t("common.done"));
-  await openField(page, t("inquiries.form.preferredDate", { number: 1 }));
-  await openField(page, t("inquiries.form.preferredDate", { number: 1 }));
+  await app.openField(t("inquiries.form.preferredDate", { number: 1 }));
+  await app.openField(t("inquiries.form.preferredDate", { number: 1 }));
   await captureState("inquiries-form-details");
   await app.pressControl(t("common.next"));
   await captureState("inquiries-form-contact");
@@ -116,7 +116,7 @@ export const askAnotherCompany: Scenario = async ({ app, page, t, captureState }
   await app.answerDialog(t("common.cancel"));
   await app.pressControl(t("inquiries.detail.askAnother"));
   await app.pressControl(t("common.next"));
-  await openField(page, t("inquiries.fields.company"));
+  await app.openField(t("inquiries.fields.company"));
   await captureState("inquiries-form-another-company");
   await app.pressControl("Farbraum Lindner", "menuitem");
 

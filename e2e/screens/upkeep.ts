@@ -1,5 +1,4 @@
 import { DEMO_GUTTERS_TASK_ID } from "@/dev/demo/upkeep";
-import { openField } from "@/e2e/support/documents";
 import type { Scenario } from "@/e2e/support/scenarios";
 
 const LONG_TITLE =
@@ -16,7 +15,7 @@ export const addFirstTask: Scenario = async ({ app, page, t, captureState }) => 
   await app.pressControl(t("common.save"));
   await captureState("upkeep-form-error");
   await app.pressControl(t("upkeep.suggestions.heatingService"), "radio");
-  await openField(page, t("upkeep.form.repeat"));
+  await app.openField(t("upkeep.form.repeat"));
   await captureState("upkeep-form-repeat");
   await app.pressControl(t("upkeep.repeat.months", { count: 3 }), "menuitem");
   await app.enterText(t("timeline.form.title"), LONG_TITLE);

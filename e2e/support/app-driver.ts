@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import type { TFunction } from "i18next";
 import type { SimulationState } from "@/dev/fakes/environment";
 
 type Role = Parameters<Page["getByRole"]>[0];
@@ -28,6 +29,8 @@ export function createAppDriver(page: Page) {
       page.getByText(text, { exact: true }).filter({ visible: true }),
     pressControl: (name: string | RegExp, role?: Role) => getControl(name, role).click(),
     enterText: (label: string, text: string) => getControl(label, "textbox").fill(text),
+    /** Opens a dropdown or a date input, whose accessible name is "<label>: <value>". */
+    openField: (label: string) => page.getByRole("button", { name: `${label}: ` }).click(),
     answerDialog: (label: string) =>
       page.getByRole("alertdialog").getByRole("button", { name: label, exact: true }).click(),
 
@@ -49,6 +52,27 @@ export function createAppDriver(page: Page) {
     setSimulation: (state: Partial<SimulationState>) =>
       page.evaluate((changes) => window.raumfolioDev.simulation.setState(changes), state),
 
+    /** In an English step form, presses Next and waits for the step with title. */
+    async advanceToStep(title: string) {
+      await getControl("Next").click();
+      await getControl(title, "heading").waitFor();
+    },
+
+    /** Runs action, and selects one file per entry of contentByName in the picker that it opens. */
+    async selectFiles(
+      action: () => Promise<unknown>,
+      contentByName: Record<string, string | Uint8Array>,
+    ) {
+      const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), action()]);
+      await fileChooser.setFiles(
+        Object.entries(contentByName).map(([name, content]) => ({
+          name,
+          mimeType: "application/octet-stream",
+          buffer: Buffer.from(content),
+        })),
+      );
+    },
+
     /** Runs action, and returns the file that it hands to the share sheet. */
     async receiveSharedFile(action: () => Promise<unknown>) {
       const [download] = await Promise.all([
@@ -64,3 +88,10 @@ export function createAppDriver(page: Page) {
 }
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
+
+/** What a sequence of steps that several tests share needs from its test. */
+export interface FlowContext {
+  app: AppDriver;
+  page: Page;
+  t: TFunction;
+}

@@ -1,16 +1,10 @@
 import type { Page } from "@playwright/test";
-import type { TFunction } from "i18next";
-import type { AppDriver } from "./app-driver";
-import { selectFiles } from "./documents";
+import type { FlowContext } from "@/e2e/support/app-driver";
 
 /** Goes from any tab through Settings to the backup screen. */
-export async function openBackupScreen(app: AppDriver, t: TFunction) {
+export async function openBackupScreen({ app, t }: Omit<FlowContext, "page">) {
   await app.pressControl(t("common.tabs.settings"), "tab");
   await app.pressControl(new RegExp(t("backup.settingsRow")));
-}
-
-export function selectBackupFile(page: Page, app: AppDriver, buttonLabel: string, content: Buffer) {
-  return selectFiles(page, () => app.pressControl(buttonLabel), { "backup.zip": content });
 }
 
 export async function corruptDatabase(page: Page) {

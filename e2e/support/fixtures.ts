@@ -1,7 +1,7 @@
 import { test as baseTest } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { i18n } from "@/config/i18n";
-import { createAppDriver, type AppDriver } from "./app-driver";
+import { createAppDriver, type AppDriver } from "@/e2e/support/app-driver";
 
 export { expect } from "@playwright/test";
 

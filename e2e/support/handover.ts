@@ -1,22 +1,15 @@
 import type { Page } from "@playwright/test";
-import type { TFunction } from "i18next";
 import { drawSignatureStrokes } from "@/dev/demo/signature-strokes";
 import { SIGNATURE_PAD_SIZE } from "@/domain/handover/signatures";
 import type { Party } from "@/domain/handover/types";
-import type { AppDriver } from "./app-driver";
-
-interface HandoverContext {
-  app: AppDriver;
-  page: Page;
-  t: TFunction;
-}
+import type { FlowContext } from "@/e2e/support/app-driver";
 
 /** Returns the card that edits a room, a meter or a key set. */
 export function getItemCard(page: Page, name: string) {
   return page.getByRole("group", { name });
 }
 
-export async function drawSignature({ app, page, t }: HandoverContext) {
+export async function drawSignature({ app, page, t }: FlowContext) {
   const pad = app.getControl(t("handover.signing.pad"), "img");
   await pad.hover();
   const box = (await pad.boundingBox())!;
@@ -29,20 +22,20 @@ export async function drawSignature({ app, page, t }: HandoverContext) {
   await page.mouse.up();
 }
 
-export async function signAsParty(context: HandoverContext, party: Party) {
+export async function signAsParty(context: FlowContext, party: Party) {
   const { app, t } = context;
   await app.pressControl(t(`handover.signing.signAs.${party}`));
   await drawSignature(context);
   await app.pressControl(t("handover.signing.confirm"));
 }
 
-export async function declineAsTenant({ app, t }: HandoverContext) {
+export async function declineAsTenant({ app, t }: FlowContext) {
   await app.pressControl(t("handover.signing.signAs.tenant"));
   await app.pressControl(t("handover.signing.decline"));
   await app.answerDialog(t("handover.signing.declineConfirm"));
 }
 
-export async function confirmFinishing({ app, t }: HandoverContext) {
+export async function confirmFinishing({ app, t }: FlowContext) {
   await app.pressControl(t("handover.finishing.action"));
   await app.answerDialog(t("handover.finishing.confirm"));
 }

@@ -1,5 +1,5 @@
 import { expect, type APIRequestContext, type Page } from "@playwright/test";
-import { SERVER_URL } from "./urls";
+import { SERVER_URL } from "@/e2e/support/urls";
 
 interface MailboxEntry {
   id: string;

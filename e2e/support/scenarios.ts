@@ -1,13 +1,8 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
-import type { Page } from "@playwright/test";
-import type { TFunction } from "i18next";
-import type { AppDriver } from "./app-driver";
+import type { FlowContext } from "@/e2e/support/app-driver";
 
-interface ScenarioContext {
-  app: AppDriver;
-  page: Page;
-  t: TFunction;
+interface ScenarioContext extends FlowContext {
   /** Marks the current screen as a state to photograph and to check for accessibility. */
   captureState: (stateName: string) => Promise<void>;
 }
