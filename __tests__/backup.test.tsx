@@ -1,4 +1,10 @@
 import { screen } from "expo-router/testing-library";
+import {
+  answerDialog,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { listBuildings } from "@/database/buildings";
 import { createBackupBytes } from "@/dev/testing/test-backups";
 import { createTestDocument } from "@/dev/testing/test-documents";
@@ -8,7 +14,6 @@ import { createTestServices, type TestServices } from "@/dev/testing/test-servic
 import { createTestTask } from "@/dev/testing/test-tasks";
 import { openServices } from "@/services/services";
 import { getDatabaseUri } from "@/services/storage/database-file";
-import { answerDialog, flushUpdates, pressControl, renderApp } from "./support/render-app";
 
 let services: TestServices;
 let backupBytes: Uint8Array;

@@ -1,4 +1,11 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import {
+  answerDialog,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { listBuildings } from "@/database/buildings";
 import { listFloors } from "@/database/floors";
 import { countRows } from "@/database/record-counts";
@@ -12,13 +19,6 @@ import { createTestBuilding, createTestFloor, createTestRoom } from "@/dev/testi
 import { createTestServices, type TestServices } from "@/dev/testing/test-services";
 import { FLOOR_LEVELS } from "@/domain/floors";
 import { deleteBuilding } from "@/services/buildings/buildings";
-import {
-  answerDialog,
-  enterText,
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from "./support/render-app";
 
 let services: TestServices;
 beforeEach(async () => {

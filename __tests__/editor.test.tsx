@@ -1,4 +1,11 @@
 import { fireEvent, screen, within } from "expo-router/testing-library";
+import {
+  answerDialog,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { findFloor } from "@/database/floors";
 import { findRoom, listRooms } from "@/database/rooms";
 import { buildParsedRoom } from "@/dev/testing/room-records";
@@ -9,13 +16,6 @@ import { updateRoomGeometry } from "@/services/rooms/edit-room";
 import { saveCapturedRooms } from "@/services/rooms/save-rooms";
 import { updateSettings } from "@/services/settings/settings";
 import { getFileUri } from "@/services/storage/stored-files";
-import {
-  answerDialog,
-  enterText,
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from "./support/render-app";
 
 let services;
 let floor;

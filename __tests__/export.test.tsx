@@ -1,8 +1,8 @@
 import { screen } from "expo-router/testing-library";
+import { flushUpdates, pressControl, renderApp } from "@/__tests__/support/render-app";
 import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { flushUpdates, pressControl, renderApp } from "./support/render-app";
 
 let services;
 let floor;

@@ -2,6 +2,13 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Text as SvgText } from "react-native-svg";
+import {
+  answerDialog,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { MeasuredView } from "@/components/ui/measured-view";
 import { findFloor } from "@/database/floors";
 import { findRoom, listRooms } from "@/database/rooms";
@@ -12,13 +19,6 @@ import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { saveCapturedRooms } from "@/services/rooms/save-rooms";
-import {
-  answerDialog,
-  enterText,
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from "./support/render-app";
 
 const outline = buildRectangleOutline(4, 3);
 let services;

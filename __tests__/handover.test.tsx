@@ -1,10 +1,10 @@
 import { screen } from "expo-router/testing-library";
+import { answerDialog, enterText, pressControl, renderApp } from "@/__tests__/support/render-app";
 import { createHandoverPhotoRow, findHandover } from "@/database/handovers";
 import { createTestMoveIn, signAndFinish } from "@/dev/testing/test-handovers";
 import { createTestServices } from "@/dev/testing/test-services";
 import { startMoveOut } from "@/services/handover/drafts";
 import { MAX_HANDOVER_PHOTO_COUNT } from "@/services/handover/handover-photos";
-import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
 
 let services;
 let handoverId;

@@ -1,4 +1,11 @@
 import { screen } from "expo-router/testing-library";
+import {
+  answerDialog,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { createId } from "@/database/ids";
 import { countInquiries, listInquiries } from "@/database/inquiries";
 import { createTimelineEvent } from "@/database/timeline-events";
@@ -7,13 +14,6 @@ import { createSentInquiry, createTestDraft, getTestInquiry } from "@/dev/testin
 import { createTestBuilding, createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { addPhoto } from "@/services/photos/photos";
-import {
-  answerDialog,
-  enterText,
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from "./support/render-app";
 
 let services, backend, buildingId;
 

@@ -1,5 +1,5 @@
 import { screen } from "expo-router/testing-library";
-
+import { answerDialog, enterText, pressControl, renderApp } from "@/__tests__/support/render-app";
 import { findBuilding } from "@/database/buildings";
 import { findListing, saveListing } from "@/database/listings";
 import { DEMO_LISTING } from "@/dev/demo/listing";
@@ -7,8 +7,6 @@ import { createPdfBytes } from "@/dev/testing/test-documents";
 import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-
-import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
 
 let services;
 let property;

@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { answerDialog, enterText, pressControl, renderApp } from "@/__tests__/support/render-app";
 import { deleteFloorRow } from "@/database/floors";
 import { createNote, listNotes } from "@/database/notes";
 import { listPhotos } from "@/database/photos";
@@ -6,7 +7,6 @@ import { renderPicture } from "@/dev/pictures";
 import { storeTestPhoto } from "@/dev/testing/test-property";
 import { createTestFloor, createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
 
 let services, scope;
 

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { returnToForeground } from "@/__tests__/support/app-state";
+import { flushUpdates, renderApp } from "@/__tests__/support/render-app";
 import { createSentInquiry, getTestInquiry } from "@/dev/testing/test-inquiries";
 import { createTestServices } from "@/dev/testing/test-services";
 import { updateSettings } from "@/services/settings/settings";
-import { returnToForeground } from "./support/app-state";
-import { flushUpdates, renderApp } from "./support/render-app";
 
 let services, backend;
 

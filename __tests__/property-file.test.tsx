@@ -1,4 +1,11 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import {
+  answerDialog,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { findDocument, listDocuments } from "@/database/documents";
 import { createId } from "@/database/ids";
 import { countRowsByTable } from "@/database/integrity";
@@ -13,13 +20,6 @@ import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
 import { addDocument } from "@/services/documents/documents";
 import { updateSettings } from "@/services/settings/settings";
-import {
-  answerDialog,
-  enterText,
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from "./support/render-app";
 
 const buildingId = "house";
 const DOCUMENTS_URL = `/buildings/${buildingId}/documents`;

@@ -1,10 +1,10 @@
 import { act, screen } from "expo-router/testing-library";
+import { answerDialog, enterText, pressControl, renderApp } from "@/__tests__/support/render-app";
 import { listAttachments } from "@/database/attachments";
 import { listRooms } from "@/database/rooms";
 import { listBuildingFiles } from "@/dev/testing/test-files";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { answerDialog, enterText, pressControl, renderApp } from "./support/render-app";
 
 let services, floor;
 

@@ -1,11 +1,16 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Linking, RefreshControl } from "react-native";
+import { returnToForeground } from "@/__tests__/support/app-state";
+import {
+  answerDialog,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { countInquiries } from "@/database/inquiries";
 import { createQueuedInquiry, createSentInquiry } from "@/dev/testing/test-inquiries";
 import { createTestBuilding } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { returnToForeground } from "./support/app-state";
-import { answerDialog, flushUpdates, pressControl, renderApp } from "./support/render-app";
 
 const TIMESTAMP_PATTERN = /^\d+ \w+ \d{4}, \d\d:\d\d$/;
 let services, backend, buildingId;

@@ -6,8 +6,8 @@ import { listNotes } from "@/database/notes";
 import { listPhotos } from "@/database/photos";
 import { listRooms } from "@/database/rooms";
 import { listTimelineEvents, sumEventCosts } from "@/database/timeline-events";
-import { getCurrentInstant } from "@/domain/dates";
 import { resolveFloorPlacements } from "@/domain/arrange/floor-placements";
+import { getCurrentInstant } from "@/domain/dates";
 import type { BuildingData, ExportData } from "@/domain/export/export-data";
 import {
   listScopeSections,

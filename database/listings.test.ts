@@ -1,12 +1,11 @@
 import { deleteBuildingRow } from "@/database/buildings";
 import { deleteFloorRow } from "@/database/floors";
+import { findListing, saveListing } from "@/database/listings";
 import { deletePhotoRow } from "@/database/photos";
 import { DEMO_LISTING } from "@/dev/demo/listing";
 import { storeTestPhoto } from "@/dev/testing/test-property";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-
-import { findListing, saveListing } from "./listings";
 
 let database;
 let buildingId;

@@ -1,5 +1,4 @@
 import { desc, eq, isNotNull, sql } from "drizzle-orm";
-
 import type { Database } from "@/database/database";
 import { listingFloors, listingPhotos, listings } from "@/database/schema/listings";
 import { photos, type Photo } from "@/database/schema/photos";

@@ -1,5 +1,4 @@
 import { eq, sql } from "drizzle-orm";
-
 import type { Database } from "@/database/database";
 import { type NewRoom, type Room, rooms } from "@/database/schema/rooms";
 

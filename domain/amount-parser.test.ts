@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { parseAmount } from "@/domain/amount-parser";
 import { CURRENCY_CODES, formatAmount } from "@/domain/money";
 

@@ -1,6 +1,5 @@
 import fc from "fast-check";
-
-import { createFileName, deduplicatePaths } from "./file-names";
+import { createFileName, deduplicatePaths } from "@/domain/file-names";
 
 test.each([
   [["Lake House", "Ground"], "Lake House - Ground.pdf"],

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-
 import { ROOM_TYPES, type RoomType } from "@/domain/rooms";
 import { createNameSchema } from "@/domain/validation";
 

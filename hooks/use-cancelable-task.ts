@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
-
 import { describeError } from "@/services/errors";
 import type { TaskControl, TaskProgress } from "@/services/tasks/progress-tracker";
 

@@ -1,6 +1,6 @@
 import { act } from "expo-router/testing-library";
 import { AppState } from "react-native";
-import { flushUpdates } from "./render-app";
+import { flushUpdates } from "@/__tests__/support/render-app";
 
 /** Calls the listeners that are still subscribed to React Native's mocked AppState. */
 export async function emitAppState(appState) {

@@ -2,7 +2,6 @@ import { Canvas, Group } from "@shopify/react-native-skia";
 import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-
 import SceneLayers from "@/components/arrange/scene-layers";
 import { RotationHandle, ShapeLabel } from "@/components/arrange/shape-overlays";
 import type { Arrangement } from "@/components/arrange/use-arrangement";

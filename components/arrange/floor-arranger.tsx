@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, View, useWindowDimensions } from "react-native";
-
 import ArrangeCanvas from "@/components/arrange/arrange-canvas";
 import { useArrangement } from "@/components/arrange/use-arrangement";
 import { AppText } from "@/components/ui/app-text";

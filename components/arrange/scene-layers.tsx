@@ -1,6 +1,5 @@
 import { DashPathEffect, Group, Path, Points } from "@shopify/react-native-skia";
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
-
 import type { Arrangement } from "@/components/arrange/use-arrangement";
 import PlanLayers from "@/components/floor-plan/plan-layers";
 import type { ThemePalette } from "@/constants/tokens";

@@ -4,7 +4,6 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from "react-native-reanimated";
-
 import PlanLabels from "@/components/floor-plan/plan-labels";
 import { Icon } from "@/components/ui/icon";
 import type { MovableShape } from "@/domain/arrange/arrange-scene";

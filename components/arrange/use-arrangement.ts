@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-
 import type { FloorStack } from "@/database/floor-stack";
 import { updateFloor } from "@/database/floors";
 import { updateRoom } from "@/database/rooms";

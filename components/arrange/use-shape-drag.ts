@@ -2,7 +2,6 @@ import { useEffect } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { type DerivedValue, type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-
 import type { Arrangement } from "@/components/arrange/use-arrangement";
 import {
   type DragPosition,

@@ -1,6 +1,5 @@
 import isEqual from "fast-deep-equal";
 import { useTranslation } from "react-i18next";
-
 import EditorScreen from "@/components/editor/editor-screen";
 import GeometryEditor from "@/components/editor/geometry-editor";
 import { useRoomEditor } from "@/components/editor/use-room-editor";

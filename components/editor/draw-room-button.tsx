@@ -1,6 +1,5 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-
 import { PillButton } from "@/components/ui/pill-button";
 
 interface DrawRoomButtonProps {

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import EditorScreen from "@/components/editor/editor-screen";
 import GeometryEditor from "@/components/editor/geometry-editor";
 import { useRoomEditor } from "@/components/editor/use-room-editor";

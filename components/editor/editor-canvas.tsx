@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
-
 import HighlightLayer from "@/components/editor/highlight-layer";
 import DotGrid from "@/components/floor-plan/dot-grid";
 import PlanLabels from "@/components/floor-plan/plan-labels";

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
 import LengthInput from "@/components/editor/length-input";
 import { useDescribeEditError } from "@/components/editor/use-describe-edit-error";
 import type { RoomEditor } from "@/components/editor/use-room-editor";

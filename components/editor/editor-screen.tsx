@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-
 import type { RoomEditor } from "@/components/editor/use-room-editor";
 import { ScreenContainer, type ScreenProps } from "@/components/ui/screen-container";
 

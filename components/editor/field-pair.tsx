@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 
 /** Two fields side by side, or stacked if the text is large. */

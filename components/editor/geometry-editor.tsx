@@ -1,5 +1,4 @@
 import { View } from "react-native";
-
 import EditorCanvas from "@/components/editor/editor-canvas";
 import OpeningPanel from "@/components/editor/opening-panel";
 import type { RoomEditor } from "@/components/editor/use-room-editor";

@@ -1,6 +1,5 @@
 import { Circle, DashPathEffect, Group, Line } from "@shopify/react-native-skia";
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
-
 import type { ThemePalette } from "@/constants/tokens";
 import type { Highlight } from "@/domain/editor/highlight";
 import { getOppositeEnd } from "@/domain/editor/sides";

@@ -1,5 +1,4 @@
 import { Platform } from "react-native";
-
 import { LabeledTextInput, type LabeledTextInputProps } from "@/components/ui/labeled-text-input";
 
 const MAX_TEXT_LENGTH = 24;

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import type { RoomEditor } from "@/components/editor/use-room-editor";
 import { ListRow } from "@/components/ui/list-row";
 import { listSideOpenings } from "@/domain/editor/selection";

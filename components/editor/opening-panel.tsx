@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import EditorLengthField from "@/components/editor/editor-length-field";
 import FieldPair from "@/components/editor/field-pair";
 import SwingPicker from "@/components/editor/swing-picker";

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import { MIN_ROOM_AREA_M2 } from "@/domain/capture/scan-quality";
 import type { EditErrorReason } from "@/domain/editor/edit-error";
 import {

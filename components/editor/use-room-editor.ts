@@ -1,5 +1,4 @@
 import { type Dispatch, useReducer } from "react";
-
 import {
   type EditorAction,
   type EditorState,

@@ -1,5 +1,4 @@
 import { useState } from "react";
-
 import type { RoomEditor } from "@/components/editor/use-room-editor";
 import { type EditErrorReason, attemptEdit } from "@/domain/editor/edit-error";
 import { type WallStep, isTraceClosed, traceWalls } from "@/domain/editor/outline";

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import EditorLengthField from "@/components/editor/editor-length-field";
 import FieldPair from "@/components/editor/field-pair";
 import OpeningList from "@/components/editor/opening-list";

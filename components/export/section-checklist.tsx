@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import type { IconName } from "@/components/ui/icon";
 import { CheckboxRow } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";

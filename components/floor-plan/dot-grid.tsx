@@ -1,5 +1,4 @@
 import { Path } from "@shopify/react-native-skia";
-
 import type { ViewSize } from "@/domain/floor-plan/plan-viewport";
 
 export const DOT_DIAMETER = 2;

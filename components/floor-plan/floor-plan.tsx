@@ -3,7 +3,6 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-
 import DotGrid from "@/components/floor-plan/dot-grid";
 import PlanLabels from "@/components/floor-plan/plan-labels";
 import PlanLayers from "@/components/floor-plan/plan-layers";

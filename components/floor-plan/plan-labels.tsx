@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import Animated, { type DerivedValue, useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Text } from "react-native-svg";
-
 import { fontFamilies } from "@/constants/tokens";
 import { BASELINE_OFFSET_EM, TEXT_STYLES } from "@/domain/floor-plan/plan-style";
 import { convertPlanToView, type PlanViewport } from "@/domain/floor-plan/plan-viewport";

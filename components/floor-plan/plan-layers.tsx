@@ -1,6 +1,5 @@
 import { DashPathEffect, Group, Path } from "@shopify/react-native-skia";
 import { type DerivedValue, useDerivedValue } from "react-native-reanimated";
-
 import type { ThemePalette } from "@/constants/tokens";
 import { buildPlanPaths } from "@/domain/floor-plan/plan-paths";
 import type { PlanStroke } from "@/domain/floor-plan/plan-style";

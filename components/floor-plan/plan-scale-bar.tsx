@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import Animated, { type DerivedValue, useAnimatedStyle } from "react-native-reanimated";
-
 import { AppText } from "@/components/ui/app-text";
 import { computeScaleBar } from "@/domain/floor-plan/scale-bar";
 import { useFormatters } from "@/hooks/use-formatters";

@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-
 import { buildDotGridPath, DOT_DIAMETER } from "@/components/floor-plan/dot-grid";
 import { MeasuredView } from "@/components/ui/measured-view";
 import { buildUprightFloorGeometry } from "@/domain/floor-plan/floor-geometry";

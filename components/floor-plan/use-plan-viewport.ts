@@ -8,7 +8,6 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-
 import type { PlanViewport, ViewSize } from "@/domain/floor-plan/plan-viewport";
 import { applyZoom, INITIAL_ZOOM, panZoom, scaleZoom } from "@/domain/floor-plan/plan-zoom";
 

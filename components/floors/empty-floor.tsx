@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import PlanThumbnail from "@/components/floor-plan/plan-thumbnail";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { Icon } from "@/components/ui/icon";

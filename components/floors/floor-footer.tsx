@@ -1,6 +1,5 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-
 import { ButtonPair } from "@/components/ui/button-pair";
 
 interface FloorFooterProps {

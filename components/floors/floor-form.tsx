@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { PillButton } from "@/components/ui/pill-button";
 import { ScreenContainer } from "@/components/ui/screen-container";

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import { useAction } from "@/hooks/use-action";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import type { ListingStepProps } from "@/components/listing/step-props";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { NoticeBanner } from "@/components/ui/notice-banner";

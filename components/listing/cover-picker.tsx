@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import type { SelectionProps } from "@/components/ui/selection-panel";

@@ -1,6 +1,5 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-
 import type { ListingStepProps } from "@/components/listing/step-props";
 import { AppText } from "@/components/ui/app-text";
 import { LabeledChips } from "@/components/ui/choice-chips";

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { LabeledValue } from "@/components/ui/labeled-value";

@@ -3,7 +3,6 @@ import { useState, type ComponentType } from "react";
 import { useForm, useFormState, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import ContactStep from "@/components/listing/contact-step";
 import EnergyStep from "@/components/listing/energy-step";
 import MediaStep from "@/components/listing/media-step";

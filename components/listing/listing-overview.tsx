@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import ListingCard, { type ListingProps } from "@/components/listing/listing-card";
 import ListingStepRows from "@/components/listing/listing-step-rows";
 import { useSharePlanImage } from "@/components/listing/use-share-plan-image";

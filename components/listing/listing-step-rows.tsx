@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import type { ListingProps } from "@/components/listing/listing-card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";

@@ -1,7 +1,6 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import CoverPicker from "@/components/listing/cover-picker";
 import type { ListingStepProps } from "@/components/listing/step-props";
 import PhotoSelectionField from "@/components/photos/photo-selection-field";

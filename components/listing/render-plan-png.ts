@@ -7,7 +7,6 @@ import {
   type SkPaint,
   type SkTypefaceFontProvider,
 } from "@shopify/react-native-skia";
-
 import { colorsByScheme, type ColorName } from "@/constants/tokens";
 import { buildUprightFloorGeometry } from "@/domain/floor-plan/floor-geometry";
 import { buildPlanDrawing } from "@/domain/floor-plan/plan-drawing";

@@ -1,7 +1,6 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
 import DocumentImportPanel from "@/components/documents/document-import-panel";
 import DocumentThumbnail from "@/components/documents/document-thumbnail";
 import { AppText } from "@/components/ui/app-text";

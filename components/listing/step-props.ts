@@ -1,5 +1,4 @@
 import type { Control } from "react-hook-form";
-
 import type { Building } from "@/database/schema/buildings";
 import type { ListingFormValues, ListingInput } from "@/domain/listing/listing-form";
 

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import { renderPlanPng } from "@/components/listing/render-plan-png";
 import { listRooms } from "@/database/rooms";
 import type { Floor } from "@/database/schema/floors";

@@ -4,8 +4,8 @@ import { useImagePicker } from "@/hooks/use-image-picker";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import { describeError, UserFacingError } from "@/services/errors";
-import { addPhotos, type PhotoTarget } from "@/services/photos/photos";
 import { withPendingTarget } from "@/services/photos/pending-photos";
+import { addPhotos, type PhotoTarget } from "@/services/photos/photos";
 
 /** Returns a function that lets the user take or pick photos, and resolves to the stored ones. */
 export function useAddPhotos(): (

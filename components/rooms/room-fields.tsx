@@ -1,6 +1,5 @@
 import { type Control, Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-
 import { LabeledChips } from "@/components/ui/choice-chips";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import type { RoomFormValues } from "@/domain/room-names";

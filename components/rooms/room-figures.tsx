@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import { Card } from "@/components/ui/card";
 import { LabeledValue } from "@/components/ui/labeled-value";
 import { listEdges } from "@/domain/geometry/polygons";

@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import RoomFields from "@/components/rooms/room-fields";
 import { PillButton } from "@/components/ui/pill-button";
 import { ScreenContainer } from "@/components/ui/screen-container";

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import type { Room } from "@/database/schema/rooms";
 import { useAction } from "@/hooks/use-action";
 import { useConfirm } from "@/hooks/use-confirm";

@@ -1,6 +1,5 @@
 import { type ComponentProps, useState } from "react";
 import { View } from "react-native";
-
 import { PillButton } from "@/components/ui/pill-button";
 
 type ButtonProps = ComponentProps<typeof PillButton>;

@@ -9,9 +9,9 @@ import {
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
+import { ClearButton } from "@/components/ui/clear-button";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
-import { ClearButton } from "@/components/ui/clear-button";
 import { TapTarget } from "@/components/ui/tap-target";
 import type { CalendarDate } from "@/domain/dates";
 import { useFormatters } from "@/hooks/use-formatters";

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-
 import type { ViewSize } from "@/domain/floor-plan/plan-viewport";
 
 /** Fills its parent, and renders children with that size once it is known. */

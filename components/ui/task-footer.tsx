@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Bar as ProgressBar } from "react-native-progress";
 import { useReducedMotion } from "react-native-reanimated";
-
 import { AppText } from "@/components/ui/app-text";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { PillButton } from "@/components/ui/pill-button";

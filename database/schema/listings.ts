@@ -1,6 +1,13 @@
 import { sql } from "drizzle-orm";
-import { check, index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
-
+import {
+  check,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+} from "drizzle-orm/sqlite-core";
 import { buildings } from "@/database/schema/buildings";
 import { floors } from "@/database/schema/floors";
 import { photos } from "@/database/schema/photos";
@@ -9,7 +16,9 @@ import { CERTIFICATE_TYPES, OFFER_TYPES } from "@/domain/listing/listing";
 export const listings = sqliteTable(
   "listings",
   {
-    buildingId: text("building_id").primaryKey().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .primaryKey()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     offerType: text("offer_type", { enum: OFFER_TYPES }).notNull(),
     headline: text("headline").notNull(),
     description: text("description"),
@@ -35,18 +44,32 @@ export const listings = sqliteTable(
 export const listingPhotos = sqliteTable(
   "listing_photos",
   {
-    buildingId: text("building_id").notNull().references(() => listings.buildingId, { onDelete: "cascade" }),
-    photoId: text("photo_id").notNull().references(() => photos.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => listings.buildingId, { onDelete: "cascade" }),
+    photoId: text("photo_id")
+      .notNull()
+      .references(() => photos.id, { onDelete: "cascade" }),
     sortIndex: integer("sort_index").notNull(),
   },
-  (table) => [primaryKey({ columns: [table.buildingId, table.photoId] }), index("listing_photos_photo").on(table.photoId)],
+  (table) => [
+    primaryKey({ columns: [table.buildingId, table.photoId] }),
+    index("listing_photos_photo").on(table.photoId),
+  ],
 );
 
 export const listingFloors = sqliteTable(
   "listing_floors",
   {
-    buildingId: text("building_id").notNull().references(() => listings.buildingId, { onDelete: "cascade" }),
-    floorId: text("floor_id").notNull().references(() => floors.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => listings.buildingId, { onDelete: "cascade" }),
+    floorId: text("floor_id")
+      .notNull()
+      .references(() => floors.id, { onDelete: "cascade" }),
   },
-  (table) => [primaryKey({ columns: [table.buildingId, table.floorId] }), index("listing_floors_floor").on(table.floorId)],
+  (table) => [
+    primaryKey({ columns: [table.buildingId, table.floorId] }),
+    index("listing_floors_floor").on(table.floorId),
+  ],
 );

@@ -4,14 +4,14 @@ import { createId } from "@/database/ids";
 import { createRoom } from "@/database/rooms";
 import type { Floor, NewFloor } from "@/database/schema/floors";
 import type { NewRoom } from "@/database/schema/rooms";
+import { CITY_FLAT_LAYOUT } from "@/dev/demo/city-flat-layout";
+import { type FloorLayout, type RoomLayout, captureRoomLayout } from "@/dev/demo/floor-layout";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { BASEMENT_LAYOUT, GROUND_LAYOUT, UPPER_LAYOUT } from "@/dev/demo/lake-house-layouts";
 import { IDENTITY_PLACEMENT } from "@/domain/geometry/placements";
 import { measureGeometry } from "@/domain/rooms";
 import type { Services } from "@/services/services";
 import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
-import { CITY_FLAT_LAYOUT } from "./city-flat-layout";
-import { type FloorLayout, type RoomLayout, captureRoomLayout } from "./floor-layout";
-import { DEMO_IDS } from "./ids";
-import { BASEMENT_LAYOUT, GROUND_LAYOUT, UPPER_LAYOUT } from "./lake-house-layouts";
 
 function addDemoRoom(
   services: Services,

@@ -1,6 +1,6 @@
-import type { FloorLayout } from "./floor-layout";
-import { DEMO_IDS } from "./ids";
-import { buildObject, buildRectangleAt } from "./layout-parts";
+import type { FloorLayout } from "@/dev/demo/floor-layout";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { buildObject, buildRectangleAt } from "@/dev/demo/layout-parts";
 
 export const CITY_FLAT_LAYOUT: FloorLayout = {
   heightM: 2.55,

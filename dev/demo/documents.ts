@@ -1,12 +1,12 @@
 import { createDocument } from "@/database/documents";
 import type { NewDocument } from "@/database/schema/documents";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { createLetterPdf } from "@/dev/demo/letter-pdf";
 import { renderPicture } from "@/dev/pictures";
 import { FILE_EXTENSIONS } from "@/domain/file-signature";
 import { formatAmountDigits } from "@/domain/money";
 import type { Services } from "@/services/services";
 import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
-import { DEMO_IDS } from "./ids";
-import { createLetterPdf } from "./letter-pdf";
 
 /** A document without a sender is a photographed paper. */
 type DemoDocument = Pick<NewDocument, "title" | "category" | "date"> &

@@ -5,6 +5,8 @@ import {
   updateDraftRow,
 } from "@/database/handovers";
 import { createId } from "@/database/ids";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { drawSignatureStrokes } from "@/dev/demo/signature-strokes";
 import { renderPicture, type PictureName } from "@/dev/pictures";
 import {
   addDefect,
@@ -20,8 +22,6 @@ import { updateHandover } from "@/services/handover/drafts";
 import { finishHandover } from "@/services/handover/finish-handover";
 import type { Services } from "@/services/services";
 import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
-import { DEMO_IDS } from "./ids";
-import { drawSignatureStrokes } from "./signature-strokes";
 
 export const DEMO_HANDOVER_IDS = {
   moveIn: "00000000-0000-4000-8000-000000008101",

@@ -1,14 +1,14 @@
 import { findBuilding } from "@/database/buildings";
+import { addDemoBuildings } from "@/dev/demo/buildings";
+import { addDemoDocuments } from "@/dev/demo/documents";
+import { addDemoHandovers } from "@/dev/demo/handovers";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { addDemoInquiries } from "@/dev/demo/inquiries";
+import { addDemoListing } from "@/dev/demo/listing";
+import { addDemoNotesAndPhotos } from "@/dev/demo/notes-and-photos";
+import { addDemoEvents } from "@/dev/demo/timeline";
+import { addDemoUpkeep } from "@/dev/demo/upkeep";
 import type { Services } from "@/services/services";
-import { addDemoBuildings } from "./buildings";
-import { addDemoDocuments } from "./documents";
-import { addDemoHandovers } from "./handovers";
-import { DEMO_IDS } from "./ids";
-import { addDemoInquiries } from "./inquiries";
-import { addDemoListing } from "./listing";
-import { addDemoNotesAndPhotos } from "./notes-and-photos";
-import { addDemoEvents } from "./timeline";
-import { addDemoUpkeep } from "./upkeep";
 
 /** Adds the demo portfolio, unless one of its buildings is already there. */
 export async function loadDemoData(services: Services): Promise<void> {

@@ -1,13 +1,13 @@
 import { listInquiryPhotos, setUploadState } from "@/database/inquiry-photos";
 import { markInquirySent } from "@/database/inquiry-queue";
 import { listPhotos } from "@/database/photos";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { DEMO_INQUIRY_IDS, DEMO_INQUIRY_STATUSES } from "@/dev/demo/inquiry-statuses";
+import { DEMO_PHOTO_IDS } from "@/dev/demo/notes-and-photos";
 import type { InquiryInput } from "@/domain/trades/inquiry-form";
 import type { Services } from "@/services/services";
 import { saveDraft } from "@/services/trades/inquiries";
 import { applyServerStatus } from "@/services/trades/refresh-inquiries";
-import { DEMO_IDS } from "./ids";
-import { DEMO_INQUIRY_IDS, DEMO_INQUIRY_STATUSES } from "./inquiry-statuses";
-import { DEMO_PHOTO_IDS } from "./notes-and-photos";
 
 type RequiredFields = Pick<InquiryInput, "tradeCategory" | "description">;
 type DemoInquiry = RequiredFields & Partial<InquiryInput> & { id: string; photoIds: string[] };

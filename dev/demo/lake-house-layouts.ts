@@ -1,6 +1,6 @@
-import type { FloorLayout } from "./floor-layout";
-import { DEMO_IDS } from "./ids";
-import { buildObject, buildRectangleAt } from "./layout-parts";
+import type { FloorLayout } from "@/dev/demo/floor-layout";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { buildObject, buildRectangleAt } from "@/dev/demo/layout-parts";
 
 const NORTH_WEST_OUTLINE = buildRectangleAt(0, 3.92, 5.4, 4.6);
 const NORTH_EAST_OUTLINE = buildRectangleAt(5.52, 5.32, 3.6, 3.2);

@@ -1,11 +1,11 @@
 import { createNote } from "@/database/notes";
 import { createPhoto } from "@/database/photos";
 import { listRooms } from "@/database/rooms";
+import { DEMO_IDS } from "@/dev/demo/ids";
 import { renderPicture, type PictureName } from "@/dev/pictures";
 import type { RoomType } from "@/domain/rooms";
 import type { Services } from "@/services/services";
 import { buildFilePath, storeFiles } from "@/services/storage/stored-files";
-import { DEMO_IDS } from "./ids";
 
 interface DemoEntry {
   floorId: string;

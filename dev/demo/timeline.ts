@@ -1,9 +1,9 @@
 import type { NewTimelineEvent } from "@/database/schema/timeline-events";
 import { createTimelineEvent } from "@/database/timeline-events";
+import { getDemoDocumentId, type DemoDocumentName } from "@/dev/demo/documents";
+import { DEMO_IDS } from "@/dev/demo/ids";
+import { DEMO_PHOTO_IDS } from "@/dev/demo/notes-and-photos";
 import type { Services } from "@/services/services";
-import { getDemoDocumentId, type DemoDocumentName } from "./documents";
-import { DEMO_IDS } from "./ids";
-import { DEMO_PHOTO_IDS } from "./notes-and-photos";
 
 interface DemoEvent extends Omit<NewTimelineEvent, "buildingId"> {
   buildingId?: string;

@@ -2,11 +2,11 @@ import moment from "moment";
 import { findDocument, updateDocument } from "@/database/documents";
 import { dismissExpiry } from "@/database/due-items";
 import { completeMaintenanceTask, createMaintenanceTask } from "@/database/maintenance-tasks";
+import { getDemoDocumentId } from "@/dev/demo/documents";
+import { DEMO_IDS } from "@/dev/demo/ids";
 import { addDays, getToday, toCalendarDate } from "@/domain/dates";
 import type { TaskInput } from "@/domain/upkeep/maintenance-tasks";
 import type { Services } from "@/services/services";
-import { getDemoDocumentId } from "./documents";
-import { DEMO_IDS } from "./ids";
 
 export const DEMO_GUTTERS_TASK_ID = "00000000-0000-4000-8000-000000008801";
 

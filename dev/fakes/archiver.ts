@@ -1,7 +1,7 @@
 import JSZip from "jszip";
+import type { FakeEnvironment } from "@/dev/fakes/environment";
 import type { Archiver } from "@/services/device/archiver";
 import { joinUri } from "@/services/device/file-store";
-import type { FakeEnvironment } from "./environment";
 
 function assertNotAborted(signal?: AbortSignal): void {
   if (signal?.aborted) throw new Error("Operation cancelled");

@@ -1,4 +1,8 @@
 import { createId } from "@/database/ids";
+import type { FakeFileStore } from "@/dev/fakes/file-store";
+import { createErrorResponse, createJsonResponse } from "@/dev/fakes/http-responses";
+import { listFieldErrors } from "@/dev/fakes/request-validation";
+import { SAMPLE_COMPANIES } from "@/dev/fakes/sample-companies";
 import { getCurrentInstant } from "@/domain/dates";
 import type { TradeCategory } from "@/domain/trades/companies";
 import { MAX_PHOTO_COUNT } from "@/domain/trades/inquiries";
@@ -11,10 +15,6 @@ import type {
   InquiryStatusResponse,
   PhotoUploadResponse,
 } from "@/services/trades/api-types";
-import type { FakeFileStore } from "./file-store";
-import { createErrorResponse, createJsonResponse } from "./http-responses";
-import { listFieldErrors } from "./request-validation";
-import { SAMPLE_COMPANIES } from "./sample-companies";
 
 type ServerStatus = InquiryStatusResponse["status"];
 type CompanyAnswer = Partial<Pick<InquiryStatusResponse, "appointment" | "companyMessage">>;

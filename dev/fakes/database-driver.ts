@@ -1,9 +1,9 @@
 import { drizzle } from "drizzle-orm/sql-js";
 import type { SqlJsStatic } from "sql.js";
+import type { FakeEnvironment } from "@/dev/fakes/environment";
 import type { DatabaseConnection, DatabaseDriver } from "@/services/device/database-driver";
 import { joinUri } from "@/services/device/file-store";
 import { CHANGE_COUNTER_OFFSET, readChangeCounter } from "@/services/storage/database-file";
-import type { FakeEnvironment } from "./environment";
 
 export interface FakeDatabaseDriver extends DatabaseDriver {
   /** Called before each statement. Tests count statements here, or throw to make one fail. */

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { createFakeFileStore, type FakeFileStore } from "./file-store";
+import { createFakeFileStore, type FakeFileStore } from "@/dev/fakes/file-store";
 
 export const NETWORK_CONDITIONS = [
   "online",

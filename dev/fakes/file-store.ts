@@ -1,12 +1,12 @@
 import { Buffer } from "buffer";
 import SparkMD5 from "spark-md5";
+import type { Simulation } from "@/dev/fakes/environment";
 import {
   sumFileSizes,
   toFilePath,
   type FileEntry,
   type FileStore,
 } from "@/services/device/file-store";
-import type { Simulation } from "./environment";
 
 export interface FakeFileStore extends FileStore {
   /** Content by decoded absolute path. */

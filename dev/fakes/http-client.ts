@@ -1,7 +1,7 @@
+import { createFakeBackend, type FakeBackend } from "@/dev/fakes/backend";
+import type { FakeEnvironment } from "@/dev/fakes/environment";
 import { injectNetworkFaults } from "@/dev/network/network-faults";
 import type { HttpClient } from "@/services/device/http-client";
-import { createFakeBackend, type FakeBackend } from "./backend";
-import type { FakeEnvironment } from "./environment";
 
 export interface FakeHttpClient extends HttpClient {
   backend: FakeBackend;

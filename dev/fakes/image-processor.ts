@@ -1,6 +1,5 @@
 import { decode as decodeJpeg } from "jpeg-js";
 import UPNG from "upng-js";
-
 import { writeCacheFile } from "@/dev/fakes/cache-files";
 import type { FakeEnvironment } from "@/dev/fakes/environment";
 import type { Bitmap } from "@/dev/pictures/canvas";

@@ -1,24 +1,24 @@
 import type { SqlJsStatic } from "sql.js";
+import { createFakeArchiver } from "@/dev/fakes/archiver";
+import { createFakeCameraPermission } from "@/dev/fakes/camera-permission";
+import { createFakeDatabaseDriver } from "@/dev/fakes/database-driver";
+import { createFakeDatePicker } from "@/dev/fakes/date-picker";
+import { createFakeDialogPresenter } from "@/dev/fakes/dialog-presenter";
+import { createFakeDocumentPreviewer } from "@/dev/fakes/document-previewer";
+import type { FakeEnvironment } from "@/dev/fakes/environment";
+import { createFakeErrorMonitor } from "@/dev/fakes/error-monitor";
+import { createFakeHaptics } from "@/dev/fakes/haptics";
+import { createFakeHttpClient } from "@/dev/fakes/http-client";
+import { createFakeImageProcessor } from "@/dev/fakes/image-processor";
+import { createFakeMediaPicker } from "@/dev/fakes/media-picker";
+import { createFakeNetworkMonitor } from "@/dev/fakes/network-monitor";
+import { createFakeNotificationScheduler } from "@/dev/fakes/notification-scheduler";
+import { createFakePdfRenderer } from "@/dev/fakes/pdf-renderer";
+import { createFakeRoomScanner } from "@/dev/fakes/room-scanner";
+import { createFakeSettingsStore } from "@/dev/fakes/settings-store";
+import { createFakeShareSheet } from "@/dev/fakes/share-sheet";
 import type { DeviceInfo } from "@/services/device/device-info";
 import type { DeviceServices } from "@/services/device/device-services";
-import { createFakeArchiver } from "./archiver";
-import { createFakeCameraPermission } from "./camera-permission";
-import { createFakeDatabaseDriver } from "./database-driver";
-import { createFakeDatePicker } from "./date-picker";
-import { createFakeDialogPresenter } from "./dialog-presenter";
-import { createFakeDocumentPreviewer } from "./document-previewer";
-import type { FakeEnvironment } from "./environment";
-import { createFakeErrorMonitor } from "./error-monitor";
-import { createFakeHaptics } from "./haptics";
-import { createFakeHttpClient } from "./http-client";
-import { createFakeImageProcessor } from "./image-processor";
-import { createFakeMediaPicker } from "./media-picker";
-import { createFakeNetworkMonitor } from "./network-monitor";
-import { createFakeNotificationScheduler } from "./notification-scheduler";
-import { createFakePdfRenderer } from "./pdf-renderer";
-import { createFakeRoomScanner } from "./room-scanner";
-import { createFakeSettingsStore } from "./settings-store";
-import { createFakeShareSheet } from "./share-sheet";
 
 function createFakeDeviceInfo(): DeviceInfo {
   return {

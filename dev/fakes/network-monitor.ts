@@ -1,5 +1,5 @@
+import type { FakeEnvironment } from "@/dev/fakes/environment";
 import type { NetworkMonitor } from "@/services/device/network-monitor";
-import type { FakeEnvironment } from "./environment";
 
 export function createFakeNetworkMonitor({
   simulation,

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Switch, Text, View } from "react-native";
 import { useStore } from "zustand";
 import { colorsByScheme } from "@/constants/tokens";
 import { NETWORK_CONDITIONS } from "@/dev/fakes/environment";
-import type { DevControls } from "./dev-controls";
+import type { DevControls } from "@/dev/menu/dev-controls";
 
 const SWITCHES = [
   { key: "hasLidar", label: "LiDAR" },

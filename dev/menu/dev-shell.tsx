@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import type { DevControls } from "./dev-controls";
-import DevMenu from "./dev-menu";
+import type { DevControls } from "@/dev/menu/dev-controls";
+import DevMenu from "@/dev/menu/dev-menu";
 
 const MIN_FRAMED_WINDOW_WIDTH = 900;
 

@@ -2,8 +2,8 @@ import { SERVER_URL } from "@/config/server";
 import { DEMO_INQUIRY_STATUSES } from "@/dev/demo/inquiry-statuses";
 import type { Simulation } from "@/dev/fakes/environment";
 import { createJsonResponse } from "@/dev/fakes/http-responses";
+import { injectNetworkFaults } from "@/dev/network/network-faults";
 import type { HttpClient } from "@/services/device/http-client";
-import { injectNetworkFaults } from "./network-faults";
 
 const DEV_SERVER_PORT = 8000;
 

@@ -1,5 +1,4 @@
 import { readFile } from "node:fs/promises";
-
 import { printHtml } from "@/dev/pdf/print-html";
 import { storePrintedPdf } from "@/dev/pdf/store-pdf";
 import type { FileStore } from "@/services/device/file-store";

@@ -1,8 +1,7 @@
 import { Readable } from "node:stream";
-
-import { PRINT_ENDPOINT_PATH } from "./print-endpoint";
-import { printHtml } from "./print-html";
-import { addPrintEndpoint } from "./print-middleware";
+import { PRINT_ENDPOINT_PATH } from "@/dev/pdf/print-endpoint";
+import { printHtml } from "@/dev/pdf/print-html";
+import { addPrintEndpoint } from "@/dev/pdf/print-middleware";
 
 jest.mock("./print-html", () => ({ printHtml: jest.fn(async (html) => `PDF of ${html}`) }));
 

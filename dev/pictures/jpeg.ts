@@ -1,6 +1,5 @@
 import { Buffer } from "buffer";
 import { encode } from "jpeg-js";
-
 import type { Bitmap } from "@/dev/pictures/canvas";
 
 // jpeg-js wraps its output in the global Buffer, which only Node has.

@@ -1,5 +1,4 @@
 import { Asset } from "expo-asset";
-
 import { PDF_FONT_ASSETS } from "@/constants/pdf-fonts";
 import type { FakeEnvironment } from "@/dev/fakes/environment";
 import { PRINT_ENDPOINT_PATH } from "@/dev/pdf/print-endpoint";

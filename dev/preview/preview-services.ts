@@ -2,18 +2,18 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { SqlJsStatic } from "sql.js";
 import { createFakeDevice } from "@/dev/fakes";
 import type { FakeEnvironment } from "@/dev/fakes/environment";
+import { createPreviewDatePicker } from "@/dev/preview/date-picker";
+import { createPreviewDialogPresenter } from "@/dev/preview/dialog-presenter";
+import { createPreviewDocumentPreviewer } from "@/dev/preview/document-previewer";
+import { createPreviewErrorMonitor } from "@/dev/preview/error-monitor";
+import { createPreviewHttpClient } from "@/dev/preview/http-client";
+import { createPreviewImageProcessor } from "@/dev/preview/image-processor";
+import { createPreviewMediaPicker } from "@/dev/preview/media-picker";
+import { createPreviewNetworkMonitor } from "@/dev/preview/network-monitor";
+import { createPreviewPdfRenderer } from "@/dev/preview/pdf-renderer";
+import { createPreviewRoomScanner } from "@/dev/preview/room-scanner";
+import { createPreviewShareSheet } from "@/dev/preview/share-sheet";
 import type { DeviceServices } from "@/services/device/device-services";
-import { createPreviewDatePicker } from "./date-picker";
-import { createPreviewDialogPresenter } from "./dialog-presenter";
-import { createPreviewDocumentPreviewer } from "./document-previewer";
-import { createPreviewErrorMonitor } from "./error-monitor";
-import { createPreviewHttpClient } from "./http-client";
-import { createPreviewImageProcessor } from "./image-processor";
-import { createPreviewMediaPicker } from "./media-picker";
-import { createPreviewNetworkMonitor } from "./network-monitor";
-import { createPreviewPdfRenderer } from "./pdf-renderer";
-import { createPreviewRoomScanner } from "./room-scanner";
-import { createPreviewShareSheet } from "./share-sheet";
 
 /** The tests' fakes, with browser versions of those that a person interacts with. */
 export function createPreviewServices(

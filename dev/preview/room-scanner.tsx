@@ -1,6 +1,5 @@
 import { View, type ViewProps } from "react-native";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
-
 import { writeCacheFile } from "@/dev/fakes/cache-files";
 import {
   createFakeRoomScanner,

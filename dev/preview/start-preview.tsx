@@ -3,9 +3,9 @@ import { registerApp } from "@/components/shell/register-app";
 import { createSimulation } from "@/dev/fakes/environment";
 import { createDevControls } from "@/dev/menu/dev-controls";
 import DevShell from "@/dev/menu/dev-shell";
-import { createPreviewFileStore } from "./file-store";
-import { loadCanvasKit, loadSqlJs } from "./load-wasm";
-import { createPreviewServices } from "./preview-services";
+import { createPreviewFileStore } from "@/dev/preview/file-store";
+import { loadCanvasKit, loadSqlJs } from "@/dev/preview/load-wasm";
+import { createPreviewServices } from "@/dev/preview/preview-services";
 
 const SIMULATION_KEY = "simulation";
 

@@ -2,9 +2,7 @@
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
-
 import { z } from "zod";
-
 import { i18n } from "@/config/i18n";
 import { createBuilding } from "@/database/buildings";
 import { updateRoom } from "@/database/rooms";
@@ -17,10 +15,10 @@ import {
   type ExportScope,
 } from "@/domain/export/export-options";
 import { FLOOR_LEVELS } from "@/domain/floors";
+import { addFloor } from "@/services/buildings/floors";
 import { joinUri } from "@/services/device/file-store";
 import type { PickedFile } from "@/services/device/media-picker";
 import { describeError, UserFacingError } from "@/services/errors";
-import { addFloor } from "@/services/buildings/floors";
 import { createExport } from "@/services/export/create-export";
 import { importCaptures, readCaptureFiles } from "@/services/rooms/import-captures";
 import type { Services } from "@/services/services";

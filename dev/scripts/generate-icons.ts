@@ -1,6 +1,5 @@
 // Draws the icons and splash images into assets/. Run: npx tsx dev/scripts/generate-icons.ts
 import { chromium } from "@playwright/test";
-
 import { colorsByScheme } from "@/constants/tokens";
 import { findChromiumPath } from "@/dev/chromium-path";
 

@@ -3,8 +3,8 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { loadDemoData } from "@/dev/demo";
-import { createBackupBytes } from "@/dev/testing/test-backups";
 import { CURRENT_FIXTURE_NAME, FIXTURES_DIRECTORY } from "@/dev/testing/storage-fixtures";
+import { createBackupBytes } from "@/dev/testing/test-backups";
 import { createTestServices } from "@/dev/testing/test-services";
 import { DATABASE_FILE_NAME, getDatabaseUri } from "@/services/storage/database-file";
 import { getFileUri, listStoredFiles } from "@/services/storage/stored-files";

@@ -1,5 +1,4 @@
 import { z } from "zod";
-
 import { type CapturedRoom, capturedRoomSchema } from "@/domain/capture/capture-schema";
 import { readRoomGeometry, readRoomType } from "@/domain/capture/read-room";
 import { assessScanQuality } from "@/domain/capture/scan-quality";

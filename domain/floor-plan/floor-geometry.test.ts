@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { buildRectangleOutline } from "@/dev/fakes/roomplan-json";
 import { buildRoomGrid } from "@/dev/testing/export-buildings";
 import { buildRoomRecord } from "@/dev/testing/room-records";

@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { buildRectangleOutline } from "@/dev/fakes/roomplan-json";
 import { buildRoomRecord } from "@/dev/testing/room-records";
 import { buildFloorGeometry } from "@/domain/floor-plan/floor-geometry";

@@ -1,5 +1,4 @@
 import { EndType, FillRule, inflatePathsD, intersectD, JoinType, unionD } from "clipper2-ts";
-
 import type { Point, Segment } from "@/domain/geometry/types";
 
 /** Decimal places: 0.1 mm. */

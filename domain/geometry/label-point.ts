@@ -1,5 +1,4 @@
 import polylabel from "polylabel";
-
 import type { Point } from "@/domain/geometry/types";
 
 const PRECISION_M = 0.1;

@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { computeBounds, doBoundsOverlap } from "@/domain/geometry/bounds";
 import { findNeighbors } from "@/domain/geometry/neighbors";
 

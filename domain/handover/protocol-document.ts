@@ -1,13 +1,13 @@
 import type { TFunction } from "i18next";
 import type { Instant } from "@/domain/dates";
 import type { Formatters } from "@/domain/formatters";
+import { filterPhotos, listPhotoSubjectIds } from "@/domain/handover/content";
 import { createSignatureBlock } from "@/domain/handover/protocol-signatures";
 import {
   createKeyTable,
   createMeterTable,
   createRoomTable,
 } from "@/domain/handover/protocol-tables";
-import { filterPhotos, listPhotoSubjectIds } from "@/domain/handover/content";
 import { describeLock, getPhotoSubjectName, getProtocolTitle } from "@/domain/handover/texts";
 import {
   PARTIES,

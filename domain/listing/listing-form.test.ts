@@ -1,8 +1,7 @@
 import { i18n } from "@/config/i18n";
 import { DEMO_LISTING } from "@/dev/demo/listing";
 import { createFormatters } from "@/domain/formatters";
-
-import { createListingFormValues, createListingSchema } from "./listing-form";
+import { createListingFormValues, createListingSchema } from "@/domain/listing/listing-form";
 
 const SAVED_INPUT = { ...DEMO_LISTING, yearBuilt: 1974 };
 

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-
 import {
   createAmountFieldValue,
   createAmountSchema,

@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-
 import type { Formatters } from "@/domain/formatters";
 import { joinLabels } from "@/domain/labels";
 import { getListedLocation, type ListedBuilding, type Listing } from "@/domain/listing/listing";

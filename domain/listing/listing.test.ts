@@ -1,4 +1,4 @@
-import { getListedLocation } from "./listing";
+import { getListedLocation } from "@/domain/listing/listing";
 
 test.each([
   ["Seeweg 4", "Starnberg", "Seeweg 4, Starnberg"],

@@ -1,6 +1,5 @@
 import { DEMO_LISTING } from "@/dev/demo/listing";
-
-import { listMissingFields } from "./missing-fields";
+import { listMissingFields } from "@/domain/listing/missing-fields";
 
 const BUILDING = { type: "house", addressLabel: "Seeweg 4, Starnberg", yearBuilt: 1974 };
 

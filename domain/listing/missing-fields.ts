@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-
 import {
   getListedLocation,
   type ListedBuilding,

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-
 import { parseDecimalNumber } from "@/domain/decimal-number";
 import type { Formatters } from "@/domain/formatters";
 import { SQUARE_FEET_PER_SQUARE_METER, type UnitSystem } from "@/domain/units";

@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-
 import type { CalendarDate } from "@/domain/dates";
 import { DOCUMENT_CATEGORIES, type DocumentCategory } from "@/domain/documents";
 import { createFileName, deduplicatePaths } from "@/domain/file-names";

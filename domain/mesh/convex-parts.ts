@@ -1,5 +1,4 @@
 import earcut from "earcut";
-
 import type { Point } from "@/domain/geometry/types";
 
 const COLLINEAR_TOLERANCE = 1e-9;

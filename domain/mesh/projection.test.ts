@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { checkDrawOrder } from "@/dev/testing/draw-order";
 import { buildFurnishedRoom, buildRoomGrid } from "@/dev/testing/export-buildings";
 import { buildFloorGeometry } from "@/domain/floor-plan/floor-geometry";

@@ -1,9 +1,8 @@
 import fc from "fast-check";
-
-import { paginateBlocks } from "./paginate";
-import { createPhotoGrid } from "./parts/images";
-import { createTable } from "./parts/table";
-import { createHeading, createParagraph } from "./parts/text";
+import { paginateBlocks } from "@/domain/pdf/paginate";
+import { createPhotoGrid } from "@/domain/pdf/parts/images";
+import { createTable } from "@/domain/pdf/parts/table";
+import { createHeading, createParagraph } from "@/domain/pdf/parts/text";
 
 const CONTENT_SIZE = { width: 500, height: 680 };
 const COLUMNS = [

@@ -1,9 +1,9 @@
-import { getPageSize } from "./page-size";
-import { createFigureCard } from "./parts/figures";
-import { createPageImage, createPhotoGrid } from "./parts/images";
-import { createTable } from "./parts/table";
-import { createHeading, createParagraph, createTitle } from "./parts/text";
-import { renderDocumentHtml } from "./render-document";
+import { getPageSize } from "@/domain/pdf/page-size";
+import { createFigureCard } from "@/domain/pdf/parts/figures";
+import { createPageImage, createPhotoGrid } from "@/domain/pdf/parts/images";
+import { createTable } from "@/domain/pdf/parts/table";
+import { createHeading, createParagraph, createTitle } from "@/domain/pdf/parts/text";
+import { renderDocumentHtml } from "@/domain/pdf/render-document";
 
 function renderChapters(chapters, text = "Report") {
   return renderDocumentHtml(

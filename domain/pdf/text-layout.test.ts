@@ -1,6 +1,5 @@
 import fc from "fast-check";
-
-import { layoutText, measureTextWidth, wrapText } from "./text-layout";
+import { layoutText, measureTextWidth, wrapText } from "@/domain/pdf/text-layout";
 
 const textArbitrary = fc.oneof(
   fc.lorem({ maxCount: 80 }),

@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-
 import { PRINT_ENDPOINT_PATH } from "@/dev/pdf/print-endpoint";
 
 /** Runs action and holds back its print request. The returned function lets the request finish. */

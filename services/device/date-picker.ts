@@ -1,5 +1,4 @@
 import type { ComponentType } from "react";
-
 import type { ColorScheme } from "@/constants/tokens";
 
 export interface DatePickerViewProps {

@@ -12,10 +12,10 @@ import {
   EXPORT_SECTIONS,
 } from "@/domain/export/export-options";
 import { isStorageFullError } from "@/services/errors";
+import { createExport } from "@/services/export/create-export";
+import { MAX_REPORT_PHOTO_COUNT } from "@/services/export/write-report-file";
 import { getFileUri } from "@/services/storage/stored-files";
 import { TaskCanceledError } from "@/services/tasks/progress-tracker";
-import { createExport } from "./create-export";
-import { MAX_REPORT_PHOTO_COUNT } from "./write-report-file";
 
 let services;
 let property;

@@ -1,8 +1,7 @@
 import { createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
+import { createRoomModel } from "@/services/export/create-room-model";
 import { getFileUri } from "@/services/storage/stored-files";
-
-import { createRoomModel } from "./create-room-model";
 
 const MODEL_PATH = "buildings/building/models/room.usdz";
 

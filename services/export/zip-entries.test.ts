@@ -1,8 +1,6 @@
 import { randomBytes } from "node:crypto";
-
 import JSZip from "jszip";
-
-import { zipEntries } from "./zip-entries";
+import { zipEntries } from "@/services/export/zip-entries";
 
 const INCOMPRESSIBLE_ENTRY = { fileName: "Gebäude.pdf", content: randomBytes(400_000) };
 

@@ -2,8 +2,7 @@ import { saveListing } from "@/database/listings";
 import { DEMO_LISTING } from "@/dev/demo/listing";
 import { createTestProperty } from "@/dev/testing/test-property";
 import { createTestServices } from "@/dev/testing/test-services";
-
-import { createListingPdf } from "./listing-pdf";
+import { createListingPdf } from "@/services/listing/listing-pdf";
 
 async function printListing(changes = {}) {
   const services = await createTestServices();

@@ -6,9 +6,9 @@ import { createTestProperty, storeTestDocument } from "@/dev/testing/test-proper
 import { createTestServices } from "@/dev/testing/test-services";
 import { isStorageFullError } from "@/services/errors";
 import { createExport } from "@/services/export/create-export";
+import { createSaleArchive } from "@/services/listing/sale-archive";
 import { getFileUri } from "@/services/storage/stored-files";
 import { TaskCanceledError } from "@/services/tasks/progress-tracker";
-import { createSaleArchive } from "./sale-archive";
 
 let services;
 let request;

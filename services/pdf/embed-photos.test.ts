@@ -2,9 +2,8 @@ import { writeCacheFile } from "@/dev/fakes/cache-files";
 import { storeTestPhoto } from "@/dev/testing/test-property";
 import { createTestFloor } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
+import { embedPhotos, UnreadablePhotoError } from "@/services/pdf/embed-photos";
 import { getFileUri } from "@/services/storage/stored-files";
-
-import { embedPhotos, UnreadablePhotoError } from "./embed-photos";
 
 let services;
 let photoUri;

@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { createGlobalIdPrefix, formatGlobalId } from "@/domain/export/ifc/global-id";
 
 test("a GlobalId encodes 128 bits in 22 digits", () => {

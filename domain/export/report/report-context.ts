@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-
 import type { ExportData } from "@/domain/export/export-data";
 import type { Formatters } from "@/domain/formatters";
 import { joinLabels } from "@/domain/labels";

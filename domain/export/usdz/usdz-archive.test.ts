@@ -1,5 +1,4 @@
 import JSZip from "jszip";
-
 import { createUsdzArchive, createUsdzArchiveAsync } from "@/domain/export/usdz/usdz-archive";
 
 const LAYER_TEXT = "#usda 1.0\n# Küche 台所\n";

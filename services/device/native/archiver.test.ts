@@ -1,5 +1,5 @@
 import { cancel, listContents, subscribe, unzip, zip } from "react-native-zip-archive";
-import { createNativeArchiver } from "./archiver";
+import { createNativeArchiver } from "@/services/device/native/archiver";
 
 jest.mock("react-native-zip-archive", () => ({
   cancel: jest.fn(),

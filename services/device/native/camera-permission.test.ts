@@ -1,6 +1,5 @@
 import { Camera } from "expo-camera";
 import { Linking } from "react-native";
-
 import { createNativeCameraPermission } from "@/services/device/native/camera-permission";
 
 jest.mock("expo-camera", () => ({

@@ -1,6 +1,5 @@
 import { Camera } from "expo-camera";
 import { Linking } from "react-native";
-
 import type { CameraPermission } from "@/services/device/camera-permission";
 
 export function createNativeCameraPermission(): CameraPermission {

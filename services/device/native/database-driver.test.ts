@@ -1,5 +1,5 @@
 import { addDatabaseChangeListener, openDatabaseSync } from "expo-sqlite";
-import { createNativeDatabaseDriver } from "./database-driver";
+import { createNativeDatabaseDriver } from "@/services/device/native/database-driver";
 
 jest.mock("expo-sqlite", () => ({
   openDatabaseSync: jest.fn(() => ({})),

@@ -1,4 +1,4 @@
-import { createNativeDeviceInfo } from "./device-info";
+import { createNativeDeviceInfo } from "@/services/device/native/device-info";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [

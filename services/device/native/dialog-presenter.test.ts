@@ -1,5 +1,5 @@
 import { Alert } from "react-native";
-import { createNativeDialogPresenter } from "./dialog-presenter";
+import { createNativeDialogPresenter } from "@/services/device/native/dialog-presenter";
 
 const dialog = {
   title: "Delete?",

@@ -1,4 +1,4 @@
-import { createNativeErrorMonitor } from "./error-monitor";
+import { createNativeErrorMonitor } from "@/services/device/native/error-monitor";
 
 const error = new Error("Failed");
 let calls, trackerOptions, unsubscribe;

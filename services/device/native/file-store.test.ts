@@ -3,7 +3,7 @@ import os from "node:os";
 import path from "node:path";
 import { File } from "expo-file-system";
 import { joinUri } from "@/services/device/file-store";
-import { createNativeFileStore } from "./file-store";
+import { createNativeFileStore } from "@/services/device/native/file-store";
 
 // Like the native classes, these create no parent directory and refuse to copy over a file.
 jest.mock("expo-file-system", () => {

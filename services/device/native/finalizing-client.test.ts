@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/expo-sqlite/driver";
-import { createFinalizingClient } from "./finalizing-client";
+import { createFinalizingClient } from "@/services/device/native/finalizing-client";
 
 function openDatabase() {
   const statement = {

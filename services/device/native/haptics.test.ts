@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { createNativeHaptics } from "./haptics";
+import { createNativeHaptics } from "@/services/device/native/haptics";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),

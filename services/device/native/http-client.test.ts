@@ -1,6 +1,6 @@
 import axios from "axios";
 import ReactNativeBlobUtil from "react-native-blob-util";
-import { createNativeHttpClient } from "./http-client";
+import { createNativeHttpClient } from "@/services/device/native/http-client";
 
 jest.mock("axios", () => ({ create: jest.fn() }));
 jest.mock("react-native-blob-util", () => ({

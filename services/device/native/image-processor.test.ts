@@ -1,5 +1,4 @@
 import { ImageManipulator } from "expo-image-manipulator";
-
 import { createNativeImageProcessor } from "@/services/device/native/image-processor";
 
 jest.mock("expo-image-manipulator", () => ({

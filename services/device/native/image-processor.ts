@@ -1,5 +1,4 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
-
 import { fitImageSize, type ImageSize } from "@/domain/images";
 import type { ImageProcessor } from "@/services/device/image-processor";
 

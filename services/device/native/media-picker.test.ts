@@ -1,6 +1,5 @@
 import * as DocumentPicker from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
-
 import { createNativeMediaPicker } from "@/services/device/native/media-picker";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

@@ -1,6 +1,5 @@
 import * as DocumentPicker from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
-
 import { parseExifTime } from "@/domain/images";
 import type { MediaPicker, PickedImage } from "@/services/device/media-picker";
 

@@ -1,5 +1,5 @@
 import { DeviceEventEmitter, NativeModules } from "react-native";
-import { createNativeNetworkMonitor } from "./network-monitor";
+import { createNativeNetworkMonitor } from "@/services/device/native/network-monitor";
 
 const WIFI = { type: "wifi", isConnected: true };
 const CELLULAR = { type: "cellular", isConnected: true };

@@ -1,7 +1,6 @@
 import { printToFileAsync } from "expo-print";
 import { Platform } from "react-native";
-
-import { createNativePdfRenderer } from "./pdf-renderer";
+import { createNativePdfRenderer } from "@/services/device/native/pdf-renderer";
 
 jest.mock("expo-print", () => ({
   printToFileAsync: jest.fn(async () => ({ uri: "file:///cache/Print/a.pdf", numberOfPages: 1 })),

@@ -2,7 +2,6 @@ import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { Platform } from "react-native";
-
 import { PDF_FONT_ASSETS } from "@/constants/pdf-fonts";
 import type { PdfRenderer } from "@/services/device/pdf-renderer";
 import { UserFacingError } from "@/services/errors";

@@ -1,5 +1,4 @@
 import { requireNativeView, requireOptionalNativeModule } from "expo";
-
 import { createNativeRoomScanner } from "@/services/device/native/room-scanner";
 
 jest.mock("expo", () => ({ requireNativeView: jest.fn(), requireOptionalNativeModule: jest.fn() }));

@@ -1,5 +1,5 @@
 import { shareAsync } from "expo-sharing";
-import { createNativeShareSheet } from "./share-sheet";
+import { createNativeShareSheet } from "@/services/device/native/share-sheet";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
 

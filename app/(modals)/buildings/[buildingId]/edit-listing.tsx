@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-
 import ListingForm from "@/components/listing/listing-form";
 import { MissingRecordScreen } from "@/components/ui/message-screen";
 import { findBuilding } from "@/database/buildings";

@@ -1,6 +1,5 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-
 import ListingOverview from "@/components/listing/listing-overview";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { MissingRecordScreen } from "@/components/ui/message-screen";

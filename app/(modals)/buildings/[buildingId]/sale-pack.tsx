@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-
 import SaleArchiveForm from "@/components/listing/sale-archive-form";
 import { MissingRecordScreen } from "@/components/ui/message-screen";
 import { findBuilding } from "@/database/buildings";

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-
 import FloorArranger from "@/components/arrange/floor-arranger";
 import DrawRoomButton from "@/components/editor/draw-room-button";
 import { MessageScreen, MissingRecordScreen } from "@/components/ui/message-screen";

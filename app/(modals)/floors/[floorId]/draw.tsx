@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-
 import DrawRoomForm from "@/components/editor/draw-room-form";
 import { MissingRecordScreen } from "@/components/ui/message-screen";
 import { findFloor } from "@/database/floors";

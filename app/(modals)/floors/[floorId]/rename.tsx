@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-
 import FloorForm from "@/components/floors/floor-form";
 import { MissingRecordScreen } from "@/components/ui/message-screen";
 import { findFloor } from "@/database/floors";

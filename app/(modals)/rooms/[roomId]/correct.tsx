@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-
 import CorrectRoomForm from "@/components/editor/correct-room-form";
 import { MissingRecordScreen } from "@/components/ui/message-screen";
 import { findRoom } from "@/database/rooms";
