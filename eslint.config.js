@@ -9,7 +9,7 @@ const devPattern = {
   regex: "^(@|\\.)/dev/",
   message: "Only tests, benchmarks and dev/ import from dev/.",
 };
-const parentPattern = { regex: "^\\.\\./", message: "Import through the @/ alias." };
+const relativePattern = { regex: "^\\.", message: "Import through the @/ alias." };
 const platformPattern = {
   regex: "^(react|expo|@expo|@react-|@shopify|node:)",
   allowTypeImports: true,
@@ -21,7 +21,7 @@ function createImportRule(layer, additionalPatterns) {
     regex: `^@/${upperLayer}/`,
     message: `${layer}/ must not import from ${upperLayer}/.`,
   }));
-  const patterns = [devPattern, parentPattern, ...upperLayerPatterns, ...additionalPatterns];
+  const patterns = [devPattern, relativePattern, ...upperLayerPatterns, ...additionalPatterns];
   return { "no-restricted-imports": ["error", { patterns }] };
 }
 
@@ -40,12 +40,28 @@ module.exports = defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["**/*.config.ts"],
+    settings: { "import/internal-regex": "^@/" },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [relativePattern] }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal"],
+          alphabetize: { order: "asc" },
+          "newlines-between": "never",
+        },
+      ],
+    },
+  },
   // The peer libraries are installed by `npm run benchmark`, not by `npm ci`.
   { files: ["benchmarks/**"], rules: { "import/no-unresolved": "off" } },
   {
     files: ["index.ts", "{config,constants,locales,modules}/**/*.{ts,tsx}"],
     ignores: TEST_FILES,
-    rules: { "no-restricted-imports": ["error", { patterns: [devPattern] }] },
+    rules: { "no-restricted-imports": ["error", { patterns: [devPattern, relativePattern] }] },
   },
   ...LAYERS.map((layer, layerIndex) => ({
     files: [`${layer}/**/*.{ts,tsx}`],
