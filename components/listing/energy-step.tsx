@@ -1,7 +1,6 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ListingStepProps } from "@/components/listing/step-props";
-import { AppText } from "@/components/ui/app-text";
 import { LabeledChips } from "@/components/ui/choice-chips";
 import { FormDateInput } from "@/components/ui/date-input";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
@@ -11,7 +10,6 @@ import { ENERGY_UNIT } from "@/domain/listing/quantities";
 
 function CertificateFields({ control }: Pick<ListingStepProps, "control">) {
   const { t } = useTranslation();
-  const unit = <AppText variant="secondary">{ENERGY_UNIT}</AppText>;
   return (
     <>
       <FormDateInput
@@ -25,14 +23,14 @@ function CertificateFields({ control }: Pick<ListingStepProps, "control">) {
         name="energy.finalEnergy"
         label={t("listing.fields.finalEnergy")}
         inputMode="decimal"
-        trailing={unit}
+        unit={ENERGY_UNIT}
       />
       <FormTextInput
         control={control}
         name="energy.primaryEnergy"
         label={t("listing.fields.primaryEnergy")}
         inputMode="decimal"
-        trailing={unit}
+        unit={ENERGY_UNIT}
       />
       <FormTextInput
         control={control}
