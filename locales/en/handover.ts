@@ -25,7 +25,7 @@ export default {
     agreements: "Agreements",
   },
   tile: {
-    hint: "Move-in and move-out",
+    hint: "Moving in and out",
     signed_one: "{{count}} signed",
     signed_other: "{{count}} signed",
     declined_one: "{{count}} not signed",
@@ -133,7 +133,7 @@ export default {
       "This is less than at move-in. Check the reading. If the meter was replaced, add the new one.",
     question: "Which value do you mean?",
     decimalHint: "With decimals: about {{value}}",
-    integerHint: "A whole number, without decimals",
+    integerHint: "A whole number",
   },
   readingErrors: {
     notANumber: "Enter only the number, without a unit, such as 18204.5.",
