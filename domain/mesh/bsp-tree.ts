@@ -25,15 +25,22 @@ function listFacePlanes(solid: Solid): Plane[] {
   return planes;
 }
 
-/** Returns Infinity if one side of plane is empty, or as soon as its splits alone cost `maxCost`. */
+/** Returns Infinity if one side of plane is empty, or as soon as the cost cannot be below maxCost. */
 function computePlaneCost(solids: Solid[], plane: Plane, maxCost: number): number {
-  const counts = { front: 0, back: 0, spanning: 0 };
-  for (const solid of solids) {
-    counts[classifySolid(solid, plane)]++;
-    if (counts.spanning * SPLIT_COST >= maxCost) return Infinity;
+  // A side with this many solids makes the imbalance at least maxCost.
+  const maxSideCount = (solids.length + Math.min(maxCost, solids.length)) / 2;
+  let frontCount = 0;
+  let backCount = 0;
+  let splitCost = 0;
+  for (let index = 0; index < solids.length; index++) {
+    const side = classifySolid(solids[index], plane);
+    if (side === "front") frontCount++;
+    else if (side === "back") backCount++;
+    else splitCost += SPLIT_COST;
+    if (frontCount >= maxSideCount || backCount >= maxSideCount || splitCost >= maxCost)
+      return Infinity;
   }
-  if (Math.max(counts.front, counts.back) === solids.length) return Infinity;
-  return counts.spanning * SPLIT_COST + Math.abs(counts.front - counts.back);
+  return splitCost + Math.abs(frontCount - backCount);
 }
 
 function findBestPlane(solids: Solid[], stride: number): Plane | null {
