@@ -1,6 +1,10 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: "./global.css",
-  inlineRem: 16,
+
+const config = getDefaultConfig(__dirname);
+// inlineRequires evaluates a module at its first use instead of at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });
