@@ -2,7 +2,7 @@ import type en from "@/locales/en/listing";
 
 export default {
   title: "Exposé",
-  hint: "Für Kauf- oder Mietinteressenten",
+  hint: "Für Käufer oder Mieter",
   empty: {
     title: "Zeigen Sie Ihre Immobilie",
     message:
