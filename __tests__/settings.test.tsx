@@ -1,8 +1,8 @@
 import { screen } from "expo-router/testing-library";
+import { answerDialog, pressControl, renderApp } from "@/__tests__/support/render-app";
 import { colorsByScheme } from "@/constants/tokens";
 import { createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices, type TestServices } from "@/dev/testing/test-services";
-import { answerDialog, pressControl, renderApp } from "./support/render-app";
 
 let services: TestServices;
 beforeEach(async () => {
@@ -40,6 +40,15 @@ test("the dark appearance overrides the system's", async () => {
   expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({
     color: colorsByScheme.dark.foreground,
   });
+});
+
+test("an open panel hides the screen from screen readers", async () => {
+  await renderApp(services, "/settings");
+
+  await pressControl(/Appearance/);
+
+  expect(screen.getByRole("radio", { name: "Dark" })).toBeOnTheScreen();
+  expect(screen.queryByRole("heading", { name: "Settings" })).toBeNull();
 });
 
 test("crash reports start off", async () => {

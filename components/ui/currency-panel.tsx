@@ -1,11 +1,10 @@
-import { useBottomSheetModal } from "@gorhom/bottom-sheet";
-import { useState } from "react";
+import { use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { RadioRow } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
-import { SelectionList, SelectionPanel } from "@/components/ui/selection-panel";
+import { ClosePanelContext, SelectionList, SelectionPanel } from "@/components/ui/selection-panel";
 import { CURRENCY_CODES, getCurrencySymbol } from "@/domain/money";
 import { createSearchMatcher } from "@/domain/search-text";
 import { useSettings } from "@/hooks/use-settings";
@@ -29,7 +28,7 @@ export function getCurrencyLabel(currency: string): string {
 /** Lists every currency, the initial value and the user's default first. */
 function CurrencyList({ value, onChange }: CurrencyListProps) {
   const { t } = useTranslation();
-  const { dismiss } = useBottomSheetModal();
+  const closePanel = use(ClosePanelContext);
   const settings = useSettings();
   const [query, setQuery] = useState("");
   const [codes] = useState(() => [...new Set([value, settings.currency, ...CURRENCY_CODES])]);
@@ -38,7 +37,7 @@ function CurrencyList({ value, onChange }: CurrencyListProps) {
 
   function selectCurrency(code: string): void {
     onChange(code);
-    dismiss();
+    closePanel();
   }
 
   return (

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/app-text";
+import { usePanelRegistration } from "@/components/ui/panel-host";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 
 export interface ModalPanelProps {
@@ -54,6 +55,7 @@ export function ModalPanel({
   const isPresentedRef = useRef(false);
 
   useHardwareBack(isOpen, onClose);
+  usePanelRegistration(isOpen);
 
   useEffect(() => {
     if (!isOpen) return;

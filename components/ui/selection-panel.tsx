@@ -1,9 +1,18 @@
-import { BottomSheetModal, useBottomSheetModal } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ComponentProps, type PropsWithChildren } from "react";
+import { BottomSheetModal } from "@gorhom/bottom-sheet";
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentProps,
+  type PropsWithChildren,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ListScreen } from "@/components/ui/list-screen";
+import { usePanelRegistration } from "@/components/ui/panel-host";
 import { PillButton } from "@/components/ui/pill-button";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 
@@ -15,6 +24,9 @@ export interface SelectionProps {
 }
 
 const FULL_HEIGHT = ["100%"];
+
+/** Closes the enclosing SelectionPanel. */
+export const ClosePanelContext = createContext<() => void>(() => undefined);
 
 export function toggleSelectedId(selectedIds: string[], id: string): string[] {
   return selectedIds.includes(id)
@@ -30,7 +42,15 @@ export function SelectionPanel({
 }: PropsWithChildren<{ label: string; onClose: () => void }>) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
-  useHardwareBack(true, () => sheetRef.current?.dismiss());
+  const [isClosing, setIsClosing] = useState(false);
+
+  function closePanel(): void {
+    setIsClosing(true);
+    sheetRef.current?.dismiss();
+  }
+
+  useHardwareBack(true, closePanel);
+  usePanelRegistration(!isClosing);
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
@@ -53,10 +73,11 @@ export function SelectionPanel({
         role="dialog"
         aria-label={label}
         aria-modal
+        onAccessibilityEscape={closePanel}
         className="flex-1 bg-background"
         style={{ paddingBottom: insets.bottom }}
       >
-        {children}
+        <ClosePanelContext value={closePanel}>{children}</ClosePanelContext>
       </View>
     </BottomSheetModal>
   );
@@ -65,8 +86,11 @@ export function SelectionPanel({
 /** The virtualized content of a SelectionPanel, with the button that closes it. */
 export function SelectionList<Item>(listProps: ComponentProps<typeof ListScreen<Item>>) {
   const { t } = useTranslation();
-  const { dismiss } = useBottomSheetModal();
+  const closePanel = use(ClosePanelContext);
   return (
-    <ListScreen footer={<PillButton label={t("common.done")} onPress={dismiss} />} {...listProps} />
+    <ListScreen
+      footer={<PillButton label={t("common.done")} onPress={closePanel} />}
+      {...listProps}
+    />
   );
 }
