@@ -1,4 +1,12 @@
 import { act, screen } from "expo-router/testing-library";
+import { emitAppState, returnToForeground } from "@/__tests__/support/app-state";
+import {
+  answerDialog,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { listDueItems } from "@/database/due-items";
 import { deleteMaintenanceTask, findMaintenanceTask } from "@/database/maintenance-tasks";
 import { listTimelineEvents } from "@/database/timeline-events";
@@ -11,14 +19,6 @@ import { RECONCILIATION_DEBOUNCE_MS } from "@/hooks/use-reminders";
 import { createBackup } from "@/services/backup/create-backup";
 import { activateBackup, stageBackup } from "@/services/backup/restore-backup";
 import { getLocalization } from "@/services/settings/localization";
-import { emitAppState, returnToForeground } from "./support/app-state";
-import {
-  answerDialog,
-  enterText,
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from "./support/render-app";
 
 const buildingId = "house";
 
@@ -45,6 +45,18 @@ async function pickDate(label, date) {
   await pressControl(new RegExp(`^${label}`));
   act(() => services.datePicker.pickDate(date));
 }
+
+test("saving a corrected form hides the toast about its invalid fields", async () => {
+  await renderApp(services, `/tasks?buildingId=${buildingId}`);
+  await pressControl("Add task");
+  await pressControl("Save");
+  expect(screen.getByText("Check the marked fields.")).toBeOnTheScreen();
+
+  await enterText("Title", "Clean gutters");
+  await pressControl("Save");
+
+  expect(screen.queryByText("Check the marked fields.")).toBeNull();
+});
 
 describe("Timeline tab", () => {
   test("overdue and upcoming items lead it, and later ones do not", async () => {
@@ -206,7 +218,7 @@ describe("permission", () => {
     await pressControl(/^Heating service/);
 
     await pressControl("Save");
-    await pressControl("Open settings");
+    await pressControl("Open Settings");
 
     expect(screen.getByText("Due in 14 days")).toBeOnTheScreen();
     expect(scheduler.getOpenSettingsCount()).toBe(1);

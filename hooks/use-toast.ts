@@ -12,9 +12,17 @@ interface ToastActions {
 
 const VISIBILITY_MS = { success: 3000, error: 6000 };
 
+let latestMessage: string | null = null;
+
 function showToast(type: "success" | "error", message: string): void {
+  latestMessage = message;
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Hides the toast that shows message. A toast that has replaced it stays. */
+export function hideToast(message: string): void {
+  if (message === latestMessage) Toast.hide();
 }
 
 export function useToast(): ToastActions {

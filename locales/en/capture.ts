@@ -8,7 +8,7 @@ export default {
       "Too many walls are missing from {{count}} room, so its area is only an estimate. If you keep it, it is marked with ≈.",
     lowCoverage_other:
       "Too many walls are missing from {{count}} rooms, so their areas are only estimates. If you keep them, they are marked with ≈.",
-    running: "Importing the scan …",
+    running: "Importing the scan…",
     skip: "Skip",
     imported_one: "{{count}} room imported",
     imported_other: "{{count}} rooms imported",

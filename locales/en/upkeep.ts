@@ -100,6 +100,6 @@ export default {
     message:
       "Notifications are off, so you won’t be reminded. Due dates still show on the timeline.",
     requestable: "Allow notifications",
-    blocked: "Open settings",
+    blocked: "Open Settings",
   },
 };
