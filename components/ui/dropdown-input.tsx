@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { use, useRef, useState } from "react";
 import {
   useController,
   type Control,
@@ -12,6 +12,7 @@ import { AppText } from "@/components/ui/app-text";
 import type { Choice } from "@/components/ui/choice-chips";
 import { FieldError } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
+import { ScrollIntoViewContext } from "@/components/ui/use-scroll-into-view";
 import { fontFamilies } from "@/constants/tokens";
 import { useColors } from "@/hooks/use-colors";
 
@@ -43,13 +44,15 @@ export function DropdownInput<Value extends string>({
 }: DropdownInputProps<Value>) {
   const { t } = useTranslation();
   const colors = useColors();
+  const scrollIntoView = use(ScrollIntoViewContext);
+  const fieldRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel =
     options.find((option) => option.value === value)?.label ?? t("inputs.choose");
   const validBorderColor = isOpen ? colors.primary : colors.border;
 
   return (
-    <View>
+    <View ref={fieldRef} onLayout={() => isOpen && scrollIntoView(fieldRef.current)}>
       <AppText variant="label">{label}</AppText>
       <DropDownPicker
         items={options}

@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { RefreshControl } from "react-native";
+import { RefreshControl, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import {
   ScreenFrame,
@@ -7,6 +7,7 @@ import {
   type ScreenFrameProps,
 } from "@/components/ui/screen-frame";
 import { ScreenTitle, type ScreenHeaderProps } from "@/components/ui/screen-header";
+import { ScrollIntoViewContext, useScrollIntoView } from "@/components/ui/use-scroll-into-view";
 import { layoutSizes } from "@/constants/tokens";
 
 export interface ScreenProps extends ScreenHeaderProps, ScreenFrameProps {
@@ -32,24 +33,29 @@ export function ScreenContainer({
 }: PropsWithChildren<ScreenContainerProps>) {
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = useContentBottomPadding(screenProps);
+  const { viewportRef, scrollViewRef, onScroll, scrollIntoView } = useScrollIntoView();
   return (
     <ScreenFrame {...screenProps} onFooterHeightChange={setFooterHeight}>
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + INPUT_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          flexGrow: 1,
-          paddingHorizontal: layoutSizes.gutter,
-          paddingBottom,
-        }}
-        refreshControl={
-          onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
-        }
-      >
-        {aboveTitle}
-        <ScreenTitle {...screenProps} />
-        {children}
-      </KeyboardAwareScrollView>
+      <View ref={viewportRef} collapsable={false} className="flex-1">
+        <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          onScroll={onScroll}
+          bottomOffset={footerHeight + INPUT_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingHorizontal: layoutSizes.gutter,
+            paddingBottom,
+          }}
+          refreshControl={
+            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
+          }
+        >
+          {aboveTitle}
+          <ScreenTitle {...screenProps} />
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        </KeyboardAwareScrollView>
+      </View>
     </ScreenFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { DEMO_GUTTERS_TASK_ID } from "@/dev/demo/upkeep";
 import type { Scenario } from "@/e2e/support/scenarios";
 
@@ -16,6 +17,7 @@ export const addFirstTask: Scenario = async ({ app, page, t, captureState }) => 
   await captureState("upkeep-form-error");
   await app.pressControl(t("upkeep.suggestions.heatingService"), "radio");
   await app.openField(t("upkeep.form.repeat"));
+  await expect(page.getByRole("menu")).toBeInViewport({ ratio: 0.9 });
   await captureState("upkeep-form-repeat");
   await app.pressControl(t("upkeep.repeat.months", { count: 3 }), "menuitem");
   await app.enterText(t("timeline.form.title"), LONG_TITLE);
