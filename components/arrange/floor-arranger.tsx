@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { type AccessibilityActionEvent, View, useWindowDimensions } from "react-native";
+import { type AccessibilityActionEvent, View } from "react-native";
 import ArrangeCanvas from "@/components/arrange/arrange-canvas";
 import { useArrangement } from "@/components/arrange/use-arrangement";
 import { AppText } from "@/components/ui/app-text";
@@ -14,6 +14,7 @@ import type { FloorStack } from "@/database/floor-stack";
 import { rotateShape, translateShape } from "@/domain/arrange/drag";
 import type { RoomOverlap } from "@/domain/arrange/overlaps";
 import { useGoBack } from "@/hooks/use-go-back";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 /** Screen readers cannot drag, so they move the selection by these distances in meters. */
 const ACCESSIBLE_MOVES = [
@@ -23,12 +24,10 @@ const ACCESSIBLE_MOVES = [
   { name: "down", x: 0, y: -0.1 },
 ] as const;
 
-const MIN_WINDOW_HEIGHT_FOR_LARGE_TITLE = 700;
-
 /** On a short screen the title moves up into the navigation bar, to leave the space to the plan. */
 function ArrangeTitle({ floorLabel }: { floorLabel: string }) {
   const { t } = useTranslation();
-  if (useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LARGE_TITLE) {
+  if (!useIsShortWindow()) {
     return <ScreenTitle navigation="close" overline={floorLabel} title={t("floors.arrange")} />;
   }
   return (

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import PlanThumbnail from "@/components/floor-plan/plan-thumbnail";
 import { useColors } from "@/hooks/use-colors";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 const ROOM_SHAPES = [
   { color: "room-living", path: "M30 32h78v64H30z" },
@@ -19,11 +20,12 @@ const WINDOWS = "M46 32h44M122 32h24M30 52v26M100 152h16";
 /** The picture of the first screen. */
 export default function PlanIllustration() {
   const colors = useColors();
+  const scale = useIsShortWindow() ? 0.7 : 1;
   return (
     <View aria-hidden className="overflow-hidden rounded-3xl border border-border bg-surface">
       <PlanThumbnail rooms={[]} hasGrid />
       <View>
-        <Svg width={190} height={184} fill="none">
+        <Svg width={190 * scale} height={184 * scale} viewBox="0 0 190 184" fill="none">
           {ROOM_SHAPES.map(({ color, path }) => (
             <Path key={color} d={path} fill={colors[color]} />
           ))}

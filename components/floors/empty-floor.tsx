@@ -14,7 +14,7 @@ export default function EmptyFloor({
 }) {
   const { t } = useTranslation();
   return (
-    <View className="overflow-hidden rounded-3xl border border-border bg-surface">
+    <View className="overflow-hidden rounded-3xl border border-border bg-surface p-2">
       <PlanThumbnail rooms={[]} hasGrid />
       <EmptyListMessage
         title={t("floors.empty.title")}

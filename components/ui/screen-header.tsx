@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton, type IconAction } from "@/components/ui/icon-button";
 import { useGoBack } from "@/hooks/use-go-back";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 export interface ScreenHeaderProps {
   title: string;
@@ -55,17 +56,14 @@ export function ScreenTitle({
   actions,
   titleAccessory,
 }: ScreenHeaderProps) {
+  const isCompact = useIsShortWindow() || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-2 pb-4 pt-3">
       <View className="max-w-full">
         <AppText variant="label" numberOfLines={2} className="min-h-4">
           {overline}
         </AppText>
-        <AppText
-          role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? "compactTitle" : "title"}
-          numberOfLines={3}
-        >
+        <AppText role="heading" variant={isCompact ? "compactTitle" : "title"} numberOfLines={3}>
           {title}
         </AppText>
       </View>

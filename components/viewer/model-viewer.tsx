@@ -1,11 +1,9 @@
-import { Canvas, Fill } from "@shopify/react-native-skia";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import DotGrid from "@/components/floor-plan/dot-grid";
+import PlanThumbnail from "@/components/floor-plan/plan-thumbnail";
 import { AppText } from "@/components/ui/app-text";
 import { FilterChips } from "@/components/ui/choice-chips";
-import { MeasuredView } from "@/components/ui/measured-view";
 import { ScreenFrame, useContentBottomPadding } from "@/components/ui/screen-frame";
 import ArButton from "@/components/viewer/ar-button";
 import ModelStage from "@/components/viewer/model-stage";
@@ -14,7 +12,7 @@ import type { FloorWithBuilding } from "@/database/floors";
 import { joinLabels } from "@/domain/labels";
 import { DEFAULT_CAMERA } from "@/domain/mesh/camera";
 import type { RoomRecord } from "@/domain/rooms";
-import { useColors } from "@/hooks/use-colors";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useServices } from "@/hooks/use-services";
 
 interface ModelViewerProps {
@@ -25,22 +23,17 @@ interface ModelViewerProps {
 }
 
 function GridBackdrop() {
-  const colors = useColors();
   return (
-    <MeasuredView>
-      {(size) => (
-        <Canvas style={size}>
-          <Fill color={colors.surface} />
-          <DotGrid {...size} color={colors["grid-dot"]} />
-        </Canvas>
-      )}
-    </MeasuredView>
+    <View className="flex-1 bg-surface">
+      <PlanThumbnail rooms={[]} hasGrid />
+    </View>
   );
 }
 
 export default function ModelViewer({ floor, rooms, initialRoomId }: ModelViewerProps) {
   const { t } = useTranslation();
   const { roomScanner } = useServices();
+  const titleVariant = useIsShortWindow() ? "compactTitle" : "title";
   const orbit = useOrbitCamera();
   const [roomId, setRoomId] = useState(initialRoomId);
   const selectedRoom = rooms.find((room) => room.id === roomId);
@@ -77,7 +70,7 @@ export default function ModelViewer({ floor, rooms, initialRoomId }: ModelViewer
           <AppText variant="label" numberOfLines={1}>
             {joinLabels(floor.building.name, selectedRoom && floor.label)}
           </AppText>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText role="heading" variant={titleVariant} numberOfLines={1}>
             {selectedRoom?.name ?? floor.label}
           </AppText>
         </View>

@@ -69,11 +69,7 @@ export default function FloorDetailScreen() {
         overline={floor.building.name}
         title={floor.label}
         titleAccessory={
-          <LabeledValue
-            className="ml-auto items-end"
-            label={t("buildings.detail.floorArea")}
-            value={formatTotalArea(rooms)}
-          />
+          <LabeledValue label={t("buildings.detail.floorArea")} value={formatTotalArea(rooms)} />
         }
         actions={[
           {

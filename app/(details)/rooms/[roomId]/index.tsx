@@ -47,7 +47,6 @@ export default function RoomDetailScreen() {
       title={room.name}
       titleAccessory={
         <LabeledValue
-          className="ml-auto items-end"
           label={t("buildings.detail.floorArea")}
           value={formatArea(room.areaM2, room.isEstimate)}
         />

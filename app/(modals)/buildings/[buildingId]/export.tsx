@@ -2,7 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import FormatGrid from "@/components/export/format-grid";
 import SectionChecklist from "@/components/export/section-checklist";
 import { FilterChips } from "@/components/ui/choice-chips";
@@ -73,12 +72,14 @@ export default function ExportScreen() {
     >
       <View style={{ pointerEvents: task.state.status === "running" ? "none" : "auto" }}>
         <View className="gap-4">
-          <FilterChips
-            label={t("export.scope")}
-            options={scopeOptions}
-            value={scope.floorId}
-            onChange={setSelectedFloorId}
-          />
+          {scopeOptions.length > 1 && (
+            <FilterChips
+              label={t("export.scope")}
+              options={scopeOptions}
+              value={scope.floorId}
+              onChange={setSelectedFloorId}
+            />
+          )}
           <FormatGrid formats={formats} value={format} onChange={setSelectedFormat} />
           {roomCount === 0 && <NoticeBanner message={t("export.needsRooms")} />}
         </View>
