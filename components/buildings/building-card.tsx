@@ -14,20 +14,19 @@ import { useFormatters } from "@/hooks/use-formatters";
 function CoverPlan({ building }: { building: BuildingOverview }) {
   const { t } = useTranslation();
   return (
-    <View className="h-52 items-center justify-center gap-2 bg-surface">
+    <View className="h-52 bg-surface">
       <PlanThumbnail rooms={[]} hasGrid />
-      {/* The plan starts below the badge. */}
-      <View className="absolute inset-x-0 bottom-0 top-8">
-        <PlanThumbnail rooms={building.coverRooms} padding={16} />
-      </View>
-      {building.coverRooms.length === 0 && (
-        <>
-          <Icon name="scan-outline" size={32} color="muted" />
-          <AppText variant="secondary">{t("buildings.noPlan")}</AppText>
-        </>
-      )}
-      <View className="absolute left-3.5 top-3.5">
+      <View className="items-start px-3.5 pt-3.5">
         <StatusBadge tone="primary" label={t(`buildings.types.${building.type}`)} />
+      </View>
+      <View className="mx-3 mb-2.5 flex-1 items-center justify-center gap-2 pb-6">
+        <PlanThumbnail rooms={building.coverRooms} padding={4} />
+        {building.coverRooms.length === 0 && (
+          <>
+            <Icon name="scan-outline" size={32} color="muted" />
+            <AppText variant="secondary">{t("buildings.noPlan")}</AppText>
+          </>
+        )}
       </View>
     </View>
   );

@@ -12,6 +12,7 @@ import type { EventSummary } from "@/database/timeline-events";
 import { joinLabels } from "@/domain/labels";
 import { formatOptionalAmount } from "@/domain/money";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 
 const MAX_THUMBNAIL_COUNT = 3;
 
@@ -49,6 +50,7 @@ export default function EventRow({ event, handover, isLastOfYear }: EventRowProp
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDayMonth, language } = useFormatters();
+  const titleWidthClass = useHasLargeText() ? "basis-full" : "grow basis-36";
   const isDamage = event.category === "damage";
   const cost = formatOptionalAmount(event.costMinor, event.currency, language);
 
@@ -71,7 +73,7 @@ export default function EventRow({ event, handover, isLastOfYear }: EventRowProp
           {joinLabels(formatDayMonth(event.date), t(`timeline.categories.${event.category}`))}
         </AppText>
         <View className="flex-row flex-wrap items-center gap-x-3">
-          <AppText variant="rowTitle" numberOfLines={2} className="grow basis-36">
+          <AppText variant="rowTitle" numberOfLines={2} className={titleWidthClass}>
             {event.title}
           </AppText>
           {handover && <HandoverStatusBadge handover={handover} />}

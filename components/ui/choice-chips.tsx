@@ -38,7 +38,7 @@ function Chips<Value>({
             aria-checked={isSelected}
             onLayout={({ nativeEvent }) => isSelected && onSelectedLayout?.(nativeEvent.layout)}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 max-w-[260px] justify-center rounded-2xl border px-[18px] ${isSelected ? "border-primary bg-primary" : "border-border bg-card"}`}
+            className={`min-h-11 max-w-[280px] justify-center rounded-2xl border px-[18px] ${isSelected ? "border-primary bg-primary" : "border-border bg-card"}`}
           >
             <AppText
               variant="action"

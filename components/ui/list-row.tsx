@@ -10,6 +10,7 @@ import { useHasLargeText } from "@/hooks/use-has-large-text";
 interface RowContent {
   title: string;
   subtitle?: string;
+  /** Omitted with large text, which needs its width. */
   icon?: IconName;
   /** A thumbnail or another element instead of the icon. */
   leading?: ReactNode;
@@ -39,7 +40,7 @@ export function ListRow({
   const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon ? <IconTile name={icon} color={color} /> : leading}
+      {icon && !hasLargeText ? <IconTile name={icon} color={color} /> : leading}
       <View className={`flex-1 gap-x-3 ${hasLargeText ? "" : "flex-row flex-wrap items-center"}`}>
         <View className={hasLargeText ? "" : "grow basis-[104px]"}>
           <AppText variant="rowTitle" color={color} numberOfLines={2}>
