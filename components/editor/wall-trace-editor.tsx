@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import EditorCanvas from "@/components/editor/editor-canvas";
 import FieldPair from "@/components/editor/field-pair";
 import LengthInput from "@/components/editor/length-input";
@@ -85,7 +84,7 @@ export default function WallTraceEditor({ trace }: { trace: WallTrace }) {
             onChangeText={(angleText) => changeInput({ angleText })}
             inputMode="decimal"
             selectTextOnFocus
-            trailing={<AppText color="muted">°</AppText>}
+            unit="°"
           />
         )}
       </FieldPair>

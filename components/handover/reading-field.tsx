@@ -71,11 +71,7 @@ export default function ReadingField({ meter, error, onSave }: ReadingFieldProps
         keyboardType="decimal-pad"
         initialText={meter.readingText}
         error={parseError && !isEditing ? t(`handover.readingErrors.${parseError}`) : error}
-        trailing={
-          <AppText variant="rowTitle" color="muted">
-            {METER_UNITS[meter.kind]}
-          </AppText>
-        }
+        unit={METER_UNITS[meter.kind]}
         onFocus={() => setIsEditing(true)}
         onBlur={() => setIsEditing(false)}
         onSave={(readingText) =>

@@ -1,10 +1,8 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import type { ListingStepProps } from "@/components/listing/step-props";
 import { FormAmountInput } from "@/components/ui/amount-input";
-import { AppText } from "@/components/ui/app-text";
 import { FormTextInput } from "@/components/ui/labeled-text-input";
 import { SwitchRow } from "@/components/ui/list-row";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -49,7 +47,7 @@ export default function OfferStep({ control, building }: ListingStepProps) {
         label={t("listing.fields.livingArea")}
         hint={t("listing.hints.livingArea")}
         inputMode="decimal"
-        trailing={<AppText variant="rowTitle">{AREA_UNITS[unitSystem]}</AppText>}
+        unit={AREA_UNITS[unitSystem]}
       />
       <FormTextInput
         control={control}

@@ -6,11 +6,14 @@ import {
   type FieldValues,
 } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
+import { AppText } from "@/components/ui/app-text";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/field-frame";
 import { useSelectionColors } from "@/hooks/use-selection-colors";
 
 export interface LabeledTextInputProps extends TextInputProps, FieldFrameProps {
-  /** A unit or a control at the end of the line. */
+  /** The unit of measure, shown at the end of the line. */
+  unit?: string;
+  /** A control at the end of the line. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -20,6 +23,7 @@ export function LabeledTextInput({
   error,
   hint,
   className,
+  unit,
   trailing,
   onFocus,
   onBlur,
@@ -47,6 +51,11 @@ export function LabeledTextInput({
         }}
         {...inputProps}
       />
+      {unit ? (
+        <AppText variant="rowTitle" color="muted">
+          {unit}
+        </AppText>
+      ) : null}
       {trailing}
     </FieldFrame>
   );

@@ -136,7 +136,7 @@ export default {
       "Das ist weniger als beim Einzug. Prüfen Sie den Stand. Wurde der Zähler getauscht, fügen Sie den neuen hinzu.",
     question: "Welchen Wert meinen Sie?",
     decimalHint: "Mit Nachkommastellen: rund {{value}}",
-    integerHint: "Ganze Zahl ohne Nachkommastellen",
+    integerHint: "Eine ganze Zahl",
   },
   readingErrors: {
     notANumber: "Geben Sie nur die Zahl ohne Einheit ein, etwa 18204,5.",
