@@ -38,6 +38,16 @@ function isBoxInside(box: Bounds, space: LabelSpace): boolean {
   );
 }
 
+function computeCoveredArea(box: Bounds, obstacles: Bounds[]): number {
+  let area = 0;
+  for (const obstacle of obstacles) {
+    const width = Math.min(box.maxX, obstacle.maxX) - Math.max(box.minX, obstacle.minX);
+    const height = Math.min(box.maxY, obstacle.maxY) - Math.max(box.minY, obstacle.minY);
+    if (width > 0 && height > 0) area += width * height;
+  }
+  return area;
+}
+
 /** Returns the best position for a label of width × height, or null if it does not fit. */
 export function findLabelBox(space: LabelSpace, width: number, height: number): Bounds | null {
   const size = getBoundsSize(space.bounds);
@@ -47,12 +57,14 @@ export function findLabelBox(space: LabelSpace, width: number, height: number): 
 
   const center = getBoundsCenter(space.bounds);
   let obstructedBox: Bounds | null = null;
+  let minCoveredArea = Infinity;
   for (const { x, y } of GRID_OFFSETS) {
     const box = createBox({ x: center.x + x * rangeX, y: center.y + y * rangeY }, width, height);
-    const isObstructed = space.obstacles.some((obstacle) => doBoundsOverlap(obstacle, box));
-    if ((isObstructed && obstructedBox) || !isBoxInside(box, space)) continue;
-    if (!isObstructed) return box;
+    const coveredArea = computeCoveredArea(box, space.obstacles);
+    if (coveredArea >= minCoveredArea || !isBoxInside(box, space)) continue;
+    if (coveredArea === 0) return box;
     obstructedBox = box;
+    minCoveredArea = coveredArea;
   }
   if (obstructedBox) return obstructedBox;
 
