@@ -21,8 +21,8 @@ const DEFAULT_FIELDS: Omit<InquiryInput, keyof RequiredFields> = {
   preferredDates: [],
   companyId: null,
   companyName: null,
-  contactName: "Marlene Vogt",
-  contactPhone: "+49 89 99998 200",
+  contactName: "Anna Berger",
+  contactPhone: "+49 89 99998 120",
 };
 
 const INQUIRIES: DemoInquiry[] = [
