@@ -34,7 +34,4 @@ export const browsePortfolio: Scenario = async ({ app, t, captureState }) => {
   await captureState("buildings-detail-links");
   await app.pressControl(t("buildings.edit"));
   await captureState("buildings-form-edit");
-  await app.pressControl(t("common.close"));
-  await app.openRoute(`/buildings/${DEMO_IDS.lakeHouse}/timeline`);
-  await captureState("buildings-timeline");
 };
