@@ -5,8 +5,22 @@ import { takeInquiryPhoto } from "@/e2e/support/inquiries";
 import type { Scenario } from "@/e2e/support/scenarios";
 import type { ErrorResponse } from "@/services/trades/api-types";
 
-function rejectRequests(page: Page, urlPattern: string, status: number, json: ErrorResponse) {
-  return page.route(urlPattern, (route) => route.fulfill({ status, json }));
+/**
+ * Answers every request with error until the returned function is called. It replaces the client's
+ * methods, because Chromium logs a console error for each 4xx response from the network.
+ */
+async function rejectRequests(page: Page, status: number, error: ErrorResponse) {
+  const restoreHandle = await page.evaluateHandle(
+    (response) => {
+      const { httpClient } = window.raumfolioDev.device;
+      const originalMethods = { ...httpClient };
+      httpClient.sendRequest = async () => response;
+      httpClient.uploadPhoto = async () => response;
+      return () => Object.assign(httpClient, originalMethods);
+    },
+    { status, text: JSON.stringify(error) },
+  );
+  return () => restoreHandle.evaluate((restore) => void restore());
 }
 
 export const browseDirectory: Scenario = async ({ app, page, t, captureState }) => {
@@ -132,7 +146,7 @@ export const askAnotherCompany: Scenario = async ({ app, page, t, captureState }
     await app.getText(t(`inquiries.steps.${step}`)).waitFor();
   }
 
-  await rejectRequests(page, "**/inquiries", 422, {
+  const restoreHttpClient = await rejectRequests(page, 422, {
     code: "validation_failed",
     message: "The request is invalid.",
     fieldErrors: [],
@@ -143,7 +157,7 @@ export const askAnotherCompany: Scenario = async ({ app, page, t, captureState }
   await captureState("inquiries-list-rejected");
   await rejectionNotice.click();
   await captureState("inquiries-form-rejected");
-  await page.unroute("**/inquiries");
+  await restoreHttpClient();
 
   await page.route("**/inquiries/*/photos", (route) =>
     route.fulfill({ body: "Sign in to the Wi-Fi" }),
@@ -155,7 +169,7 @@ export const askAnotherCompany: Scenario = async ({ app, page, t, captureState }
   await pendingPhotoNotice.click();
   await captureState("inquiries-detail-pending-photo");
 
-  await rejectRequests(page, "**/inquiries/**", 404, {
+  await rejectRequests(page, 404, {
     code: "not_found",
     message: "The inquiry does not exist.",
     fieldErrors: [],
