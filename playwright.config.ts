@@ -7,6 +7,7 @@ const SCREENSHOT_SPEC = "screenshots.spec.ts";
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "75%",
   timeout: 240_000,
   expect: { timeout: 20_000 },
   reporter: "list",
