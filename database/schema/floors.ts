@@ -8,7 +8,9 @@ export const floors = sqliteTable(
   "floors",
   {
     id: defineIdColumn(),
-    buildingId: text("building_id").notNull().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     level: integer("level").notNull(),
     label: text("label").notNull(),
     /** Maps floor to building coordinates. null aligns the floor with the one below. */

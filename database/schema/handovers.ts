@@ -9,9 +9,13 @@ export const handovers = sqliteTable(
   "handovers",
   {
     id: defineIdColumn(),
-    buildingId: text("building_id").notNull().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     kind: text("kind", { enum: HANDOVER_KINDS }).notNull(),
-    moveInId: text("move_in_id").references((): AnySQLiteColumn => handovers.id, { onDelete: "set null" }),
+    moveInId: text("move_in_id").references((): AnySQLiteColumn => handovers.id, {
+      onDelete: "set null",
+    }),
     // JSON without foreign keys, so that no change to another table can alter what was signed.
     content: text("content", { mode: "json" }).$type<HandoverContent>().notNull(),
     signatures: text("signatures", { mode: "json" }).$type<Signatures>().notNull(),
@@ -33,7 +37,9 @@ export const handoverPhotos = sqliteTable(
   "handover_photos",
   {
     id: defineIdColumn(),
-    handoverId: text("handover_id").notNull().references(() => handovers.id, { onDelete: "cascade" }),
+    handoverId: text("handover_id")
+      .notNull()
+      .references(() => handovers.id, { onDelete: "cascade" }),
     subjectId: text("subject_id").notNull(),
     path: text("path").notNull(),
     takenAt: defineInstantColumn("taken_at"),

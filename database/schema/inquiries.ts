@@ -7,7 +7,12 @@ import { photos } from "@/database/schema/photos";
 import { timelineEvents } from "@/database/schema/timeline-events";
 import type { CalendarDate } from "@/domain/dates";
 import { TRADE_CATEGORIES } from "@/domain/trades/companies";
-import { INQUIRY_STATUSES, URGENCIES, type RejectionReason, type StatusChange } from "@/domain/trades/inquiries";
+import {
+  INQUIRY_STATUSES,
+  URGENCIES,
+  type RejectionReason,
+  type StatusChange,
+} from "@/domain/trades/inquiries";
 import { INQUIRY_STEPS } from "@/domain/trades/inquiry-form";
 
 export const inquiries = sqliteTable(
@@ -21,7 +26,9 @@ export const inquiries = sqliteTable(
     companyId: text("company_id"),
     companyName: text("company_name"),
     companyPhone: text("company_phone"),
-    buildingId: text("building_id").notNull().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     floorId: text("floor_id").references(() => floors.id, { onDelete: "set null" }),
     /** A copy, so that a queued inquiry is sent as the user reviewed it. */
     floorLabel: text("floor_label"),
@@ -33,14 +40,27 @@ export const inquiries = sqliteTable(
     contactName: text("contact_name").notNull(),
     contactPhone: text("contact_phone").notNull(),
     status: text("status", { enum: INQUIRY_STATUSES }).notNull().default("draft"),
-    statusHistory: text("status_history", { mode: "json" }).$type<StatusChange[]>().notNull().default([]),
+    statusHistory: text("status_history", { mode: "json" })
+      .$type<StatusChange[]>()
+      .notNull()
+      .default([]),
     draftStep: text("draft_step", { enum: INQUIRY_STEPS }).notNull().default("site"),
     /** The companies that declined the inquiries from which this one was copied. */
-    declinedCompanyIds: text("declined_company_ids", { mode: "json" }).$type<string[]>().notNull().default([]),
-    rejectionReasons: text("rejection_reasons", { mode: "json" }).$type<RejectionReason[]>().notNull().default([]),
+    declinedCompanyIds: text("declined_company_ids", { mode: "json" })
+      .$type<string[]>()
+      .notNull()
+      .default([]),
+    rejectionReasons: text("rejection_reasons", { mode: "json" })
+      .$type<RejectionReason[]>()
+      .notNull()
+      .default([]),
     /** True from the start of a send attempt until the server's answer shows its outcome. */
-    hasUnconfirmedAttempt: integer("has_unconfirmed_attempt", { mode: "boolean" }).notNull().default(false),
-    isMissingOnServer: integer("is_missing_on_server", { mode: "boolean" }).notNull().default(false),
+    hasUnconfirmedAttempt: integer("has_unconfirmed_attempt", { mode: "boolean" })
+      .notNull()
+      .default(false),
+    isMissingOnServer: integer("is_missing_on_server", { mode: "boolean" })
+      .notNull()
+      .default(false),
     /** YYYY-MM-DDTHH:mm in the site's local time. */
     appointment: text("appointment"),
     companyMessage: text("company_message"),
@@ -54,7 +74,10 @@ export const inquiries = sqliteTable(
     index("inquiries_building").on(table.buildingId),
     index("inquiries_floor").on(table.floorId),
     index("inquiries_event").on(table.eventId),
-    check("inquiries_remote_id_once_sent", sql`(remote_id is null) = (status in ('draft', 'queued'))`),
+    check(
+      "inquiries_remote_id_once_sent",
+      sql`(remote_id is null) = (status in ('draft', 'queued'))`,
+    ),
   ],
 );
 
@@ -63,10 +86,14 @@ export const inquiryPhotos = sqliteTable(
   "inquiry_photos",
   {
     id: defineIdColumn(),
-    inquiryId: text("inquiry_id").notNull().references(() => inquiries.id, { onDelete: "cascade" }),
+    inquiryId: text("inquiry_id")
+      .notNull()
+      .references(() => inquiries.id, { onDelete: "cascade" }),
     sourcePhotoId: text("source_photo_id").references(() => photos.id, { onDelete: "set null" }),
     path: text("path").notNull(),
-    uploadState: text("upload_state", { enum: ["pending", "uploaded", "failed"] }).notNull().default("pending"),
+    uploadState: text("upload_state", { enum: ["pending", "uploaded", "failed"] })
+      .notNull()
+      .default("pending"),
   },
   (table) => [
     index("inquiry_photos_inquiry").on(table.inquiryId),

@@ -9,7 +9,9 @@ export const maintenanceTasks = sqliteTable(
   "maintenance_tasks",
   {
     id: defineIdColumn(),
-    buildingId: text("building_id").notNull().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     title: text("title").notNull(),
     notes: text("notes"),
     dueDate: text("due_date").notNull(),
@@ -30,15 +32,21 @@ export const maintenanceTasks = sqliteTable(
 export const taskCompletions = sqliteTable(
   "task_completions",
   {
-    eventId: text("event_id").primaryKey().references(() => timelineEvents.id, { onDelete: "cascade" }),
-    taskId: text("task_id").notNull().references(() => maintenanceTasks.id, { onDelete: "cascade" }),
+    eventId: text("event_id")
+      .primaryKey()
+      .references(() => timelineEvents.id, { onDelete: "cascade" }),
+    taskId: text("task_id")
+      .notNull()
+      .references(() => maintenanceTasks.id, { onDelete: "cascade" }),
   },
   (table) => [index("task_completions_task").on(table.taskId)],
 );
 
 /** An expiry that the user has dealt with. It applies while validUntil equals the document's. */
 export const dismissedExpiries = sqliteTable("dismissed_expiries", {
-  documentId: text("document_id").primaryKey().references(() => documents.id, { onDelete: "cascade" }),
+  documentId: text("document_id")
+    .primaryKey()
+    .references(() => documents.id, { onDelete: "cascade" }),
   validUntil: text("valid_until").notNull(),
 });
 

@@ -8,7 +8,9 @@ export const notes = sqliteTable(
   "notes",
   {
     id: defineIdColumn(),
-    floorId: text("floor_id").notNull().references(() => floors.id, { onDelete: "cascade" }),
+    floorId: text("floor_id")
+      .notNull()
+      .references(() => floors.id, { onDelete: "cascade" }),
     roomId: text("room_id").references(() => rooms.id, { onDelete: "set null" }),
     scanSessionId: text("scan_session_id"),
     text: text("text").notNull(),
@@ -16,7 +18,11 @@ export const notes = sqliteTable(
     createdAt: defineInstantColumn("created_at"),
     updatedAt: defineInstantColumn("updated_at"),
   },
-  (table) => [index("notes_floor").on(table.floorId), index("notes_room").on(table.roomId), check("notes_text_length", sql`length(text) <= 5000`)],
+  (table) => [
+    index("notes_floor").on(table.floorId),
+    index("notes_room").on(table.roomId),
+    check("notes_text_length", sql`length(text) <= 5000`),
+  ],
 );
 
 export type Note = typeof notes.$inferSelect;

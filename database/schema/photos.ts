@@ -8,7 +8,9 @@ export const photos = sqliteTable(
   "photos",
   {
     id: defineIdColumn(),
-    buildingId: text("building_id").notNull().references(() => buildings.id, { onDelete: "cascade" }),
+    buildingId: text("building_id")
+      .notNull()
+      .references(() => buildings.id, { onDelete: "cascade" }),
     floorId: text("floor_id").references(() => floors.id, { onDelete: "set null" }),
     roomId: text("room_id").references(() => rooms.id, { onDelete: "set null" }),
     scanSessionId: text("scan_session_id"),
@@ -17,7 +19,11 @@ export const photos = sqliteTable(
     searchText: defineSearchTextColumn(),
     takenAt: defineInstantColumn("taken_at"),
   },
-  (table) => [index("photos_building").on(table.buildingId, table.takenAt), index("photos_floor").on(table.floorId), index("photos_room").on(table.roomId)],
+  (table) => [
+    index("photos_building").on(table.buildingId, table.takenAt),
+    index("photos_floor").on(table.floorId),
+    index("photos_room").on(table.roomId),
+  ],
 );
 
 export type Photo = typeof photos.$inferSelect;

@@ -8,7 +8,9 @@ export const rooms = sqliteTable(
   "rooms",
   {
     id: defineIdColumn(),
-    floorId: text("floor_id").notNull().references(() => floors.id, { onDelete: "cascade" }),
+    floorId: text("floor_id")
+      .notNull()
+      .references(() => floors.id, { onDelete: "cascade" }),
     name: text("name").notNull(),
     roomType: text("room_type", { enum: ROOM_TYPES }).notNull(),
     captureMethod: text("capture_method", { enum: CAPTURE_METHODS }).notNull(),
