@@ -1,23 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import DocumentThumbnail from "@/components/documents/document-thumbnail";
+import DocumentCheckboxRow from "@/components/documents/document-checkbox-row";
 import { useDocumentPage } from "@/components/documents/use-document-page";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
-import { CheckboxRow } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
 import {
   SelectionList,
   toggleSelectedId,
   type SelectionProps,
 } from "@/components/ui/selection-panel";
-import { joinLabels } from "@/domain/labels";
-import { useFormatters } from "@/hooks/use-formatters";
 
 /** A searchable list that selects among a building's documents, inside a SelectionPanel. */
 export default function DocumentPicker({ buildingId, selectedIds, onChange }: SelectionProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const [query, setQuery] = useState("");
   const { documents, loadNextPage } = useDocumentPage(buildingId, query);
 
@@ -34,13 +30,8 @@ export default function DocumentPicker({ buildingId, selectedIds, onChange }: Se
       keyExtractor={(document) => document.id}
       onEndReached={loadNextPage}
       renderItem={({ item: document }) => (
-        <CheckboxRow
-          leading={<DocumentThumbnail document={document} />}
-          title={document.title}
-          subtitle={joinLabels(
-            t(`documents.categories.${document.category}`),
-            formatDate(document.date),
-          )}
+        <DocumentCheckboxRow
+          document={document}
           isChecked={selectedIds.includes(document.id)}
           onChange={() => onChange(toggleSelectedId(selectedIds, document.id))}
         />

@@ -1,13 +1,13 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import DocumentCheckboxRow from "@/components/documents/document-checkbox-row";
 import DocumentImportPanel from "@/components/documents/document-import-panel";
-import DocumentThumbnail from "@/components/documents/document-thumbnail";
 import { AppText } from "@/components/ui/app-text";
 import { EmptyListMessage } from "@/components/ui/empty-list-message";
 import { Icon } from "@/components/ui/icon";
 import type { IconAction } from "@/components/ui/icon-button";
-import { CheckboxRow, ListRow } from "@/components/ui/list-row";
+import { ListRow } from "@/components/ui/list-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { PillButton } from "@/components/ui/pill-button";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -17,7 +17,6 @@ import { listDocuments } from "@/database/documents";
 import { findListing } from "@/database/listings";
 import type { Building } from "@/database/schema/buildings";
 import type { StoredDocument } from "@/database/schema/documents";
-import { joinLabels } from "@/domain/labels";
 import type { Listing } from "@/domain/listing/listing";
 import { describeMissingFields, listMissingFields } from "@/domain/listing/missing-fields";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -73,7 +72,7 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
   const { t } = useTranslation();
   const router = useRouter();
   const services = useServices();
-  const { formatDate, formatByteSize } = useFormatters();
+  const { formatByteSize } = useFormatters();
   const { task, exportFile } = useFileExport();
   const { limit, loadMore } = usePageLimit(PAGE_SIZE);
   const documents = useDatabaseQuery(listDocuments, { buildingId }, limit);
@@ -142,14 +141,9 @@ export default function SaleArchiveForm({ building }: { building: Building }) {
       keyExtractor={(document) => document.id}
       onEndReached={() => loadMore(documents.length)}
       renderItem={({ item: document }) => (
-        <CheckboxRow
-          leading={<DocumentThumbnail document={document} />}
-          title={document.title}
-          subtitle={joinLabels(
-            t(`documents.categories.${document.category}`),
-            formatDate(document.date),
-            formatByteSize(document.sizeBytes),
-          )}
+        <DocumentCheckboxRow
+          document={document}
+          subtitleSuffix={formatByteSize(document.sizeBytes)}
           isChecked={documentIds.includes(document.id)}
           disabled={isExporting}
           onChange={() => setDocumentIds(toggleSelectedId(documentIds, document.id))}
