@@ -2,7 +2,7 @@ import { listBuildings } from "@/database/buildings";
 import { listCacheFiles } from "@/dev/testing/test-files";
 import { createTestRoom } from "@/dev/testing/test-records";
 import { createTestServices } from "@/dev/testing/test-services";
-import { joinUri } from "@/services/device/file-store";
+import { joinUri, toFilePath } from "@/services/device/file-store";
 import { openServices } from "@/services/services";
 import { updateSettings } from "@/services/settings/settings";
 import { completePendingDeletion, deleteAllData } from "@/services/storage/delete-all-data";
@@ -30,7 +30,11 @@ test("deleteAllData removes stored and cached files", async () => {
 
   deleteAllData(services);
 
-  const { fileStore } = await openServices(services);
+  const { fileStore, dataDirectory } = await openServices(services);
+  const pathsOutsideNewDirectory = [...fileStore.files.keys()].filter(
+    (filePath) => !filePath.startsWith(toFilePath(dataDirectory)),
+  );
+  expect(pathsOutsideNewDirectory).toEqual([]);
   expect(fileStore.listFiles(services.dataDirectory)).toEqual([]);
   expect(listCacheFiles(services)).toEqual([]);
 });
